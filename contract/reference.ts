@@ -1,0 +1,156 @@
+import * as v from 'valibot';
+import { CalendarDate, DIRECTIONS, Finite, Id, LatLngSchema, maybe, rowsThatParse } from './fields';
+
+export const VEHICLE_CLASSES = ['CAR', 'LCV', 'BUS_TRUCK', 'THREE_AXLE', 'HCM_EME', 'OVERSIZED'] as const;
+export type VehicleClass = (typeof VEHICLE_CLASSES)[number];
+
+export const AMENITY_CATEGORIES = [
+  'ATM',
+  'HOSPITAL',
+  'RESTAURANT',
+  'POLICE',
+  'TOLL_PLAZA',
+  'WORKSHOP',
+  'FUEL',
+] as const;
+export type AmenityCategory = (typeof AMENITY_CATEGORIES)[number];
+
+export const CONTACT_ROLES = ['CONTROL', 'POLICE', 'HELPLINE'] as const;
+export type ContactRole = (typeof CONTACT_ROLES)[number];
+
+/** LHS is the side of the UP carriageway. */
+export const SIDES = ['LHS', 'RHS', 'BOTH'] as const;
+export const PHOTO_UPLOAD_FEATURE = 'photoUpload';
+
+const Rupees = v.pipe(Finite, v.minValue(0));
+const Positive = v.pipe(Finite, v.gtValue(0));
+const placeOnRoad = {
+  id: Id,
+  name: v.string(),
+  nameHi: maybe(v.string()),
+  chainageKm: Finite,
+  ...LatLngSchema.entries,
+};
+
+export const InterchangeSchema = v.object({ ...placeOnRoad, order: v.pipe(v.number(), v.integer()) });
+
+export const PlazaSchema = v.object({
+  ...placeOnRoad,
+  direction: maybe(v.picklist([...DIRECTIONS, 'BOTH'])),
+});
+
+export const RateSchema = v.object({
+  plazaId: Id,
+  vehicleClass: v.picklist(VEHICLE_CLASSES),
+  single: Rupees,
+  returnTrip: Rupees,
+  monthly: Rupees,
+  effectiveFrom: CalendarDate,
+});
+
+export const SegmentSchema = v.object({
+  fromChainage: Finite,
+  toChainage: Finite,
+  speedLimitKmh: v.object(v.entriesFromList(VEHICLE_CLASSES, maybe(Positive))),
+  avgSpeedKmh: Positive,
+});
+
+export const AmenitySchema = v.object({
+  ...placeOnRoad,
+  category: v.picklist(AMENITY_CATEGORIES),
+  side: v.picklist(SIDES),
+  phone: maybe(v.string()),
+});
+
+export const ContactSchema = v.object({
+  role: v.picklist(CONTACT_ROLES),
+  label: v.string(),
+  labelHi: maybe(v.string()),
+  number: v.pipe(v.string(), v.regex(/\d/, 'Not a phone number')),
+});
+
+const EndNames = v.object({ UP: v.string(), DOWN: v.string() });
+
+/** The body of GET /reference, and of a road file, with every row valid. */
+export const ReferenceSchema = v.object({
+  version: Finite,
+  name: maybe(v.string()),
+  nameHi: maybe(v.string()),
+  attribution: maybe(v.string()),
+  /** The app labels a road that sets this as demo data. */
+  demo: maybe(v.boolean()),
+  towards: maybe(EndNames),
+  towardsHi: maybe(EndNames),
+  monthlyTripCap: maybe(v.pipe(Positive, v.integer())),
+  annualPass: maybe(v.object({ price: Rupees, crossings: v.pipe(Positive, v.integer()) })),
+  features: maybe(v.array(v.string())),
+  interchanges: v.pipe(v.array(InterchangeSchema), v.minLength(2, 'A road needs at least two interchanges')),
+  plazas: v.array(PlazaSchema),
+  rates: v.array(RateSchema),
+  segments: v.array(SegmentSchema),
+  amenities: v.array(AmenitySchema),
+  contacts: v.array(ContactSchema),
+  line: maybe(v.array(LatLngSchema)),
+});
+
+// What can still be read of a bad rate row. A part that cannot be read could mean any plaza or class.
+const BadRateSchema = v.fallback(
+  v.object({
+    plazaId: v.fallback(v.optional(Id), undefined),
+    vehicleClass: v.fallback(v.optional(v.pipe(v.string(), v.regex(/^[A-Z0-9_]+$/))), undefined),
+  }),
+  {},
+);
+
+/** Drops a bad row with all its plaza's rates for that class, so that an older fare never stands in for it. */
+function trustworthyRates(rows: unknown[]): Rate[] {
+  const rates: Rate[] = [];
+  const spoiled = new Set<string>();
+  const pair = (plazaId = '', vehicleClass = ''): string => `${vehicleClass} ${plazaId}`;
+  for (const row of rows) {
+    const parsed = v.safeParse(RateSchema, row);
+    if (parsed.success) {
+      rates.push(parsed.output);
+    } else {
+      const { plazaId, vehicleClass } = v.parse(BadRateSchema, row);
+      spoiled.add(pair(plazaId, vehicleClass));
+    }
+  }
+  if (spoiled.size === 0) return rates;
+  return rates.filter(({ plazaId, vehicleClass }) =>
+    [pair(plazaId, vehicleClass), pair(plazaId), pair(undefined, vehicleClass), pair()].every(
+      (key) => !spoiled.has(key),
+    ),
+  );
+}
+
+/** GET /reference as the app reads it: one bad rate, amenity or contact does not cost the rest. */
+export const ReferenceReplySchema = v.object({
+  ...ReferenceSchema.entries,
+  rates: v.nullish(v.pipe(v.array(v.unknown()), v.transform(trustworthyRates)), []),
+  amenities: v.nullish(rowsThatParse(AmenitySchema), []),
+  contacts: v.nullish(rowsThatParse(ContactSchema), []),
+});
+
+/** What a build bundles, so that SOS and reporting work before the first download. Never the rates. */
+export const RoadOutlineSchema = v.pick(ReferenceSchema, [
+  'name',
+  'nameHi',
+  'attribution',
+  'demo',
+  'towards',
+  'towardsHi',
+  'interchanges',
+  'plazas',
+  'contacts',
+  'line',
+]);
+
+export type Interchange = v.InferOutput<typeof InterchangeSchema>;
+export type Plaza = v.InferOutput<typeof PlazaSchema>;
+export type Rate = v.InferOutput<typeof RateSchema>;
+export type Segment = v.InferOutput<typeof SegmentSchema>;
+export type Amenity = v.InferOutput<typeof AmenitySchema>;
+export type Contact = v.InferOutput<typeof ContactSchema>;
+export type Reference = v.InferOutput<typeof ReferenceSchema>;
+export type RoadOutline = v.InferOutput<typeof RoadOutlineSchema>;

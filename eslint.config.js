@@ -1,0 +1,94 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+const globals = require('globals');
+
+// A layer may import only from itself and from the layers below it.
+const LAYERS = [
+  ['src/app'],
+  ['src/navigation'],
+  ['src/screens'],
+  ['src/features'],
+  ['src/components'],
+  ['src/hooks'],
+  ['src/services/sync'],
+  ['src/stores'],
+  ['src/services/api', 'src/services/device'],
+  ['src/helpers', 'src/lib', 'src/i18n', 'src/theme'],
+  ['src/domain'],
+  ['contract'],
+];
+const FEATURES = ['plan', 'tolls', 'report', 'history', 'amenities', 'alerts', 'sos', 'settings'];
+const TESTS = ['**/__tests__/**', '__integration__/**', 'e2e/**', 'testing/**', 'bench/**'];
+
+const zones = [
+  ...LAYERS.slice(1).map((target, index) => ({
+    target,
+    from: LAYERS.slice(0, index + 1).flat(),
+    message: 'Imports run one way; see docs/architecture.md.',
+  })),
+  ...FEATURES.map((name) => ({
+    target: `src/features/${name}`,
+    from: 'src/features',
+    except: [`./${name}`],
+    message: 'Features do not import each other; screens combine them.',
+  })),
+  {
+    target: 'src/components/ui',
+    from: 'src',
+    except: ['./components/ui', './theme'],
+    message: 'components/ui knows only the theme.',
+  },
+  {
+    target: 'server',
+    from: 'src',
+    except: ['./domain'],
+    message: 'The server uses only contract and domain.',
+  },
+  { target: ['src', 'contract'], from: 'server', message: 'Nothing from the server goes into the app.' },
+];
+
+const noDeviceModules = {
+  regex:
+    '^(expo-(audio|camera|clipboard|crypto|file-system|image-manipulator|image-picker|location|notifications|task-manager)|@react-native-async-storage/.*|@react-native-community/netinfo|react-native-maps)$',
+  message: 'Device modules belong in services/device, or in the map and camera components.',
+};
+const noReact = { regex: '^react(-native|-dom|-i18next)?$', message: 'This layer holds no React.' };
+const noAliases = {
+  regex: '^(@/|@contract/)',
+  message: 'The expressway command runs this file without a bundler, so its imports are relative.',
+};
+const forbid = (files, patterns, ignores = []) => ({
+  files,
+  ignores: [...TESTS, ...ignores],
+  rules: { 'no-restricted-imports': ['error', { patterns }] },
+});
+
+module.exports = defineConfig([
+  { ignores: ['dist/', '.expo/', 'android/', 'ios/', 'test-results/'] },
+  expo,
+  {
+    settings: { 'import/resolver': { typescript: true } },
+    rules: {
+      eqeqeq: 'error',
+      // These parse every imported package, which takes minutes; tsc checks the same things.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  { ignores: TESTS, rules: { 'import/no-restricted-paths': ['error', { zones }] } },
+  forbid(['src/**'], [noDeviceModules], ['src/services/device/**', 'src/components/{map,camera}/**']),
+  forbid(['src/services/sync/**'], [noDeviceModules, noReact]),
+  forbid(['src/domain/**', 'contract/**', 'server/**'], [noDeviceModules, noReact, noAliases]),
+  {
+    files: ['src/**'],
+    ignores: [...TESTS, 'src/services/api/request.ts', 'src/services/device/**'],
+    rules: { 'no-restricted-globals': ['error', { name: 'fetch', message: 'Use services/api.' }] },
+  },
+  { files: ['**/*.js', ...TESTS], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
+  {
+    files: TESTS,
+    // Jest factories and isolated modules are loaded with require().
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+]);

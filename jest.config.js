@@ -1,0 +1,49 @@
+const ALIASES = { '^@/(.*)$': '<rootDir>/src/$1', '^@contract/(.*)$': '<rootDir>/contract/$1' };
+const SHIPPED_AS_SOURCE = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@gorhom',
+  '@shopify',
+  'sonner-native',
+  'flatbush',
+  'cheap-ruler',
+];
+const shared = {
+  modulePathIgnorePatterns: ['<rootDir>/dist/'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${SHIPPED_AS_SOURCE.join('|')}))`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};
+
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/{src,__integration__}/**/*.test.{ts,tsx}'],
+  testPathIgnorePatterns: ['<rootDir>/src/domain/'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  moduleNameMapper: { ...ALIASES, '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/testing/phone/setup.ts'],
+});
+
+// The phone presets stub fetch; this flag leaves Node's in place, so tests speak real HTTP.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{contract,src/domain,server,config}/**/*.test.ts'],
+      moduleNameMapper: ALIASES,
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};

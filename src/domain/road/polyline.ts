@@ -1,0 +1,104 @@
+import CheapRuler from 'cheap-ruler';
+import Flatbush from 'flatbush';
+import type { LatLng } from '../../../contract/fields';
+
+export interface Projection {
+  /** Metres along the line from its first point. */
+  alongM: number;
+  /** Metres from the line. */
+  offsetM: number;
+  /** Length of the edge that the point fell on. A long edge only approximates the road. */
+  edgeLengthM: number;
+}
+
+export interface Polyline {
+  lengthM: number;
+  /** The nearest place on the line, or undefined when it is more than `withinM` away. */
+  project(point: LatLng, withinM: number): Projection | undefined;
+  pointAt(alongM: number): LatLng;
+}
+
+interface Edge {
+  from: LatLng;
+  to: LatLng;
+  /** Metres per degree on the WGS84 ellipsoid at this edge. */
+  kx: number;
+  ky: number;
+  startM: number;
+  lengthM: number;
+}
+
+const INDEX_NODE_SIZE = 8;
+
+const rulerBetween = (a: LatLng, b: LatLng): CheapRuler => new CheapRuler((a.lat + b.lat) / 2, 'meters');
+
+export function metresBetween(a: LatLng, b: LatLng): number {
+  return rulerBetween(a, b).distance([a.lng, a.lat], [b.lng, b.lat]);
+}
+
+function edgesOf(points: readonly LatLng[]): Edge[] {
+  let startM = 0;
+  return points.slice(1).map((to, index) => {
+    const from = points[index]!;
+    const ruler = rulerBetween(from, to);
+    const lengthM = ruler.distance([from.lng, from.lat], [to.lng, to.lat]);
+    const edge = { from, to, kx: ruler.kx, ky: ruler.ky, startM, lengthM };
+    startM += lengthM;
+    return edge;
+  });
+}
+
+function projectOnEdge({ from, to, kx, ky, startM, lengthM }: Edge, point: LatLng): Projection {
+  const x = (point.lng - from.lng) * kx;
+  const y = (point.lat - from.lat) * ky;
+  const dx = (to.lng - from.lng) * kx;
+  const dy = (to.lat - from.lat) * ky;
+  const share = lengthM === 0 ? 0 : Math.min(1, Math.max(0, (x * dx + y * dy) / (lengthM * lengthM)));
+  const offsetM = Math.sqrt((x - share * dx) ** 2 + (y - share * dy) ** 2);
+  return { alongM: startM + share * lengthM, offsetM, edgeLengthM: lengthM };
+}
+
+/** Measures and indexes a line of at least two points. */
+export function createPolyline(points: readonly LatLng[]): Polyline {
+  const edges = edgesOf(points);
+  const last = edges[edges.length - 1]!;
+
+  // At the smallest scale the index never overstates a distance, so it cannot prune the true nearest edge.
+  const kx = edges.reduce((least, edge) => Math.min(least, edge.kx), Infinity);
+  const ky = edges.reduce((least, edge) => Math.min(least, edge.ky), Infinity);
+  const index = new Flatbush(edges.length, INDEX_NODE_SIZE);
+  for (const { from, to } of edges) {
+    index.add(
+      Math.min(from.lng, to.lng) * kx,
+      Math.min(from.lat, to.lat) * ky,
+      Math.max(from.lng, to.lng) * kx,
+      Math.max(from.lat, to.lat) * ky,
+    );
+  }
+  index.finish();
+
+  return {
+    lengthM: last.startM + last.lengthM,
+
+    project(point, withinM) {
+      const x = point.lng * kx;
+      const y = point.lat * ky;
+      const [nearestBox] = index.neighbors(x, y, 1, withinM);
+      if (nearestBox === undefined) return undefined;
+      // The nearest box need not hold the nearest edge, but its edge bounds the search for it.
+      let best = projectOnEdge(edges[nearestBox]!, point);
+      for (const candidate of index.neighbors(x, y, Infinity, best.offsetM)) {
+        const projection = projectOnEdge(edges[candidate]!, point);
+        if (projection.offsetM < best.offsetM) best = projection;
+      }
+      return best.offsetM <= withinM ? best : undefined;
+    },
+
+    pointAt(alongM) {
+      const { from, to, startM, lengthM } =
+        edges.find((edge) => alongM <= edge.startM + edge.lengthM) ?? last;
+      const share = lengthM === 0 ? 0 : Math.min(1, Math.max(0, (alongM - startM) / lengthM));
+      return { lat: from.lat + share * (to.lat - from.lat), lng: from.lng + share * (to.lng - from.lng) };
+    },
+  };
+}

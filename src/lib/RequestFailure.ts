@@ -1,0 +1,29 @@
+/**
+ * Why a call to the backend gave no usable reply.
+ * - `network`: no reply, or one that broke off
+ * - `timeout`: no whole reply in the time allowed
+ * - `cancelled`: the caller gave up
+ * - `status`: a reply outside 2xx
+ * - `unreadable`: a 2xx that is too large or is not what the contract says, such as a Wi-Fi login page
+ */
+export type FailureKind = 'network' | 'timeout' | 'cancelled' | 'status' | 'unreadable';
+
+export interface FailureDetail {
+  status?: number;
+  /** The backend's own `{message}`; never an HTML body. */
+  serverMessage?: string;
+  retryAfterMs?: number;
+}
+
+export class RequestFailure extends Error {
+  constructor(
+    readonly kind: FailureKind,
+    readonly detail: FailureDetail = {},
+  ) {
+    super(`Request failed: ${detail.status ?? kind}`);
+    this.name = 'RequestFailure';
+  }
+}
+
+export const isNotFound = (error: unknown): boolean =>
+  error instanceof RequestFailure && error.detail.status === 404;

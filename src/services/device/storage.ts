@@ -1,0 +1,61 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as v from 'valibot';
+
+/** `newer` was written by a later release; `unreadable` means that the read itself failed. */
+export type StoredRead<T> =
+  { state: 'found'; value: T } | { state: 'missing' | 'corrupt' | 'newer' | 'unreadable' };
+
+export interface StoredFormat<T> {
+  read(key: string): Promise<StoredRead<T>>;
+  /** Rejects when storage is full, and for a key that must not be overwritten. */
+  write(key: string, value: T): Promise<void>;
+}
+
+const EnvelopeSchema = v.object({ version: v.number(), data: v.unknown() });
+
+// A failed read is not "empty", and a later release's data is not ours to replace.
+const keysToLeaveAlone = new Set<string>();
+
+/** A versioned format, stored as `{version, data}` and parsed before it is trusted. */
+export function storedFormat<S extends v.GenericSchema>(
+  version: number,
+  schema: S,
+): StoredFormat<v.InferOutput<S>> {
+  function decode(text: string | null): StoredRead<v.InferOutput<S>> {
+    if (text === null) return { state: 'missing' };
+    try {
+      const envelope = v.parse(EnvelopeSchema, JSON.parse(text));
+      return envelope.version > version
+        ? { state: 'newer' }
+        : { state: 'found', value: v.parse(schema, envelope.data) };
+    } catch {
+      return { state: 'corrupt' };
+    }
+  }
+
+  return {
+    async read(key) {
+      const read = await AsyncStorage.getItem(key).then(decode, () => ({ state: 'unreadable' }) as const);
+      if (read.state === 'newer' || read.state === 'unreadable') keysToLeaveAlone.add(key);
+      else keysToLeaveAlone.delete(key);
+      return read;
+    },
+    async write(key, data) {
+      if (keysToLeaveAlone.has(key)) throw new Error(`${key} holds data that this release could not read`);
+      await AsyncStorage.setItem(key, JSON.stringify({ version, data }));
+    },
+  };
+}
+
+export async function storedKeys(prefix: string): Promise<string[]> {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+}
+
+export async function removeStored(keys: readonly string[]): Promise<void> {
+  // iOS and Android both reject an empty list.
+  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+  for (const key of keys) keysToLeaveAlone.delete(key);
+}
+
+/** Keys under this prefix hold only what can be downloaded again, and give way when a report needs the room. */
+export const DISPOSABLE_PREFIX = 'cache:';
