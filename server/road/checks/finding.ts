@@ -1,0 +1,23 @@
+export interface Finding {
+  level: 'error' | 'warning';
+  message: string;
+  /** The row of the road and its field at fault, so that an import can point at the sheet's cell. */
+  about?: { row: object; field: string };
+}
+
+const finding =
+  (level: Finding['level']) =>
+  (message: string, about?: Finding['about']): Finding => ({ level, message, about });
+
+export const error = finding('error');
+export const warning = finding('warning');
+
+/** Each item with the one before it. */
+export const neighbours = <T>(items: readonly T[]): [T, T][] =>
+  items.slice(1).map((item, index) => [items[index]!, item]);
+
+/** The items whose key an earlier item already has. */
+export function repeats<T>(items: readonly T[], keyOf: (item: T) => string | number): T[] {
+  const seen = new Set<string | number>();
+  return items.filter((item) => seen.size === seen.add(keyOf(item)).size);
+}

@@ -1,0 +1,30 @@
+import type { VehicleClass } from '../../contract/reference';
+
+/** The classes as NHAI's fare boards name them. */
+export const CLASS_NAMES: Record<VehicleClass, string> = {
+  CAR: 'Car/Jeep/Van',
+  LCV: 'LCV',
+  BUS_TRUCK: 'Bus/Truck',
+  THREE_AXLE: 'Upto 3 Axle',
+  HCM_EME: '4 to 6 Axle',
+  OVERSIZED: '7 or more Axle',
+};
+
+export const FARE_NAMES = { single: 'Single', returnTrip: 'Return', monthly: 'Monthly' } as const;
+export type Fare = keyof typeof FARE_NAMES;
+export const FARES = Object.keys(FARE_NAMES) as Fare[];
+
+const indianGrouping = new Intl.NumberFormat('en-IN');
+
+export const grouped = (amount: number): string => indianGrouping.format(amount);
+
+export const rupees = (amount: number): string => `₹${grouped(amount)}`;
+
+export const counted = (count: number, noun: string): string =>
+  `${grouped(count)} ${noun}${count === 1 ? '' : 's'}`;
+
+/** "₹180 → ₹190 (+5.6%)". A change from 0 has no per cent. */
+export function fareChange(from: number, to: number): string {
+  const share = from === 0 ? '' : ` (${to < from ? '' : '+'}${(((to - from) / from) * 100).toFixed(1)}%)`;
+  return `${rupees(from)} → ${rupees(to)}${share}`;
+}
