@@ -1,8 +1,54 @@
 // Draws every file in assets/. Run `npx tsx scripts/drawAssets.ts` after a change, and commit the result.
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import sharp from 'sharp';
+import { BRAND } from '../config/brand';
 
 const ASSETS = join(__dirname, '..', 'assets');
+const WHITE = '#FFFFFF';
+
+// The mark is drawn on a square of 100: a road running to the horizon under a toll gantry.
+const GANTRY = 'M4 62V22a10 10 0 0 1 10-10h72a10 10 0 0 1 10 10v40';
+const ROAD = 'M39 31h22l25 59H14z';
+const LANE_MARKS = 'M48.6 35h2.8l.4 9h-3.6zM47.9 51h4.2l.6 13h-5.4zM46.9 72h6.2l.9 18h-8z';
+
+/** The mark, centred on the square and taking `share` of its width. */
+function mark(share: number, road: string, gantry: string): string {
+  const margin = (100 - 100 * share) / 2;
+  return `
+    <mask id="lanes"><rect width="100" height="100" fill="white"/><path d="${LANE_MARKS}"/></mask>
+    <g transform="translate(${margin} ${margin}) scale(${share})">
+      <path d="${GANTRY}" fill="none" stroke="${gantry}" stroke-width="8" stroke-linecap="round"/>
+      <path d="${ROAD}" fill="${road}" mask="url(#lanes)"/>
+    </g>`;
+}
+
+const colourMark = (share: number): string => mark(share, WHITE, BRAND.blue);
+const tile = (fill: string, radius: number): string =>
+  `<rect width="100" height="100" rx="${radius}" fill="${fill}"/>`;
+
+// A launcher may crop an adaptive icon to the central 66 of its 108 dp; the mark's corners stay inside that.
+const ADAPTIVE_SHARE = 0.44;
+
+const PICTURES = [
+  { name: 'icon', pixels: 1024, drawing: tile(BRAND.navy, 0) + colourMark(0.64) },
+  { name: 'adaptive-icon', pixels: 1024, drawing: colourMark(ADAPTIVE_SHARE) },
+  { name: 'adaptive-icon-monochrome', pixels: 1024, drawing: mark(ADAPTIVE_SHARE, WHITE, WHITE) },
+  { name: 'splash-day', pixels: 512, drawing: tile(BRAND.navy, 22) + colourMark(0.64) },
+  { name: 'splash-night', pixels: 512, drawing: tile(BRAND.raisedNavy, 22) + colourMark(0.64) },
+  { name: 'favicon', pixels: 48, drawing: tile(BRAND.navy, 22) + colourMark(0.74) },
+  // Android keeps only the shape of a notification icon.
+  { name: 'notification-icon', pixels: 96, drawing: mark(0.9, WHITE, WHITE) },
+];
+
+async function drawPictures(): Promise<void> {
+  for (const { name, pixels, drawing } of PICTURES) {
+    const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${pixels}" height="${pixels}" viewBox="0 0 100 100">${drawing}</svg>`;
+    await sharp(Buffer.from(svg))
+      .png({ compressionLevel: 9 })
+      .toFile(join(ASSETS, `${name}.png`));
+  }
+}
 
 /** Three rising notes, pitched above road noise and within reach of a phone's small speaker. */
 function speedAlertTone(): Buffer {
@@ -45,3 +91,4 @@ function monoWav(samples: Buffer, rate: number): Buffer {
 }
 
 writeFileSync(join(ASSETS, 'speed_alert.wav'), speedAlertTone());
+void drawPictures();
