@@ -1,0 +1,34 @@
+import { Hono, type Context } from 'hono';
+import * as v from 'valibot';
+import { NoticeSchema } from '../../contract/notices';
+import { parseOrRefuse, refusal } from '../standIn/refusal';
+import type { StandInState } from '../standIn/StandInState';
+import { changeFaults, changeStatus } from './changes';
+
+const jsonBody = (c: Context): Promise<unknown> =>
+  c.req.json().catch(() => {
+    throw refusal(400, 'The body is not JSON.');
+  });
+
+/** What the operator's page does, and a little more, for scripts and tests. */
+export function operatorApi(state: StandInState): Hono {
+  return new Hono()
+    .get('/incidents', (c) => c.json(state.incidents.operatorRecords()))
+    .post('/incidents/:id/status', async (c) => {
+      changeStatus(state, c.req.param('id'), await jsonBody(c));
+      return c.json(state.incidents.operatorRecord(c.req.param('id')));
+    })
+    .get('/faults', (c) => c.json(state.faults))
+    .put('/faults', async (c) => {
+      changeFaults(state, await jsonBody(c));
+      return c.json(state.faults);
+    })
+    .put('/road', async (c) => {
+      state.road = parseOrRefuse(v.looseObject({}), await jsonBody(c));
+      return c.body(null, 204);
+    })
+    .put('/notices', async (c) => {
+      state.notices = parseOrRefuse(v.array(NoticeSchema), await jsonBody(c));
+      return c.body(null, 204);
+    });
+}
