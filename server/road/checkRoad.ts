@@ -36,7 +36,8 @@ export function findRoadFaults(road: Reference, now = Date.now()): Finding[] {
 /** Errors would give drivers wrong answers or none. Warnings are unusual, and may be right. */
 export function checkRoad(road: Reference, now = Date.now()): { errors: string[]; warnings: string[] } {
   const findings = findRoadFaults(road, now);
-  const messages = (level: Finding['level']): string[] =>
-    findings.filter((finding) => finding.level === level).map(({ message }) => message);
-  return { errors: messages('error'), warnings: messages('warning') };
+  return {
+    errors: findings.filter(({ level }) => level !== 'warning').map(({ message }) => message),
+    warnings: findings.filter(({ level }) => level === 'warning').map(({ message }) => message),
+  };
 }

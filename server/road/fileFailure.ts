@@ -1,8 +1,11 @@
 import { getSystemErrorMap } from 'node:util';
 import { UserError } from '../UserError';
 
-/** A failed file operation as one plain line, such as "Cannot read a.csv: no such file or directory." */
-export function fileFailure(action: 'read' | 'write', file: string, error: unknown): UserError {
-  const { errno = 0, message } = error as NodeJS.ErrnoException;
-  return new UserError(`Cannot ${action} ${file}: ${getSystemErrorMap().get(errno)?.[1] ?? message}.`);
+/** Why a file operation failed, in the system's plain words: "no such file or directory". */
+export function failureReason(error: unknown): string {
+  const { errno, message } = error as NodeJS.ErrnoException;
+  return (errno && getSystemErrorMap().get(errno)?.[1]) || message;
 }
+
+export const fileFailure = (action: 'read' | 'write', file: string, error: unknown): UserError =>
+  new UserError(`Cannot ${action} ${file}: ${failureReason(error)}.`);

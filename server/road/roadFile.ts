@@ -1,4 +1,4 @@
-import { readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, realpathSync, renameSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import * as v from 'valibot';
 import { ReferenceSchema, type Reference } from '../../contract/reference';
@@ -48,10 +48,11 @@ export const readRoadFile = (file: string): Reference => readChecked(file).road;
 /** The road exactly as stored, with its nulls and any fields of the operator's own, for writing back. */
 export const readStoredRoad = (file: string): Reference => readChecked(file).stored as Reference;
 
-/** One row a line, so that a changed fare is a one-line diff. */
+/** The lists come last, one row a line, so that a changed fare is a one-line diff. */
 export function formatRoad(road: Reference): string {
   const fields = Object.entries(road)
     .filter(([, value]) => value !== undefined)
+    .sort(([, a], [, b]) => Number(Array.isArray(a)) - Number(Array.isArray(b)))
     .map(([name, value]) => {
       const text =
         Array.isArray(value) && value.length > 0
@@ -64,12 +65,15 @@ export function formatRoad(road: Reference): string {
 
 /** Writes beside the file and renames, so that a reader finds the old road or the new, never a part. */
 export function writeRoadFile(file: string, road: Reference): void {
-  const draft = `${file}.${process.pid}.tmp`;
+  // A rename would replace a link and reset the permissions, so both are carried over.
+  const existing = existsSync(file) ? realpathSync(file) : undefined;
+  const target = existing ?? file;
+  const draft = `${target}.${process.pid}.tmp`;
   try {
-    writeFileSync(draft, formatRoad(road), { flush: true });
-    renameSync(draft, file);
+    writeFileSync(draft, formatRoad(road), { flush: true, mode: existing && statSync(existing).mode });
+    renameSync(draft, target);
   } catch (error) {
-    rmSync(draft, { force: true });
+    if (existsSync(draft)) rmSync(draft);
     throw fileFailure('write', file, error);
   }
 }

@@ -1,4 +1,4 @@
-import type { VehicleClass } from '../../contract/reference';
+import type { Rate, VehicleClass } from '../../contract/reference';
 
 /** The classes as NHAI's fare boards name them. */
 export const CLASS_NAMES: Record<VehicleClass, string> = {
@@ -28,3 +28,6 @@ export function fareChange(from: number, to: number): string {
   const share = from === 0 ? '' : ` (${to < from ? '' : '+'}${(((to - from) / from) * 100).toFixed(1)}%)`;
   return `${rupees(from)} → ${rupees(to)}${share}`;
 }
+
+export const describeRate = (rate: Rate, plazaName: string): string =>
+  `${plazaName}, ${CLASS_NAMES[rate.vehicleClass]}, from ${rate.effectiveFrom}`;

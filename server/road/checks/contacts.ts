@@ -1,9 +1,9 @@
 import type { Reference } from '../../../contract/reference';
-import { repeats, warning, type Finding } from './finding';
+import { error, repeats, warning, type Finding } from './finding';
 
 export function checkContacts({ contacts }: Reference): Finding[] {
   const repeated = repeats(contacts, ({ role }) => role).map((row) =>
-    warning(`There is more than one ${row.role} contact, and SOS has one button for it.`, {
+    error(`There is more than one ${row.role} contact, and SOS has one button for it.`, {
       row,
       field: 'role',
     }),

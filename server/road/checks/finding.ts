@@ -1,5 +1,6 @@
 export interface Finding {
-  level: 'error' | 'warning';
+  /** An unfinished road lacks a whole sheet. It cannot be served, but an import may leave it so for the next one. */
+  level: 'error' | 'unfinished' | 'warning';
   message: string;
   /** The row of the road and its field at fault, so that an import can point at the sheet's cell. */
   about?: { row: object; field: string };
@@ -10,6 +11,7 @@ const finding =
   (message: string, about?: Finding['about']): Finding => ({ level, message, about });
 
 export const error = finding('error');
+export const unfinished = finding('unfinished');
 export const warning = finding('warning');
 
 /** Each item with the one before it. */

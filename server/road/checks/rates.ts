@@ -7,8 +7,8 @@ import {
 } from '../../../contract/reference';
 import { inRoadOrder, toMetres } from '../../../src/domain/road/chainage';
 import { indexRates, inForceOn, rateKey, type RateHistory } from '../rateHistory';
-import { CLASS_NAMES, FARE_NAMES, FARES, rupees } from '../words';
-import { error, neighbours, repeats, warning, type Finding } from './finding';
+import { CLASS_NAMES, describeRate, FARE_NAMES, FARES, rupees } from '../words';
+import { error, neighbours, repeats, unfinished, warning, type Finding } from './finding';
 
 const ONE_WAY_PAIR_M = 5_000;
 
@@ -18,7 +18,7 @@ const listClasses = (classes: VehicleClass[]): string =>
     : classes.map((each) => CLASS_NAMES[each]).join(', ');
 
 function checkFares(row: Rate, plazaName: string): Finding[] {
-  const subject = `${plazaName}, ${CLASS_NAMES[row.vehicleClass]}, from ${row.effectiveFrom}`;
+  const subject = describeRate(row, plazaName);
   return FARES.flatMap((field) => {
     if (row[field] === 0) return warning(`${subject}: the ${FARE_NAMES[field]} fare is ₹0.`, { row, field });
     if (row[field] >= row.single) return [];
@@ -38,8 +38,8 @@ function checkEveryClass(row: Plaza, historyOf: RateHistory, today: string): Fin
   const about = { row, field: 'name' };
   if (unpriced.length > 0) {
     findings.push(
-      warning(
-        `${row.name} has no rate for ${listClasses(unpriced)}. The app will say "Rate unavailable".`,
+      error(
+        `${row.name} has no rate for ${listClasses(unpriced)}. Add one, with fares of 0 if it is free.`,
         about,
       ),
     );
@@ -76,6 +76,7 @@ function checkOneWayPairs(plazas: Plaza[], historyOf: RateHistory, today: string
 }
 
 export function checkRates({ plazas, rates }: Reference, today: string): Finding[] {
+  if (plazas.length > 0 && rates.length === 0) return [unfinished('The road has plazas but no rates yet.')];
   const names = new Map(plazas.map(({ id, name }) => [id, name]));
   const nameOf = ({ plazaId }: Rate): string => names.get(plazaId) ?? plazaId;
   const historyOf = indexRates(rates);

@@ -2,7 +2,7 @@ import { VEHICLE_CLASSES, type Reference, type Segment } from '../../../contract
 import { inRoadOrder, toKm, toMetres } from '../../../src/domain/road/chainage';
 import { stretchOf } from '../../../src/domain/road/segments';
 import { CLASS_NAMES } from '../words';
-import { error, warning, type Finding } from './finding';
+import { error, unfinished, warning, type Finding } from './finding';
 
 const between = (lowM: number, highM: number): string => `from km ${toKm(lowM)} to km ${toKm(highM)}`;
 
@@ -55,8 +55,7 @@ function checkSpeeds(row: Segment): Finding[] {
 }
 
 export function checkSegments(road: Reference): Finding[] {
-  // A road is often built sheet by sheet, and its tolls are right without segments.
   if (road.segments.length === 0)
-    return [warning('There are no segments, so no journey times or speed alerts.')];
+    return [unfinished('The road has no segments yet, so no journey has a time.')];
   return [...checkCover(road), ...road.segments.flatMap(checkSpeeds)];
 }

@@ -1,0 +1,29 @@
+export type CellValue = string | number | boolean;
+
+/** What is wrong with one cell. Whoever reads the sheet adds the file, row and column. */
+export class CellError extends Error {}
+
+const QUOTED_LENGTH = 60;
+
+/** A cell's text, short and on one line, for a message. */
+export function quoted(text: string): string {
+  const line = text.replace(/[\s\p{Cc}]+/gu, ' ');
+  return `"${line.length > QUOTED_LENGTH ? `${line.slice(0, QUOTED_LENGTH)}…` : line}"`;
+}
+
+/** Letters and digits alone, so that case, spacing and punctuation do not matter. */
+export const spelling = (text: string): string =>
+  text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{M}\p{N}]/gu, '');
+
+const DEVANAGARI_ZERO = 0x966;
+
+/** Lower case, with plain spaces, dashes and digits. */
+export const plainFigures = (text: string): string =>
+  text
+    .replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - DEVANAGARI_ZERO))
+    .replace(/[\p{Pd}−]/gu, '-')
+    .replace(/\s+/g, ' ')
+    .toLowerCase();

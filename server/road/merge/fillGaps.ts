@@ -1,0 +1,47 @@
+import { spelling } from '../cells/cell';
+import type { SheetRow } from '../sheets/readSheet';
+
+const withValue = (row: SheetRow, field: string, value: string | number): SheetRow => ({
+  ...row,
+  values: { ...row.values, [field]: value },
+});
+
+const slug = (name: string): string =>
+  name
+    .toLowerCase()
+    .match(/[\p{L}\p{M}\p{N}]+/gu)
+    ?.join('-') ?? 'place';
+
+/** A place without an id keeps the one stored under its name, since phones' saved trips hold it, or gets a new one. */
+export function withIds(rows: SheetRow[], stored: readonly { id: string; name: string }[]): SheetRow[] {
+  const stated = new Set(rows.map(({ values }) => values.id));
+  const taken = new Set([...stated, ...stored.map(({ id }) => id)]);
+  const unclaimed = new Map<string, string[]>();
+  for (const { id, name } of stored) {
+    if (!stated.has(id)) unclaimed.set(spelling(name), [...(unclaimed.get(spelling(name)) ?? []), id]);
+  }
+  const uses = new Map<string, number>();
+  const newId = (stem: string): string => {
+    let id = stem;
+    while (taken.has(id)) {
+      const count = (uses.get(stem) ?? 1) + 1;
+      uses.set(stem, count);
+      id = `${stem}-${count}`;
+    }
+    taken.add(id);
+    return id;
+  };
+  return rows.map((row) => {
+    const { id, name } = row.values;
+    if (id !== undefined || typeof name !== 'string') return row;
+    return withValue(row, 'id', unclaimed.get(spelling(name))?.shift() ?? newId(slug(name)));
+  });
+}
+
+/** Unless every interchange states its order, they are all numbered by km. */
+export function withOrder(rows: SheetRow[]): SheetRow[] {
+  if (rows.every(({ values }) => values.order !== undefined)) return rows;
+  return [...rows]
+    .sort((a, b) => Number(a.values.chainageKm) - Number(b.values.chainageKm))
+    .map((row, index) => withValue(row, 'order', index + 1));
+}
