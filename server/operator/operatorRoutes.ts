@@ -1,17 +1,78 @@
-import { Hono } from 'hono';
+import { Hono, type Context } from 'hono';
+import { HTTPException } from 'hono/http-exception';
+import { secureHeaders } from 'hono/secure-headers';
 import { timingSafeEqual } from 'hono/utils/buffer';
-import { refusal } from '../standIn/refusal';
+import * as v from 'valibot';
+import { photoReply } from '../standIn/apiRoutes';
+import { parseOrRefuse, refusal } from '../standIn/refusal';
 import type { StandInState } from '../standIn/StandInState';
+import { changeFaults, changeStatus } from './changes';
+import type { LinkTo } from './html';
 import { operatorApi } from './operatorApi';
+import { operatorPage } from './operatorPage';
+
+const PageSchema = v.fallback(v.pipe(v.string(), v.regex(/^[1-9]\d{0,6}$/), v.transform(Number)), 1);
+const FormSchema = v.record(v.string(), v.string());
+
+// The page runs no script. These headers also keep its address, which holds the token, out of Referer.
+const lockedDown = secureHeaders({
+  strictTransportSecurity: false,
+  contentSecurityPolicy: {
+    defaultSrc: ["'none'"],
+    imgSrc: ["'self'", 'data:'],
+    styleSrc: ["'unsafe-inline'"],
+    formAction: ["'self'"],
+  },
+});
+
+const formFields = async (c: Context): Promise<Record<string, string>> =>
+  parseOrRefuse(FormSchema, await c.req.parseBody());
 
 /** Everything under /operator. The token comes as `?token=` or as a bearer token. */
 export function operatorRoutes(state: StandInState, token: string): Hono {
+  function whereReading(c: Context): { page: number; linkTo: LinkTo } {
+    const page = v.parse(PageSchema, c.req.query('page'));
+    const linkTo: LinkTo = (path, toPage = page) =>
+      `/operator${path}?token=${encodeURIComponent(token)}${toPage > 1 ? `&page=${toPage}` : ''}`;
+    return { page, linkTo };
+  }
+
   return new Hono()
-    .use(async (c, next) => {
+    .use(lockedDown, async (c, next) => {
       const given = c.req.query('token') ?? c.req.header('Authorization')?.replace(/^Bearer /i, '') ?? '';
       if (await timingSafeEqual(token, given)) return next();
       c.header('WWW-Authenticate', 'Bearer');
       throw refusal(401, 'This needs the operator token. Open the operator URL that the demo printed.');
     })
-    .route('/api', operatorApi(state));
+
+    .route('/api', operatorApi(state))
+
+    .get('/', (c) => c.html(operatorPage(state, whereReading(c))))
+
+    .get('/incidents/:id/photos/:position', (c) => photoReply(c, state.incidents, c.req.param()))
+
+    .post('/incidents/:id/status', async (c) => {
+      const id = c.req.param('id');
+      const { status = '', note = '' } = await formFields(c);
+      try {
+        changeStatus(state, id, { status, note });
+      } catch (error) {
+        if (!(error instanceof HTTPException)) throw error;
+        const refused = { id, status, note, message: error.message };
+        return c.html(operatorPage(state, { ...whereReading(c), refused }), error.status);
+      }
+      return c.redirect(`${whereReading(c).linkTo('')}#report-${id}`, 303);
+    })
+
+    .post('/faults', async (c) => {
+      const { mode, only, delayMs, retryAfterSeconds, bare } = await formFields(c);
+      changeFaults(state, {
+        mode,
+        only,
+        delayMs: delayMs ? Number(delayMs) : undefined,
+        retryAfterSeconds: retryAfterSeconds ? Number(retryAfterSeconds) : undefined,
+        bare: bare !== undefined,
+      });
+      return c.redirect(whereReading(c).linkTo(''), 303);
+    });
 }

@@ -1,0 +1,18 @@
+// Puts the web build into a package. npm also runs `prepare` after each install in a checkout, which needs none.
+const { execSync } = require('node:child_process');
+const { realpathSync } = require('node:fs');
+const { join } = require('node:path');
+
+const project = join(__dirname, '..');
+const { npm_command: command, npm_config_local_prefix: installingInto = project } = process.env;
+
+const isPacking = command === 'pack' || command === 'publish';
+// An install from git never runs `prepack`. It shows only in that npm is working for another folder.
+const isDependency = realpathSync(installingInto) !== realpathSync(project);
+
+if (isPacking || isDependency) {
+  execSync('npm run --silent --no-global build:web', {
+    cwd: project,
+    stdio: ['ignore', process.stderr, process.stderr],
+  });
+}

@@ -1,0 +1,70 @@
+import { html } from 'hono/html';
+import {
+  FAULT_MODES,
+  FAULT_TARGETS,
+  MAX_DELAY_MS,
+  MAX_RETRY_AFTER_SECONDS,
+  type Faults,
+} from '../standIn/faults';
+import { selectOptions, type Html, type LinkTo } from './html';
+
+const MODE_NAMES: Record<Faults['mode'], string> = {
+  none: 'None',
+  drop: 'Drop the connection',
+  hang: 'Never answer',
+  error: 'Server error (500)',
+  'lose-reply': 'Store, then lose the reply',
+  html: 'Wi-Fi sign-in page (200)',
+  'cut-off': 'Cut-off JSON (200)',
+  refuse: 'Refuse (422)',
+  'rate-limit': 'Too many requests (429)',
+};
+const TARGET_NAMES: Record<Faults['only'], string> = {
+  all: 'Every call',
+  reads: 'Reads',
+  reports: 'New reports',
+  photos: 'Photo uploads',
+};
+
+/** Folded away unless a switch is on, so that a forgotten fault is seen. */
+export function faultsForm(faults: Faults, linkTo: LinkTo): Html {
+  const { mode, only, delayMs, retryAfterSeconds, bare } = faults;
+  const isOn = mode !== 'none' || delayMs > 0 || bare;
+  return html`<details ${isOn && 'open'}>
+    <summary>Fault switches: ${isOn ? 'on' : 'off'}</summary>
+    <form method="post" action="${linkTo('/faults')}">
+      <div class="field">
+        <label for="mode">Fault</label>
+        <select id="mode" name="mode">
+          ${selectOptions(FAULT_MODES, MODE_NAMES, mode)}
+        </select>
+      </div>
+      <div class="field">
+        <label for="only">Applies to</label>
+        <select id="only" name="only">
+          ${selectOptions(FAULT_TARGETS, TARGET_NAMES, only)}
+        </select>
+      </div>
+      <div class="field">
+        <label for="delay">Delay (ms)</label>
+        <input id="delay" name="delayMs" type="number" min="0" max="${MAX_DELAY_MS}" value="${delayMs}" />
+      </div>
+      <div class="field">
+        <label for="retry">Retry-After on 429 (s)</label>
+        <input
+          id="retry"
+          name="retryAfterSeconds"
+          type="number"
+          min="0"
+          max="${MAX_RETRY_AFTER_SECONDS}"
+          value="${retryAfterSeconds}"
+        />
+      </div>
+      <label class="tick">
+        <input type="checkbox" name="bare" ${bare && 'checked'} />
+        Bare backend: only the four required calls and their fields
+      </label>
+      <button>Set switches</button>
+    </form>
+  </details>`;
+}
