@@ -4,7 +4,8 @@ const { realpathSync } = require('node:fs');
 const { join } = require('node:path');
 
 const project = join(__dirname, '..');
-const { npm_command: command, npm_config_local_prefix: installingInto = project } = process.env;
+const command = process.env.npm_command;
+const installingInto = process.env.npm_config_local_prefix ?? project;
 
 const isPacking = command === 'pack' || command === 'publish';
 // An install from git never runs `prepack`. It shows only in that npm is working for another folder.

@@ -1,0 +1,66 @@
+import * as v from 'valibot';
+import { MAX_REFERENCE_BYTES } from '../../contract/limits';
+import {
+  PHOTO_UPLOAD_FEATURE,
+  ReferenceReplySchema,
+  ReferenceSchema,
+  type Reference,
+} from '../../contract/reference';
+import { checkRoad } from '../road/checkRoad';
+import type { Backend } from './Backend';
+import type { Say } from './Findings';
+import { jsonOf, misfit, readAs, sayHowItArrived } from './replies';
+
+const ROAD_FAULTS_SHOWN = 10;
+
+export const takesPhotosSingly = (road: Reference): boolean =>
+  road.features?.includes(PHOTO_UPLOAD_FEATURE) ?? false;
+
+function sayOptionalParts(say: Say, road: Reference): void {
+  const parts = Object.entries({
+    name: road.name,
+    attribution: road.attribution,
+    towards: road.towards,
+    line: road.line,
+    monthlyTripCap: road.monthlyTripCap,
+    annualPass: road.annualPass,
+    'plaza directions': road.plazas.some(({ direction }) => direction),
+    'Hindi names': road.interchanges.some(({ nameHi }) => nameHi),
+    [PHOTO_UPLOAD_FEATURE]: takesPhotosSingly(road),
+  });
+  const namesWhere = (isPresent: boolean): string =>
+    parts.flatMap(([name, value]) => (Boolean(value) === isPresent ? [name] : [])).join(', ') || 'none';
+  say('note', `Optional parts present: ${namesWhere(true)}.`);
+  say('note', `Optional parts absent: ${namesWhere(false)}.`);
+}
+
+function sayRoadFaults(say: Say, verdict: 'FAIL' | 'WARN', faults: string[]): void {
+  for (const fault of faults.slice(0, ROAD_FAULTS_SHOWN)) say(verdict, fault);
+  if (faults.length > ROAD_FAULTS_SHOWN) {
+    const others = faults.length - ROAD_FAULTS_SHOWN;
+    say(verdict, `And ${others} more. Save the reply and run "expressway road check" on it.`);
+  }
+}
+
+/** Gives the road as the app would read it. */
+export async function checkReference(say: Say, backend: Backend): Promise<Reference> {
+  const reply = await backend.call('/reference', { maxBytes: MAX_REFERENCE_BYTES });
+  const json = jsonOf(reply);
+  sayHowItArrived(say, reply);
+  const road = readAs(ReferenceReplySchema, json);
+  say(
+    'ok',
+    `The app reads ${road.interchanges.length} interchanges, ${road.plazas.length} plazas and ${road.rates.length} rates.`,
+  );
+
+  const badRates = misfit(v.pick(ReferenceSchema, ['rates']), json);
+  if (badRates) say('FAIL', `The app shows no toll where a rate is bad: ${badRates}`);
+  const badRows = misfit(v.pick(ReferenceSchema, ['amenities', 'contacts']), json);
+  if (badRows) say('WARN', `The app leaves out what it cannot read: ${badRows}`);
+
+  const { errors, warnings } = checkRoad(road);
+  sayRoadFaults(say, 'FAIL', errors);
+  sayRoadFaults(say, 'WARN', warnings);
+  sayOptionalParts(say, road);
+  return road;
+}
