@@ -1,0 +1,197 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { getRequestListener } from '@hono/node-server';
+import { Hono } from 'hono';
+import { startStandIn } from '../../../testing/standIn';
+import { expressway } from '../../demo/__tests__/expressway';
+import { DEFAULT_ROAD_PATH, readRoadFile } from '../../road/roadFile';
+import { jpeg } from '../../standIn/__tests__/asPhone';
+import { checkBackend } from '../checkBackend';
+
+const road = readRoadFile(DEFAULT_ROAD_PATH);
+const textsOf = (findings, wanted) =>
+  findings.filter(({ verdict }) => verdict === wanted).map(({ text }) => text);
+
+describe('the command, against the stand-in', () => {
+  let standIn;
+  beforeEach(async () => {
+    standIn = await startStandIn();
+    const { id } = await standIn.addIncident({ callbackPhone: '9000000000', photos: [await jpeg()] });
+    await standIn.setStatus(id, 'ACKNOWLEDGED', 'Seen');
+  });
+  afterEach(() => standIn.stop());
+
+  const check = (...flags) => expressway(['check-backend', `${standIn.apiUrl}/`, ...flags]).ended;
+
+  it('passes it, and posts nothing', async () => {
+    const { code, stdout } = await check();
+    expect([code, stdout]).toEqual([0, expect.stringContaining('Failures: 0. Warnings: 1.')]);
+    expect(stdout).toMatch(/"since" is honoured[^]*is an image/);
+    expect(await standIn.incidents()).toHaveLength(1);
+  });
+
+  it('with --write, leaves one report that is marked as a test', async () => {
+    const { code, stdout } = await check('--write');
+    expect([code, stdout]).toEqual([0, expect.stringContaining('Failures: 0. Warnings: 1.')]);
+    const added = (await standIn.incidents()).slice(0, -1);
+    expect(added).toMatchObject([
+      { description: expect.stringMatching(/^TEST /), photoUrls: [expect.any(String)] },
+    ]);
+  });
+
+  it('passes the bare one, and says what it lacks', async () => {
+    await standIn.setFaults({ bare: true });
+    const { code, stdout } = await check('--write');
+    expect(code).toBe(0);
+    expect(stdout).toMatch(
+      /Optional parts present: none[^]*Optional, and absent[^]*Idempotency-Key is ignored/,
+    );
+    expect(stdout).toContain('The photo is listed once.');
+  });
+
+  it.each([
+    ['error', 'Answered 500'],
+    ['html', 'not JSON'],
+    ['cut-off', 'not JSON'],
+    ['drop', 'The connection failed'],
+  ])('exits 1 on the fault %s', async (mode, reason) => {
+    await standIn.setFaults({ mode, only: 'reads' });
+    const { code, stdout } = await check('--write');
+    expect([code, stdout]).toEqual([
+      1,
+      expect.stringMatching(new RegExp(`FAIL +GET /reference .*${reason}`)),
+    ]);
+    expect(await standIn.incidents()).toHaveLength(1);
+  });
+
+  it('gives up on a server that never answers', async () => {
+    await standIn.setFaults({ mode: 'hang' });
+    const findings = await checkBackend(new URL(standIn.apiUrl), { timeoutMs: 50 });
+    expect(textsOf(findings, 'FAIL')[0]).toBe('No whole reply within 0.05 s, when the app gives up.');
+  });
+
+  it('refuses what is not an http URL', async () => {
+    const { code, stderr } = await expressway(['check-backend', 'my backend']).ended;
+    expect([code, stderr]).toEqual([1, expect.stringContaining('Give the URL')]);
+  });
+});
+
+describe('a server that is wrong on purpose', () => {
+  const SOUND = {
+    reference: road,
+    publish: (incident) => incident,
+    feed: (incidents, since) =>
+      incidents.filter(({ createdAt }) => Date.parse(createdAt) >= Date.parse(since)),
+    detail: (incident) => incident,
+    store: (form) => ({ description: form.description }),
+    receipt: (incident) => incident,
+    notices: [],
+    cacheControl: 'no-store',
+  };
+
+  function smallBackend({ reference, publish, feed, detail, store, receipt, notices, cacheControl }) {
+    const createdAt = new Date(Date.now() - 3_600_000).toISOString();
+    const old = {
+      id: 'a/1',
+      ref: 'R1',
+      type: 'FIRE',
+      lat: 12,
+      lng: 77,
+      status: 'SUBMITTED',
+      createdAt,
+      updatedAt: createdAt,
+    };
+    const incidents = new Map([[old.id, old]]);
+    return new Hono()
+      .get('/reference', (c) => c.json(reference))
+      .get('/notices', (c) => c.json(notices))
+      .get('/incidents', (c) =>
+        c.json(feed([...incidents.values()].map(publish), c.req.query('since')), 200, {
+          'Cache-Control': cacheControl,
+        }),
+      )
+      .get('/incidents/:id', (c) => {
+        const incident = incidents.get(c.req.param('id'));
+        return incident ? c.json(detail(publish(incident))) : c.notFound();
+      })
+      .post('/incidents', async (c) => {
+        const id = c.req.header('Idempotency-Key');
+        incidents.set(id, { ...old, id, photoUrls: ['/photo.jpg'], ...store(await c.req.parseBody()) });
+        return c.json(receipt(incidents.get(id)));
+      });
+  }
+
+  async function findingsWith(flaw) {
+    const server = createServer(
+      getRequestListener(smallBackend({ ...SOUND, ...flaw }).fetch, { overrideGlobalObjects: false }),
+    );
+    await once(server.listen(0, '127.0.0.1'), 'listening');
+    try {
+      return await checkBackend(new URL(`http://127.0.0.1:${server.address().port}`), { write: true });
+    } finally {
+      server.close();
+      server.closeAllConnections();
+    }
+  }
+
+  const publishing = (fields) => ({ publish: (incident) => ({ ...incident, ...fields }) });
+  const serving = (fields) => ({ reference: { ...road, ...fields } });
+
+  it('passes with no flaw', async () => {
+    const findings = await findingsWith({});
+    expect([...textsOf(findings, 'FAIL'), ...textsOf(findings, 'WARN')]).toEqual([
+      expect.stringContaining('Plain http'),
+    ]);
+  });
+
+  it.each([
+    ['version is missing', serving({ version: undefined })],
+    ['over the limit of 1.5 MB', serving({ attribution: 'x'.repeat(1_500_000) })],
+    ['rates.0.single', serving({ rates: [{ ...road.rates[0], single: '165' }] })],
+    ['segment', serving({ segments: [] })],
+    ['Anyone can read installId', publishing({ installId: 'abc' })],
+    [
+      'Anyone can read callback_phone',
+      { detail: (incident) => ({ ...incident, by: { callback_phone: '9000000000' } }) },
+    ],
+    ['0.createdAt: Not an ISO 8601 time', publishing({ createdAt: new Date().toUTCString() })],
+    ['The app cannot read it: the reply', { feed: (incidents) => ({ incidents }) }],
+    ['"since" is ignored', { feed: (incidents) => incidents }],
+    ['"since" hides R1', { feed: (incidents, since) => SOUND.feed(incidents, since.replace('Z', '-05:30')) }],
+    ['but got other', { detail: (incident) => ({ ...incident, id: 'other' }) }],
+    ['Answered 404', publishing({ photoUrls: ['/gone.jpg'] })],
+    ['ref is missing', { receipt: ({ id, status }) => ({ id, status }) }],
+    ['blank chainage came back as 0', { store: (form) => ({ ...SOUND.store(form), chainageKm: 0 }) }],
+    [
+      'Hindi text came back as',
+      { store: ({ description }) => ({ description: Buffer.from(description).toString('latin1') }) },
+    ],
+  ])('fails with: %s', async (text, flaw) => {
+    expect(textsOf(await findingsWith(flaw), 'FAIL')).toContainEqual(expect.stringContaining(text));
+  });
+
+  it.each([
+    ['amenities.0.category', serving({ amenities: [{ ...road.amenities[0], category: 'SPA' }] })],
+    ['neutrally', publishing({ type: 'FLOOD' })],
+    ['timeline is empty', publishing({ status: 'RESOLVED' })],
+    ['no-store', { cacheControl: 'max-age=3600' }],
+    ['drops notices', { notices: [{ id: 'fog' }] }],
+    ['should answer 404', { notices: {} }],
+    ['and 0 are listed', publishing({ photoUrls: [] })],
+  ])('only warns with: %s', async (text, flaw) => {
+    const findings = await findingsWith(flaw);
+    expect(textsOf(findings, 'FAIL')).toEqual([]);
+    expect(textsOf(findings, 'WARN')).toContainEqual(expect.stringContaining(text));
+  });
+
+  it('says what an empty feed leaves unchecked', async () => {
+    expect(textsOf(await findingsWith({ feed: () => [] }), 'note')).toContainEqual(
+      expect.stringContaining('unchecked'),
+    );
+  });
+
+  it('prints a server’s control characters as spaces', async () => {
+    const findings = await findingsWith(publishing({ ref: 'R1\n\u001b[2Jok' }));
+    expect(textsOf(findings, 'ok')).toContain('The app reads R1 [2Jok.');
+  });
+});
