@@ -1,12 +1,12 @@
 import type { Plaza } from '../../contract/reference';
-import { spelling } from './cells/cell';
+import { oneLine, spelling } from './cells/cell';
 
 const looseName = (text: string): string => spelling(text).replace(/(toll|fee)?plaza$/, '');
 
 /** From the strictest way to name a plaza to the loosest. */
 const WAYS: { ofPlaza: (plaza: Plaza) => string; simplify: (text: string) => string }[] = [
-  { ofPlaza: ({ id }) => id, simplify: (text) => text.trim() },
-  { ofPlaza: ({ name }) => name, simplify: (text) => text.trim() },
+  { ofPlaza: ({ id }) => id, simplify: oneLine },
+  { ofPlaza: ({ name }) => name, simplify: oneLine },
   { ofPlaza: ({ name }) => name, simplify: looseName },
   { ofPlaza: ({ id }) => id, simplify: looseName },
   { ofPlaza: ({ nameHi }) => nameHi ?? '', simplify: looseName },

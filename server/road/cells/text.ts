@@ -17,11 +17,6 @@ export function readHindi(text: string): string {
 
 export function readPhone(text: string): string {
   const phone = plainFigures(text).replace(/^(\d+)\.0+$/, '$1');
-  if (/^[\d.,]+e\+?\d+$/.test(phone)) {
-    throw new CellError(
-      `${quoted(text)} is a number that the spreadsheet shortened. Format the column as text and retype it.`,
-    );
-  }
   const digits = phone.replace(/\D/g, '').length;
   if (/^\(?\+?[\d ()-]+$/.test(phone) && digits >= 3 && digits <= 15) return phone;
   throw new CellError(`${quoted(text)} is not one phone number.`);

@@ -1,7 +1,7 @@
 import { describeSource, type ImportLog } from '../importLog';
 import type { SheetRow } from '../sheets/readSheet';
 
-/** Logs each row that repeats an earlier one's key, and leaves it out. So it does with a row whose key is unreadable. */
+/** The rows by key. A repeat is logged as an error; a row whose key was unreadable has been logged already. */
 export function firstOfEach(
   rows: SheetRow[],
   key: { field: string; name: string; of: (row: SheetRow) => string | undefined },

@@ -1,4 +1,4 @@
-import { quoted, type CellValue } from '../cells/cell';
+import { oneLine, quoted, type CellValue } from '../cells/cell';
 import { fieldOf, withField } from '../sheets/fields';
 import type { SheetKind } from '../sheets/kinds';
 import type { SheetRow } from '../sheets/readSheet';
@@ -6,9 +6,9 @@ import type { SheetRow } from '../sheets/readSheet';
 const shown = (value: CellValue | undefined): string =>
   value === undefined ? 'blank' : typeof value === 'string' ? quoted(value) : String(value);
 
-/** A sheet cannot show spaces at the ends of a text, nor tell empty from absent, so neither is a change. */
+/** A sheet keeps neither spacing nor the difference between empty and absent, so those are no change. */
 const asInSheet = (value: CellValue | undefined): CellValue | undefined =>
-  typeof value === 'string' ? value.trim() || undefined : value;
+  typeof value === 'string' ? oneLine(value) || undefined : value;
 
 /** Lays a sheet's values over a stored row, which keeps every field that the sheet has no column for. */
 export function updateRow<T extends object>(

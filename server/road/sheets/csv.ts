@@ -1,6 +1,6 @@
 import { CsvError, parse, type Options } from 'csv-parse/sync';
 import { stringify } from 'csv-stringify/sync';
-import type { CellValue } from '../cells/cell';
+import { oneLine, type CellValue } from '../cells/cell';
 import { InputError } from '../importLog';
 
 export interface GridRow {
@@ -10,15 +10,14 @@ export interface GridRow {
 }
 
 /** What a spreadsheet would run as a formula, and the apostrophe that prevents it. */
-const FORMULA = /^(\s*[=+\-@＝＋－＠']|[\t\r])/;
+const FORMULA = /^([\s\p{Cc}\u200B]*[=+\-@＝＋－＠']|[\t\r])/u;
 /** Figures that a spreadsheet would alter: it drops a leading 0, shortens long numbers, and turns 1-2 into a date. */
 const FRAGILE_FIGURE = /^(0\d+|\d{12,}|\d\d?[-/:]\d\d?|\d+e\d+)$/i;
 
 const keepAsText = (text: string): string =>
   FORMULA.test(text) || FRAGILE_FIGURE.test(text) ? `'${text}` : text;
 
-const ZERO_WIDTH_EDGES = /^\u200B+|\u200B+$/g;
-const tidy = (cell: string): string => cell.replace(ZERO_WIDTH_EDGES, '').trim().replace(/^'/, '').trim();
+const tidy = (cell: string): string => oneLine(cell).replace(/^' ?/, '');
 
 /** The rows that hold anything. */
 export function parseGrid(text: string, options: Options): GridRow[] {
@@ -30,7 +29,7 @@ export function parseGrid(text: string, options: Options): GridRow[] {
       relax_column_count: true,
       relax_quotes: true,
       skip_empty_lines: true,
-      ltrim: true,
+      trim: true,
       on_record(record: string[], { records, empty_lines }) {
         const cells = record.map(tidy);
         if (cells.some(Boolean)) rows.push({ number: records + empty_lines, cells });

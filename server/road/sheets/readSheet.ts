@@ -24,6 +24,7 @@ const HEADER_WITHIN_ROWS = 30;
 const MAX_CELL_LENGTH = 1_000;
 /** What people put in a cell to say that it has no value. */
 const NO_VALUE = /^(-+|–|—|n\.?\/?a\.?|nil|null|none)$/i;
+const SCIENTIFIC = /^-?\d([.,]\d+)?E[+-]\d+$/;
 
 function findHeader(text: string): FoundHeader {
   // A title can hold any separator, so the right one is whichever reveals the headings.
@@ -62,6 +63,11 @@ function readCell(column: Column, text: string): CellValue | undefined {
   if (text === '') throw new CellError('The cell is blank, and needs a value.');
   if (text.length > MAX_CELL_LENGTH)
     throw new CellError(`The cell is over ${MAX_CELL_LENGTH} characters long.`);
+  if (SCIENTIFIC.test(text)) {
+    throw new CellError(
+      `${quoted(text)} is in scientific notation, which can lose digits. Format the column as text and retype it.`,
+    );
+  }
   return column.read(text);
 }
 
@@ -78,39 +84,44 @@ function shapeFault({ cells }: GridRow, header: FoundHeader): string | undefined
   return undefined;
 }
 
+function readRow(file: string, row: GridRow, header: FoundHeader, log: ImportLog): SheetRow {
+  const { number, cells } = row;
+  const values: SheetRow['values'] = {};
+  const sourceOf = (field: string): Source => ({
+    file,
+    row: number,
+    column: header.cells[header.columns.findIndex((column) => column?.field === field)],
+  });
+  const fault = shapeFault(row, header);
+  if (fault) {
+    log.errors.push({ source: { file, row: number }, message: fault });
+    return { values, sourceOf };
+  }
+  header.columns.forEach((column, index) => {
+    if (!column) return;
+    try {
+      values[column.field] = readCell(column, cells[index] ?? '');
+    } catch (error) {
+      if (!(error instanceof CellError)) throw error;
+      log.errors.push({ source: sourceOf(column.field), message: error.message });
+    }
+  });
+  return { values, sourceOf };
+}
+
 /** Reads every cell that it can, and logs the rest. Throws an InputError when the text is not a sheet at all. */
 export function readSheet(file: string, text: string, log: ImportLog): Sheet {
   const header = findHeader(text);
-  const headings = header.cells.map((heading) => heading.replace(/\s+/g, ' '));
-  const headingOf = new Map(header.columns.map((column, index) => [column?.field, headings[index]]));
-  const unread = headings.filter((heading, index) => heading && !header.columns[index]);
+  const unread = header.cells.filter((heading, index) => heading && !header.columns[index]);
   if (unread.length > 0) {
     const message = `Not read, since the ${header.kind.name} sheet has no such column: ${unread.map(quoted).join(', ')}.`;
     log.warnings.push({ source: { file, row: header.number }, message });
   }
 
-  const rows: SheetRow[] = [];
-  for (const row of parseGrid(text, { delimiter: header.delimiter })) {
-    const repeatsHeader = header.cells.every((heading, index) => heading === row.cells[index]);
-    if (row.number < header.number || repeatsHeader) continue;
-    const fault = shapeFault(row, header);
-    if (fault) {
-      log.errors.push({ source: { file, row: row.number }, message: fault });
-      continue;
-    }
-    const { number } = row;
-    const sourceOf = (field: string): Source => ({ file, row: number, column: headingOf.get(field) });
-    const values: SheetRow['values'] = {};
-    header.columns.forEach((column, index) => {
-      if (!column) return;
-      try {
-        values[column.field] = readCell(column, row.cells[index] ?? '');
-      } catch (error) {
-        if (!(error instanceof CellError)) throw error;
-        log.errors.push({ source: sourceOf(column.field), message: error.message });
-      }
-    });
-    rows.push({ values, sourceOf });
-  }
+  const repeatsHeader = ({ cells }: GridRow): boolean =>
+    header.cells.every((heading, index) => heading === cells[index]);
+  const rows = parseGrid(text, { delimiter: header.delimiter })
+    .filter((row) => row.number > header.number && !repeatsHeader(row))
+    .map((row) => readRow(file, row, header, log));
   return { file, kind: header.kind, rows };
 }

@@ -1,0 +1,118 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { parse } from 'csv-parse/sync';
+import fc from 'fast-check';
+import { AMENITY_CATEGORIES, SIDES, VEHICLE_CLASSES } from '../../../contract/reference';
+import { oneLine } from '../cells/cell';
+import { exportRoad } from '../exportRoad';
+import { readRoadFile } from '../roadFile';
+import { RATES_HEADER, REAL_ROAD_PATH, shippedRoad, testOnRealRoad, workspace } from './workspace';
+
+const SEEDED = { seed: 275, numRuns: 60 };
+
+function exported(road) {
+  const place = workspace(road);
+  const files = exportRoad(readRoadFile(place.roadFile), path.join(place.folder, 'sheets'));
+  return {
+    ...place,
+    files,
+    sheet: (name) => fs.readFileSync(path.join(place.folder, 'sheets', name), 'utf8'),
+  };
+}
+
+function expectNoChange(road) {
+  const place = exported(road);
+  const before = place.text();
+  expect(place.importFiles(place.files)).toMatchObject({ errors: [], changes: [], version: road.version });
+  expect(place.text()).toBe(before);
+}
+
+function rebuilt(road) {
+  const fresh = workspace(null);
+  expect(fresh.importFiles(exported(road).files).errors).toEqual([]);
+  return fresh.road();
+}
+
+const awkwardText = fc
+  .string({ unit: fc.constantFrom(...`=+-@'",;\t\n 01aB.मि₹`), minLength: 1, maxLength: 8 })
+  .filter((text) => /[\p{L}\p{N}]/u.test(text));
+
+const roadsNamedWith = (text) =>
+  fc
+    .record({
+      name: text,
+      plazaNames: fc.tuple(text, text, fc.constantFrom('kaniminike', 'Gananguru', 'NA')),
+      direction: fc.constantFrom('UP', 'BOTH', undefined),
+      paise: fc.nat(99_999_999),
+      amenities: fc.array(
+        fc.record({
+          name: text,
+          nameHi: fc.option(text, { nil: undefined }),
+          category: fc.constantFrom(...AMENITY_CATEGORIES),
+          side: fc.constantFrom(...SIDES),
+          chainageKm: fc.integer({ min: -2_000, max: 140_000 }).map((metres) => metres / 1000),
+          lat: fc.double({ min: 12.3, max: 12.9, noNaN: true }),
+          lng: fc.double({ min: 76.6, max: 77.5, noNaN: true }),
+          phone: fc.constantFrom('112', '+91 90000 00000', '09000000000', undefined),
+        }),
+        { maxLength: 4 },
+      ),
+      limited: fc.subarray([...VEHICLE_CLASSES]),
+    })
+    .map(({ name, plazaNames, direction, paise, amenities, limited }) => {
+      const road = shippedRoad();
+      road.name = road.towards.UP = road.interchanges[1].name = road.contacts[0].label = name;
+      road.plazas.forEach((plaza, index) => Object.assign(plaza, { name: plazaNames[index], direction }));
+      road.rates[0].single = paise / 100;
+      road.amenities = amenities.map((amenity, index) => ({ ...amenity, id: `0${index}` }));
+      road.segments[0].speedLimitKmh = Object.fromEntries(limited.map((each) => [each, 80]));
+      return road;
+    });
+
+test('export then import changes nothing, whatever the names and figures', () => {
+  fc.assert(fc.property(roadsNamedWith(awkwardText), expectNoChange), SEEDED);
+});
+
+test('the sheets alone rebuild any road', () => {
+  fc.assert(
+    fc.property(roadsNamedWith(awkwardText.map(oneLine)), (road) => {
+      expect(rebuilt(road)).toEqual(road);
+    }),
+    SEEDED,
+  );
+});
+
+test('no cell can run as a formula', () => {
+  fc.assert(
+    fc.property(roadsNamedWith(awkwardText), (road) => {
+      const sheets = exported(road).files.filter((file) => file.endsWith('.csv'));
+      const cells = sheets.flatMap((file) => parse(fs.readFileSync(file), { bom: true }).flat());
+      expect(cells.filter((cell) => /^\s*[=+\-@]/.test(cell) && !/^-[\d.]+$/.test(cell))).toEqual([]);
+    }),
+    SEEDED,
+  );
+});
+
+test('nulls in a stored road are no change either', () => {
+  const road = { ...shippedRoad(), towardsHi: null, annualPass: null, line: null };
+  road.plazas[2].direction = road.amenities[0].phone = null;
+  expectNoChange(road);
+});
+
+test('sheets have the mark and line ends that Excel needs, and numbers keep a leading 0', () => {
+  const road = shippedRoad();
+  road.contacts[0].number = '09000000000';
+  const { sheet } = exported(road);
+  expect(sheet('rates.csv').split('\r\n', 2)).toEqual([
+    `\uFEFF${RATES_HEADER}`,
+    'Kaniminike,Car/Jeep/Van,180,265,5920,2026-04-01',
+  ]);
+  expect(sheet('plazas.csv')).toContain('कणिमिणिके');
+  expect(sheet('contacts.csv')).toContain(",'09000000000");
+});
+
+testOnRealRoad('the full real road survives export and import', () => {
+  const road = JSON.parse(fs.readFileSync(REAL_ROAD_PATH, 'utf8'));
+  expectNoChange(road);
+  expect(rebuilt(road)).toEqual({ ...road, format: 1 });
+});

@@ -1,0 +1,199 @@
+import { RATES_HEADER, shippedRoad, workspace } from './workspace';
+
+const APRIL_CAR = 'Kaniminike,Car/Jeep/Van,190,280,6200,01/04/2027';
+const APRIL_CAR_RATE = {
+  plazaId: 'kaniminike',
+  vehicleClass: 'CAR',
+  single: 190,
+  returnTrip: 280,
+  monthly: 6200,
+  effectiveFrom: '2027-04-01',
+};
+
+test("next April's rates join the earlier ones, with old fare, new fare and per cent", () => {
+  const place = workspace();
+  expect(place.importRates(APRIL_CAR)).toEqual({
+    errors: [],
+    warnings: [],
+    changes: [
+      'Added rate Kaniminike, Car/Jeep/Van, from 2027-04-01: Single ₹180 → ₹190 (+5.6%), Return ₹265 → ₹280 (+5.7%), Monthly ₹5,920 → ₹6,200 (+4.7%)',
+    ],
+    version: 2,
+  });
+  expect(place.road()).toEqual({
+    ...shippedRoad(),
+    version: 2,
+    rates: [...shippedRoad().rates, APRIL_CAR_RATE],
+  });
+});
+
+test('a row for a stored plaza, class and date corrects it', () => {
+  const place = workspace();
+  const { changes } = place.importRates('Kaniminike,Car,175,265,5920,2026-04-01');
+  expect(changes).toEqual([expect.stringMatching(/^Changed rate .*₹180 → ₹175 \(-2\.8%\)/)]);
+  const [first, ...rest] = shippedRoad().rates;
+  expect(place.road().rates).toEqual([{ ...first, single: 175 }, ...rest]);
+});
+
+test('importing a sheet again changes nothing, not even the version', () => {
+  const place = workspace();
+  place.importRates(APRIL_CAR);
+  const before = place.text();
+  expect(place.importRates(APRIL_CAR)).toMatchObject({ changes: [], version: 2 });
+  expect(place.text()).toBe(before);
+});
+
+test.each(['kaniminike', 'KANIMINIKE', 'Kaniminike Toll Plaza', 'कणिमिणिके'])(
+  'R4: the plaza may be %s',
+  (plaza) => {
+    const place = workspace();
+    place.importRates(APRIL_CAR.replace('Kaniminike', plaza));
+    expect(place.road().rates.at(-1)).toEqual(APRIL_CAR_RATE);
+  },
+);
+
+test('R4: a name that two plazas share is refused, and their ids work', () => {
+  const road = shippedRoad();
+  road.plazas[0].name = road.plazas[1].name = 'Bidadi';
+  const place = workspace(road);
+  expect(place.importRates(APRIL_CAR.replace('Kaniminike', 'Bidadi')).errors).toEqual([
+    'rates.csv, row 2, column Plaza: "Bidadi" names more than one plaza. Use an id: kaniminike, sheshagirihalli.',
+  ]);
+  expect(place.importRates(APRIL_CAR.replace('Kaniminike', 'kaniminike')).errors).toEqual([]);
+});
+
+test('R5: bad fares, an unknown plaza and a repeat all come at once with row and column, and nothing is written', () => {
+  const place = workspace();
+  const before = place.text();
+  const { errors } = place.importSheets({
+    'rates.csv': [
+      '"Fee rates,\nApril 2027"',
+      '',
+      RATES_HEADER,
+      'Kaniminike,Car,,280,6200,01/04/2027',
+      'Kaniminike,LCV,300,NA,9900,01/04/2027',
+      ',,,,,',
+      'Kaniminike,Bus/Truck,620,930,16+5,01/04/2027',
+      'Hosur,Car,190,280,6200,01/04/2027',
+      '',
+      'kaniminike,CAR,190,280,6200,1-Apr-2027',
+      'Gananguru,Car,180,270,5900,01/04/2027',
+    ],
+  });
+  expect(errors).toEqual([
+    expect.stringMatching(/^rates.csv, row 4, column Single: .*blank/),
+    expect.stringMatching(/^rates.csv, row 5, column Return: "NA"/),
+    expect.stringMatching(/^rates.csv, row 7, column Monthly: "16\+5"/),
+    expect.stringMatching(/^rates.csv, row 8, column Plaza: "Hosur" is an unknown plaza/),
+    expect.stringMatching(/^rates.csv, row 10, column Effective from: .*repeats.* row 4/),
+  ]);
+  expect(place.text()).toBe(before);
+});
+
+test.each([
+  ['a fare of 0', '190,280,0', /column Monthly: .* is ₹0/],
+  ['a return below the single', '220,210,6200', /column Return: .*₹210, is below the Single, ₹220/],
+  ['a rise over 25%', '226,280,6200', /column Single: .*rises by over 25%, ₹180 → ₹226 \(\+25\.6%\)/],
+  ['a fall over 25%', '190,280,620', /column Monthly: .*falls by over 25%/],
+])('R6: %s is imported, with a warning', (_, fares, warning) => {
+  const place = workspace();
+  const { warnings } = place.importRates(`Kaniminike,Car,${fares},01/04/2027`);
+  expect(warnings).toEqual([expect.stringMatching(warning)]);
+  expect(place.road().rates).toHaveLength(19);
+});
+
+test('R6: a rise of exactly 25% passes in silence', () => {
+  expect(workspace().importRates('Kaniminike,Car,225,280,6200,01/04/2027')).toMatchObject({
+    warnings: [],
+    version: 2,
+  });
+});
+
+test('1 April saved month first is read day first, with a warning', () => {
+  const { warnings } = workspace().importRates('Kaniminike,Car,190,280,6200,4/1/2027');
+  expect(warnings).toEqual([expect.stringMatching(/row 2, column Effective from: .*4 January/)]);
+});
+
+test.each([
+  ['a BOM', `\uFEFF${RATES_HEADER}\n${APRIL_CAR}`],
+  ['CRLF', `${RATES_HEADER}\r\n${APRIL_CAR}\r\n`],
+  ['semicolons', [RATES_HEADER.replaceAll(',', ';'), 'Kaniminike;Car;190,00;280;₹6,200;01.04.2027']],
+  ['tabs', `\t${RATES_HEADER}\n\t${APRIL_CAR}`.replaceAll(',', '\t')],
+  ['a title above the header', ['Rates; by plaza, and class', 'Plaza,Kaniminike', RATES_HEADER, APRIL_CAR]],
+  ['empty rows', ['', RATES_HEADER, '', ',,,,,', APRIL_CAR, ' ', ',,,,,']],
+  [
+    'reordered columns',
+    ['Effective from,Monthly,Return,Single,Vehicle class,Plaza', '1/4/27,6200,280,190,Car,Kaniminike'],
+  ],
+  ['spaces round cells', [RATES_HEADER, ' Kaniminike , Car , 190 , 280 , "6,200" , 01/04/2027 ']],
+  ['the header again on a second page', [RATES_HEADER, APRIL_CAR, RATES_HEADER]],
+  [
+    "NHAI's headings",
+    ['Toll Plaza,Type of vehicle,Single Journey (Rs.),Return Journey (₹),Monthly Pass,w.e.f.', APRIL_CAR],
+  ],
+])('R7: a sheet with %s gives the same result as a clean one', (_, sheet) => {
+  const [clean, saved] = [workspace(), workspace()];
+  expect(saved.importSheets({ 'rates.csv': sheet })).toEqual(clean.importRates(APRIL_CAR));
+  expect(saved.text()).toBe(clean.text());
+});
+
+test('an unknown column is named in a warning, since it may be a misspelt one', () => {
+  const result = workspace().importSheets({ 'rates.csv': [`S. No.,${RATES_HEADER}`, `1,${APRIL_CAR}`] });
+  expect(result).toMatchObject({
+    version: 2,
+    warnings: [expect.stringMatching(/row 1: Not read.*"S. No."/)],
+  });
+});
+
+test.each([
+  [
+    'an unquoted comma in a fare',
+    [RATES_HEADER, 'Kaniminike,Car,190,280,6,200,01/04/2027'],
+    /row 2: .*past the last heading/,
+  ],
+  [
+    'an unclosed quotation mark',
+    [RATES_HEADER, '', APRIL_CAR, '"Gananguru,Car', APRIL_CAR],
+    /row 4: A quotation mark/,
+  ],
+  ['a note under the table', [RATES_HEADER, APRIL_CAR, 'Source: NHAI'], /row 3: .*delete it if it is a note/],
+  [
+    'scientific notation',
+    [RATES_HEADER, APRIL_CAR.replace('6200', '6.2E+03')],
+    /column Monthly: .*scientific/,
+  ],
+  [
+    'a runaway cell',
+    [RATES_HEADER, APRIL_CAR.replace('190', '1'.repeat(2000))],
+    /column Single: .*over 1000 characters/,
+  ],
+  [
+    'a missing column',
+    ['Plaza,Vehicle class,Single,Return,Effective from'],
+    /row 1: This rates sheet has no Monthly column/,
+  ],
+  ['a doubled column', [`${RATES_HEADER},Single`], /more than one Single column/],
+  ['no header', [APRIL_CAR], /No header row/],
+  ['no rows', [RATES_HEADER], /a header but no rates/],
+  ['no content', '', /No header row/],
+  ['another encoding', Buffer.from(`${RATES_HEADER}\nCafé`, 'latin1'), /save it as "CSV UTF-8"/],
+  ['over 5 MB', Buffer.alloc(5_000_001, 'x'), /over the limit of 5 MB/],
+])('a sheet with %s is refused for that cause', (_, sheet, cause) => {
+  const place = workspace();
+  const before = place.text();
+  expect(place.importSheets({ 'rates.csv': sheet }).errors).toEqual([expect.stringMatching(cause)]);
+  expect(place.text()).toBe(before);
+});
+
+test("rates that take the road past the app's limit are refused", () => {
+  const place = workspace();
+  const before = place.text();
+  const days = Array.from({ length: 14_000 }, (_, day) =>
+    new Date(Date.UTC(2030, 0, day + 1)).toJSON().slice(0, 10),
+  );
+  const { errors } = place.importSheets({
+    'rates.csv': [RATES_HEADER, ...days.map((day) => `Kaniminike,Car,180,265,5920,${day}`)],
+  });
+  expect(errors).toEqual([expect.stringMatching(/accepts 1\.5 MB at most\. It has 14,018 rates/)]);
+  expect(place.text()).toBe(before);
+});

@@ -1,0 +1,319 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { checkRoad } from '../checkRoad';
+import { readRoadFile } from '../roadFile';
+import { NOW, sampleSheets, shippedRoad, workspace } from './workspace';
+
+const PLACE_HEADINGS = 'Km,Latitude,Longitude';
+const lineString = (coordinates) => ({ type: 'LineString', coordinates });
+
+function sampleRoad() {
+  const place = workspace(null);
+  place.importFiles(sampleSheets());
+  return place;
+}
+
+describe('a new road', () => {
+  test('gets everything from sheets and a line', () => {
+    const road = sampleRoad().road();
+    expect(road).toMatchObject({
+      format: 1,
+      version: 1,
+      name: 'Sample Expressway',
+      nameHi: 'नमूना एक्सप्रेसवे',
+      towards: { UP: 'Eastport', DOWN: 'Westgate' },
+      monthlyTripCap: 50,
+      annualPass: { price: 3075, crossings: 200 },
+      interchanges: [
+        { id: 'westgate', chainageKm: 0, order: 1 },
+        { id: 'mill-road', name: 'Mill Road', nameHi: 'मिल रोड', lat: 21.15, lng: 78.3, order: 2 },
+        { id: 'eastport', order: 3 },
+      ],
+      plazas: [{ id: 'hillside' }, { id: 'riverside', direction: 'UP' }],
+      segments: [{ avgSpeedKmh: 90, speedLimitKmh: { CAR: 120, OVERSIZED: 60 } }, { toChainage: 53.05 }],
+      amenities: [{ name: 'Sample fuel, Mill Road', category: 'FUEL', side: 'LHS' }, { phone: '112' }],
+      contacts: [{ role: 'CONTROL', number: '1033' }, { role: 'POLICE' }, { role: 'HELPLINE' }],
+    });
+    expect(road.line[0]).toEqual({ lat: 21.1, lng: 78.1 });
+    expect(road.rates[6]).toMatchObject({ plazaId: 'riverside', vehicleClass: 'CAR', single: 85 });
+    expect(checkRoad(road, NOW)).toEqual({ errors: [], warnings: [] });
+  });
+
+  test('can be built one sheet at a time, and fails the check until it is whole', () => {
+    const place = workspace(null);
+    place.importFiles(sampleSheets('interchanges.csv'));
+    expect(place.importFiles(sampleSheets('plazas.csv')).warnings).toContain(
+      'road.json: The road has plazas but no rates yet.',
+    );
+    expect(checkRoad(readRoadFile(place.roadFile), NOW).errors).toHaveLength(2);
+    for (const sheet of sampleSheets()) expect(place.importFiles([sheet]).errors).toEqual([]);
+    expect(place.road()).toEqual({ ...sampleRoad().road(), version: 8 });
+  });
+
+  test('is not created without interchanges', () => {
+    const place = workspace(null);
+    expect(place.importFiles(sampleSheets('contacts.csv')).errors).toEqual([
+      expect.stringContaining('two interchanges'),
+    ]);
+    expect(fs.readdirSync(place.folder)).toEqual([]);
+  });
+});
+
+describe('a list sheet', () => {
+  test('replaces its list, and keeps ids and the columns that it lacks', () => {
+    const place = workspace();
+    const [first, second, third] = shippedRoad().plazas;
+    const { changes, warnings } = place.importSheets({
+      'p.csv': [
+        `Plaza,${PLACE_HEADINGS}`,
+        `Kaniminike,Km 23+950,${first.lat},${first.lng}`,
+        `Sheshagirihalli,26.496,${second.lat},${second.lng}`,
+      ],
+    });
+    expect(changes).toEqual(['Changed plaza Kaniminike: Km 23.9 → 23.95', 'Removed plaza Gananguru']);
+    expect(warnings).toEqual(['p.csv: The sheet leaves out Gananguru, which removes 6 rates too.']);
+    expect(place.road().plazas).toEqual([{ ...first, chainageKm: 23.95 }, second]);
+    expect(place.road().rates).toEqual(shippedRoad().rates.filter(({ plazaId }) => plazaId !== third.id));
+  });
+
+  test('clears an optional value with a blank cell', () => {
+    const place = workspace();
+    place.importSheets({ 'c.csv': ['Role,Label,Hindi label,Number', 'Control room,Control,,1033'] });
+    expect(place.road().contacts).toEqual([{ role: 'CONTROL', label: 'Control', number: '1033' }]);
+  });
+
+  test('numbers the interchanges by km when a new one has no order', () => {
+    const place = sampleRoad();
+    place.importSheets({
+      'i.csv': [
+        `Name,${PLACE_HEADINGS},Order`,
+        'Westgate,0,21.1,78.1,1',
+        'Eastport,53.05,21.1,78.6,2',
+        'Canal,32,21.133,78.4,',
+      ],
+    });
+    expect(place.road().interchanges.map(({ id, order }) => `${order} ${id}`)).toEqual([
+      '1 westgate',
+      '2 canal',
+      '3 eastport',
+    ]);
+  });
+
+  test('gives places of one name their own ids, which a second import keeps', () => {
+    const place = sampleRoad();
+    const sheet = [
+      `Name,${PLACE_HEADINGS},Category,Side`,
+      'Pump,1,21.1,78.11,Petrol pump,Left',
+      'Pump,2,21.1,78.12,Fuel,RHS',
+    ];
+    place.importSheets({ 'a.csv': sheet });
+    expect(place.road().amenities.map(({ id }) => id)).toEqual(['pump', 'pump-2']);
+    expect(place.importSheets({ 'a.csv': sheet }).changes).toEqual([]);
+  });
+
+  test.each([
+    [
+      'fits two kinds',
+      [`Name,${PLACE_HEADINGS}`, 'A,0,21.1,78.1'],
+      /row 1: This header fits both interchanges and plazas/,
+    ],
+    [
+      'repeats an id',
+      [`Id,Interchange,${PLACE_HEADINGS}`, 'a,A,0,21.1,78.1', 'a,B,53.05,21.1,78.6'],
+      /row 3, column Id: This repeats the id of s.csv, row 2/,
+    ],
+    [
+      'swaps latitude and longitude',
+      [`Interchange,${PLACE_HEADINGS}`, 'Westgate,0,21.1,78.1', 'Eastport,53.05,78.6,21.1'],
+      /row 3, column Latitude: .*swapped/,
+    ],
+    [
+      'leaves a gap',
+      ['From,To,Avg speed (km/h)', '0,20,80', '21,54,80'],
+      /row 3, column From: .*gap from km 20 to km 21/,
+    ],
+    [
+      'adds a plaza without rates',
+      [`Plaza,${PLACE_HEADINGS}`, 'Hillside,10.7,21.125,78.2', 'Canal,32,21.133,78.4'],
+      /row 3, column Plaza: Canal has no rate for any class/,
+    ],
+  ])('is refused, with the place, when it %s', (_, sheet, error) => {
+    const place = sampleRoad();
+    const before = place.text();
+    expect(place.importSheets({ 's.csv': sheet }).errors).toEqual([expect.stringMatching(error)]);
+    expect(place.text()).toBe(before);
+  });
+});
+
+describe('the road sheet', () => {
+  test('changes one half of the annual pass, or removes both, and never leaves one', () => {
+    const place = workspace();
+    const importPass = (cells) =>
+      place.importSheets({ 'r.csv': ['Demo,Annual pass price,Annual pass crossings', `Yes,${cells}`] });
+    place.importSheets({ 'r.csv': ['Annual pass price,Demo', '"₹3,200",Yes'] });
+    expect(place.road().annualPass).toEqual({ price: 3200, crossings: 200 });
+    expect(importPass('3200,').errors).toEqual([
+      expect.stringMatching(/column Annual pass crossings: Give both/),
+    ]);
+    importPass(',');
+    expect(place.road()).not.toHaveProperty('annualPass');
+  });
+
+  test('has one row', () => {
+    const { errors } = workspace().importSheets({ 'r.csv': ['Road,Demo', 'A,No', 'B,No'] });
+    expect(errors).toEqual([expect.stringMatching(/row 3.*this is a second/)]);
+  });
+});
+
+describe('a GeoJSON line', () => {
+  const [west, middle, east] = [
+    [78.1, 21.1],
+    [78.3, 21.15],
+    [78.6, 21.1],
+  ];
+  const feature = (geometry) => ({ type: 'Feature', properties: {}, geometry });
+
+  test.each([
+    ['has heights', feature(lineString([west, middle, east].map((point) => [...point, 310])))],
+    [
+      'comes in pieces',
+      {
+        type: 'MultiLineString',
+        coordinates: [
+          [west, middle],
+          [middle, east],
+        ],
+      },
+    ],
+    [
+      'has markers beside it',
+      {
+        type: 'FeatureCollection',
+        features: [{ type: 'Point', coordinates: west }, lineString([west, middle, east])].map(feature),
+      },
+    ],
+  ])('is the same line when it %s', (_, json) => {
+    expect(sampleRoad().importSheets({ 'l.geojson': JSON.stringify(json) })).toMatchObject({
+      errors: [],
+      changes: [],
+    });
+  });
+
+  test.each([
+    ['latitude first', lineString([west, middle, east].map(([lng, lat]) => [lat, lng])), /swapped/],
+    [
+      'projected metres',
+      lineString([
+        [781000, 2335000],
+        [782000, 2335000],
+      ]),
+      /WGS 84/,
+    ],
+    [
+      'pieces that do not meet',
+      {
+        type: 'MultiLineString',
+        coordinates: [
+          [west, middle],
+          [west, east],
+        ],
+      },
+      /Line 2 of 2 starts/,
+    ],
+    ['no line', { type: 'Point', coordinates: west }, /not GeoJSON with a LineString/],
+  ])('is refused with %s', (_, json, cause) => {
+    const { errors } = sampleRoad().importSheets({ 'l.geojson': JSON.stringify(json) });
+    expect(errors).toEqual([expect.stringMatching(/^l.geojson: /)]);
+    expect(errors[0]).toMatch(cause);
+  });
+});
+
+describe('the road file', () => {
+  const CHEAPER_CAR = 'Kaniminike,Car,175,265,5920,2026-04-01';
+
+  test("keeps fields of the operator's own, at every depth", () => {
+    const road = { ...shippedRoad(), concession: { code: 'X1' }, features: ['photoUpload'] };
+    road.rates[0].gazette = 'S.O. 1';
+    road.contacts[0].shift = 'night';
+    road.towards.via = 'Mandya';
+    const place = workspace(road);
+    place.importRates(CHEAPER_CAR);
+    place.importSheets({
+      'c.csv': ['Role,Label,Number', 'Control,Desk,1033'],
+      'r.csv': ['Up towards,Down towards', 'A,B'],
+    });
+    expect(place.road()).toMatchObject({
+      concession: { code: 'X1' },
+      features: ['photoUpload'],
+      towards: { UP: 'A', via: 'Mandya' },
+      contacts: [{ label: 'Desk', shift: 'night' }],
+    });
+    expect(place.road().rates[0]).toMatchObject({ single: 175, gazette: 'S.O. 1' });
+  });
+
+  test('is left untouched when it is of a newer format', () => {
+    const place = workspace({ ...shippedRoad(), format: 2 });
+    const before = place.text();
+    expect(() => place.importRates(CHEAPER_CAR)).toThrow('road format 2');
+    expect(place.text()).toBe(before);
+  });
+
+  test('stays a link, and keeps its permissions', () => {
+    const place = workspace();
+    const target = path.join(place.folder, 'served.json');
+    fs.renameSync(place.roadFile, target);
+    fs.chmodSync(target, 0o600);
+    fs.symlinkSync(target, place.roadFile);
+    place.importRates(CHEAPER_CAR);
+    expect(readRoadFile(target).version).toBe(2);
+    expect(fs.statSync(target).mode & 0o777).toBe(0o600);
+    expect(fs.readdirSync(place.folder).sort()).toEqual(['rates.csv', 'road.json', 'served.json']);
+  });
+
+  test('stays whole when the disk fills during the write', () => {
+    const place = workspace();
+    const before = place.text();
+    const sheet = place.write('c.csv', ['Role,Label,Number', 'Control,Desk,1033']);
+    const { writeFileSync } = fs;
+    jest.spyOn(fs, 'writeFileSync').mockImplementationOnce((file, text) => {
+      writeFileSync(file, text.slice(0, 100));
+      throw new Error('no space left on device');
+    });
+    expect(() => place.importFiles([sheet])).toThrow(/Cannot write .*no space left/);
+    expect(place.text()).toBe(before);
+    expect(fs.readdirSync(place.folder).sort()).toEqual(['c.csv', 'road.json']);
+  });
+
+  test.each([
+    ['cut-off JSON', '{"version": 1,\n', /is not JSON/],
+    [
+      'no interchanges',
+      JSON.stringify({ ...shippedRoad(), interchanges: undefined }),
+      /interchanges is missing/,
+    ],
+    [
+      'a fare as text',
+      JSON.stringify(shippedRoad()).replace('"single":180', '"single":"180"'),
+      /rates\.0\.single/,
+    ],
+  ])('is refused in one line when it has %s', (_, text, cause) => {
+    const file = workspace(null).write('bad.json', text);
+    expect(() => readRoadFile(file)).toThrow(cause);
+    expect(() => readRoadFile(file)).toThrow(/^[^\n]+$/);
+  });
+});
+
+test('errors in several files come at once, and a good sheet beside them is not applied', () => {
+  const place = workspace();
+  const before = place.text();
+  const { errors } = place.importFiles([
+    place.write('good.csv', ['Role,Label,Number', 'Control,Desk,1033']),
+    path.join(place.folder, 'absent.csv'),
+    place.write('bad.csv', ['From km,To km,Average speed', '0,far,80']),
+  ]);
+  expect(errors).toEqual([
+    expect.stringMatching(/^absent.csv: Cannot read it: no such file/),
+    expect.stringMatching(/^bad.csv, row 2, column To km/),
+  ]);
+  expect(place.text()).toBe(before);
+});

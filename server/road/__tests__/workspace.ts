@@ -1,0 +1,51 @@
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import { importRoad } from '../importRoad';
+import { DEFAULT_ROAD_PATH } from '../roadFile';
+
+export const NOW = Date.parse('2026-10-01T06:00:00Z');
+export const RATES_HEADER = 'Plaza,Vehicle class,Single,Return,Monthly,Effective from';
+export const FIXTURES = path.join(__dirname, '../../../testing/fixtures/road');
+export const sampleSheets = (...names) =>
+  (names.length > 0 ? names : fs.readdirSync(FIXTURES)).map((name) => path.join(FIXTURES, name));
+export const shippedRoad = () => JSON.parse(fs.readFileSync(DEFAULT_ROAD_PATH, 'utf8'));
+
+export const REAL_ROAD_PATH = path.join(__dirname, '../../../../shared/data/bengaluru-mysuru.json');
+export const testOnRealRoad = (name, body) =>
+  fs.existsSync(REAL_ROAD_PATH) ? test(name, body) : test.skip(`${name} (skipped: its data is absent)`, body);
+
+const root = fs.mkdtempSync(path.join(os.tmpdir(), 'road-'));
+afterAll(() => fs.rmSync(root, { recursive: true }));
+
+/** A scratch folder with a road file in it, or with none for `null`. */
+export function workspace(road = shippedRoad()) {
+  const folder = fs.mkdtempSync(path.join(root, 'case-'));
+  const roadFile = path.join(folder, 'road.json');
+  if (road) fs.writeFileSync(roadFile, JSON.stringify(road));
+  const write = (name, content) => {
+    fs.writeFileSync(path.join(folder, name), Array.isArray(content) ? content.join('\n') : content);
+    return path.join(folder, name);
+  };
+  const importFiles = (files, options = {}) => {
+    const result = importRoad(roadFile, files, { now: NOW, ...options });
+    const shorten = (lines) => lines.map((line) => line.replaceAll(folder + path.sep, ''));
+    return { ...result, errors: shorten(result.errors), warnings: shorten(result.warnings) };
+  };
+  const importSheets = (sheets, options?) =>
+    importFiles(
+      Object.entries(sheets).map(([name, content]) => write(name, content)),
+      options,
+    );
+  const text = () => fs.readFileSync(roadFile, 'utf8');
+  return {
+    folder,
+    roadFile,
+    write,
+    importFiles,
+    importSheets,
+    importRates: (...rows) => importSheets({ 'rates.csv': [RATES_HEADER, ...rows] }),
+    text,
+    road: () => JSON.parse(text()),
+  };
+}
