@@ -5,7 +5,7 @@ import type { StandInState } from '../standIn/StandInState';
 import { faultsForm } from './faultsForm';
 import type { Html, LinkTo } from './html';
 import { incidentCard, type RefusedUpdate } from './incidentCard';
-import { PAGE_STYLE } from './pageStyle';
+import { pageStyle } from './pageStyle';
 
 const REPORTS_PER_PAGE = 50;
 const RoadNamesSchema = v.fallback(v.pick(ReferenceSchema, ['name', 'towards']), {});
@@ -36,7 +36,7 @@ export function operatorPage(state: StandInState, { page, linkTo, refused }: Pag
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>Control centre · ${name}</title>
         <link rel="icon" href="data:," />
-        ${raw(`<style>${PAGE_STYLE}</style>`)}
+        ${raw(`<style>${pageStyle(linkTo('/hindi.ttf', 1))}</style>`)}
       </head>
       <body>
         <header>

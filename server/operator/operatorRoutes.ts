@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { Hono, type Context } from 'hono';
 import { HTTPException } from 'hono/http-exception';
 import { secureHeaders } from 'hono/secure-headers';
@@ -11,6 +12,7 @@ import type { LinkTo } from './html';
 import { operatorApi } from './operatorApi';
 import { operatorPage } from './operatorPage';
 
+const HINDI_FONT = '@expo-google-fonts/noto-sans-devanagari/400Regular/NotoSansDevanagari_400Regular.ttf';
 const PageSchema = v.fallback(v.pipe(v.string(), v.regex(/^[1-9]\d{0,6}$/), v.transform(Number)), 1);
 const FormSchema = v.record(v.string(), v.string());
 
@@ -20,6 +22,7 @@ const lockedDown = secureHeaders({
   contentSecurityPolicy: {
     defaultSrc: ["'none'"],
     imgSrc: ["'self'", 'data:'],
+    fontSrc: ["'self'"],
     styleSrc: ["'unsafe-inline'"],
     formAction: ["'self'"],
   },
@@ -48,6 +51,13 @@ export function operatorRoutes(state: StandInState, token: string): Hono {
     .route('/api', operatorApi(state))
 
     .get('/', (c) => c.html(operatorPage(state, whereReading(c))))
+
+    .get('/hindi.ttf', async (c) =>
+      c.body(await readFile(require.resolve(HINDI_FONT)), 200, {
+        'Content-Type': 'font/ttf',
+        'Cache-Control': 'private, max-age=86400',
+      }),
+    )
 
     .get('/incidents/:id/photos/:position', (c) => photoReply(c, state.incidents, c.req.param()))
 

@@ -1,5 +1,6 @@
-/** The app's colours, by day and by night. */
-export const PAGE_STYLE = `
+/** The app's colours, by day and by night. It brings a font for Hindi, as some computers have none. */
+export const pageStyle = (hindiFontUrl: string): string => `
+@font-face { font-family: Hindi; src: url("${hindiFontUrl}"); unicode-range: U+0900-097F; font-display: swap; }
 :root {
   color-scheme: light dark;
   --page: #F5F7FB; --card: #FFFFFF; --field: #EDF1F7; --hero: #172033; --hero-label: #8FA9F8;
@@ -18,7 +19,7 @@ export const PAGE_STYLE = `
   }
 }
 * { box-sizing: border-box; margin: 0; }
-body { background: var(--page); color: var(--text); font: 1rem/1.5 Inter, system-ui, sans-serif; }
+body { background: var(--page); color: var(--text); font: 1rem/1.5 Hindi, Inter, system-ui, sans-serif; }
 header { background: var(--hero); color: #FFFFFF; border-radius: 0 0 24px 24px; }
 header p { color: var(--hero-label); font-size: 0.875rem; }
 header div, main { max-width: 48rem; margin: auto; padding: 20px; }
@@ -46,7 +47,7 @@ ol { display: grid; gap: 8px; padding-left: 12px; border-left: 2px solid var(--h
 form { display: flex; flex-wrap: wrap; gap: 12px; align-items: end; }
 .field { flex: 1 1 12rem; display: grid; grid-template-columns: minmax(0, 1fr); gap: 4px; }
 .field.wide { flex-grow: 3; }
-.field input, select, button { min-height: 52px; padding: 0 12px; border-radius: 8px; font-size: 1rem; }
+.field input, select, button { min-height: 52px; padding: 0 12px; border-radius: 8px; font: inherit; }
 .field input, select { border: 1px solid var(--outline); background: var(--field); color: var(--text); }
 .tick { flex: 1 1 100%; display: flex; gap: 12px; align-items: center; min-height: 48px; }
 .tick input { flex: none; width: 24px; height: 24px; accent-color: var(--accent); }
