@@ -115,6 +115,7 @@ describe('POST /incidents', () => {
 
     expect(await refusalOf(good, await image().png().toBuffer())).toEqual([415, 'Photo 2 is not a JPEG.']);
     expect(await refusalOf(good.subarray(0, good.length - 200))).toEqual([415, 'Photo 1 is a damaged JPEG.']);
+    expect(await refusalOf(Buffer.from('ffd8ff00ffd9', 'hex'))).toEqual([415, 'Photo 1 is a damaged JPEG.']);
     expect(await refusalOf(padded(good, 2_000_001))).toEqual([413, 'Photo 1 is over 2 MB.']);
     expect(await refusalOf(good, good, good, good, good)).toEqual([422, 'Maximum 4 photos']);
     expect(await storedCount()).toBe(before);
