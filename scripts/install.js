@@ -4,18 +4,18 @@ const { existsSync, readFileSync } = require('node:fs');
 const { join } = require('node:path');
 
 const project = join(__dirname, '..');
-const packagesIn = (file) => JSON.parse(readFileSync(join(project, file), 'utf8')).packages;
-
-// npm writes this list of what it installed last of all, so an interrupted install has none.
-const INSTALLED_LIST = 'node_modules/.package-lock.json';
+const has = (file) => existsSync(join(project, file));
+const readJson = (file) => JSON.parse(readFileSync(join(project, file), 'utf8'));
 
 function isInstalled() {
-  if (!existsSync(join(project, INSTALLED_LIST))) return false;
-  const installed = packagesIn(INSTALLED_LIST);
-  return Object.entries(packagesIn('package-lock.json')).every(([path, locked]) => {
-    if (path === '') return true;
+  // npm writes this file last of all, so an interrupted install has none.
+  if (!has('node_modules/.package-lock.json')) return false;
+  return Object.entries(readJson('package-lock.json').packages).every(([folder, locked]) => {
+    if (!folder.startsWith('node_modules/')) return true;
+    const manifest = join(folder, 'package.json');
     // Optional packages include the binaries of every other platform.
-    return installed[path] ? installed[path].version === locked.version : locked.optional;
+    if (!has(manifest)) return locked.optional;
+    return readJson(manifest).version === locked.version;
   });
 }
 
