@@ -7,14 +7,14 @@ import { checkGeometry } from './checks/geometry';
 import { checkPlaces } from './checks/places';
 import { checkRates } from './checks/rates';
 import { checkSegments } from './checks/segments';
-import { grouped } from './words';
+import { grouped, megabytes } from './words';
 
 function checkSize(road: Reference): Finding[] {
   const bytes = Buffer.byteLength(JSON.stringify(road));
   if (bytes <= MAX_REFERENCE_BYTES) return [];
   return [
     error(
-      `The road comes to ${grouped(bytes)} bytes, and the app accepts ${MAX_REFERENCE_BYTES / 1e6} MB at most. ` +
+      `The road comes to ${megabytes(bytes)}, and the app accepts ${megabytes(MAX_REFERENCE_BYTES)} at most. ` +
         `It has ${grouped(road.rates.length)} rates, ${grouped(road.amenities.length)} amenities and ` +
         `${grouped(road.line?.length ?? 0)} line points: keep one expressway's rates, drop past years, or simplify the line.`,
     ),

@@ -4,9 +4,9 @@ import { failureReason } from './fileFailure';
 import { InputError, type ImportLog } from './importLog';
 import { parseLine } from './lineFile';
 import { readSheet, type Sheet } from './sheets/readSheet';
-import { grouped } from './words';
+import { megabytes } from './words';
 
-export const MAX_SHEET_BYTES = 5_000_000;
+const MAX_SHEET_BYTES = 5_000_000;
 
 export interface Inputs {
   sheets: Sheet[];
@@ -18,7 +18,7 @@ function readText(file: string): string {
     const { size } = statSync(file);
     if (size > MAX_SHEET_BYTES) {
       throw new InputError(
-        `The file is ${grouped(size)} bytes, over the limit of ${MAX_SHEET_BYTES / 1e6} MB.`,
+        `The file is ${megabytes(size)}, over the limit of ${megabytes(MAX_SHEET_BYTES)}.`,
       );
     }
     return new TextDecoder('utf-8', { fatal: true }).decode(readFileSync(file));

@@ -31,3 +31,6 @@ export function fareChange(from: number, to: number): string {
 
 export const describeRate = (rate: Rate, plazaName: string): string =>
   `${plazaName}, ${CLASS_NAMES[rate.vehicleClass]}, from ${rate.effectiveFrom}`;
+
+/** Rounded up, so that a size just over a limit does not read as the limit itself. */
+export const megabytes = (bytes: number): string => `${Math.ceil(bytes / 10_000) / 100} MB`;

@@ -5,12 +5,21 @@ import { CellError, plainFigures, quoted } from './cell';
 
 dayjs.extend(customParseFormat);
 
-const FORMATS = ['YYYY M D', 'D M YYYY', 'D MMM YYYY', 'MMM D YYYY', 'D M YY', 'D MMM YY', 'YYYYMMDD'];
+/** Day.js is slow at trying formats in turn, so the text's shape picks the one to try. */
+const FORMAT_BY_SHAPE: [RegExp, string][] = [
+  [/^\d{4} /, 'YYYY M D'],
+  [/^\d{8}$/, 'YYYYMMDD'],
+  [/^\d+ \d+ \d{4}$/, 'D M YYYY'],
+  [/^\d+ \d+ \d\d$/, 'D M YY'],
+  [/^\d+ \D+ \d{4}$/, 'D MMM YYYY'],
+  [/^\d+ \D+ \d\d$/, 'D MMM YY'],
+  [/^\D+ \d+ \d{4}$/, 'MMM D YYYY'],
+];
 const INSTANT = /^(\d{4}-\d\d-\d\d)[t ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?) ?(z|utc|[+-]\d\d:?\d\d)$/;
 const LEAD_IN = /^(w\.?e\.?f\.? ?)?((mon|tue|wed|thu|fri|sat|sun)[a-z]*,? )?/;
 const TIME_OF_DAY = /(t|,? )\d\d?:\d\d(:\d\d(\.\d+)?)?( ?([ap]m|hrs))?( ist)?$/;
 const MONTH =
-  /jan(uary)?|feb(ruary)?|mar(ch)?|apr(il)?|may|june?|july?|aug(ust)?|sep(t|tember)?|oct(ober)?|(nov|dec)(ember)?/;
+  /jan(uary)?|feb(ruary)?|mar(ch)?|apr(il)?|may|june?|july?|aug(ust)?|sep(tember|t)?|oct(ober)?|(nov|dec)(ember)?/;
 
 /** "01st-APRIL, 2026" as "1 Apr 2026", the one shape that strict parsing needs. */
 const bareParts = (figures: string): string =>
@@ -23,23 +32,26 @@ const bareParts = (figures: string): string =>
     .replace(/\b0(?=\d\b)/g, '')
     .trim();
 
-function parseDay(figures: string, formats: string[]): string | undefined {
-  const day = dayjs(bareParts(figures), formats, true);
+function parseDay(figures: string): string | undefined {
+  const parts = bareParts(figures);
+  const [, format] = FORMAT_BY_SHAPE.find(([shape]) => shape.test(parts)) ?? [];
+  if (!format) return undefined;
+  const day = dayjs(parts, format, true);
   return day.isValid() && day.year() >= 2000 && day.year() < 2100 ? day.format('YYYY-MM-DD') : undefined;
 }
 
 function dayOfInstant([, day, time, zone]: RegExpExecArray): string | undefined {
   const instant = Date.parse(`${day}T${time}${/\d/.test(zone!) ? zone : 'Z'}`);
-  return parseDay(day!, FORMATS) && !Number.isNaN(instant) ? dateInIndia(instant) : undefined;
+  return parseDay(day!) && !Number.isNaN(instant) ? dateInIndia(instant) : undefined;
 }
 
 /** Day first. A time with a zone gives its date in India. */
 export function readDate(text: string): string {
   const figures = plainFigures(text);
   const instant = INSTANT.exec(figures);
-  const day = instant ? dayOfInstant(instant) : parseDay(figures, FORMATS);
+  const day = instant ? dayOfInstant(instant) : parseDay(figures);
   if (day) return day;
-  if (parseDay(figures, ['M D YYYY', 'M D YY'])) {
+  if (parseDay(figures.replace(/^(\d\d?)\D(\d\d?)\b/, '$2/$1'))) {
     throw new CellError(
       `${quoted(text)} has the month first. Write every date day first, or as 01-Apr-2026.`,
     );

@@ -19,12 +19,15 @@ const keepAsText = (text: string): string =>
 
 const tidy = (cell: string): string => oneLine(cell).replace(/^' ?/, '');
 
-/** The rows that hold anything. */
-export function parseGrid(text: string, options: Options): GridRow[] {
+function parseRows(text: string, delimiter: string, width: number, options?: Options): GridRow[] {
+  // The parser builds a costly error for each row whose width differs from the first's, even when it allows them.
+  // A blank row 0 of the table's width keeps a short title from setting that measure.
+  const rowZero = `""${delimiter.repeat(width - 1)}\n`;
   const rows: GridRow[] = [];
   try {
-    parse(text, {
+    parse(rowZero + text, {
       ...options,
+      delimiter,
       record_delimiter: ['\r\n', '\n', '\r'],
       relax_column_count: true,
       relax_quotes: true,
@@ -32,21 +35,26 @@ export function parseGrid(text: string, options: Options): GridRow[] {
       trim: true,
       on_record(record: string[], { records, empty_lines }) {
         const cells = record.map(tidy);
-        if (cells.some(Boolean)) rows.push({ number: records + empty_lines, cells });
+        if (cells.some(Boolean)) rows.push({ number: records + empty_lines - 1, cells });
         return null;
       },
     });
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    const row = Number(error.records) + Number(error.empty_lines) + 1;
-    const unclosed = error.code === 'CSV_QUOTE_NOT_CLOSED';
-    throw new InputError(
-      unclosed ? 'A quotation mark opens a cell, and none closes it.' : error.message,
-      row,
-    );
+    // With rows of any length allowed, quotation marks are all that the parser can object to.
+    const row = Number(error.records) + Number(error.empty_lines);
+    throw new InputError('A quotation mark opens a cell, and does not close it at its end.', row);
   }
   return rows;
 }
+
+/** The rows that hold anything, in a sheet whose table is `width` cells wide. */
+export const parseGrid = (text: string, delimiter: string, width: number): GridRow[] =>
+  parseRows(text, delimiter, width);
+
+/** The first rows, as far as they can be read with a delimiter that may be the wrong one. */
+export const peekGrid = (text: string, delimiter: string, rowCount: number): GridRow[] =>
+  parseRows(text, delimiter, 1, { to: rowCount + 1, skip_records_with_error: true });
 
 /** With a byte-order mark and CRLF, without which Excel garbles Hindi. */
 export const formatGrid = (rows: (CellValue | undefined)[][]): string =>

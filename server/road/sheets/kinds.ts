@@ -50,14 +50,14 @@ const optional = column(true);
 
 const placeColumns = (noun: string, ...otherNames: string[]): Column[] => [
   optional('id', readText, 'Id', `${noun} id`),
-  required('name', readText, noun, `${noun} name`, ...otherNames),
+  required('name', readText, noun, `${noun} name`, `Name of ${noun}`, ...otherNames),
   optional('nameHi', readHindi, 'Hindi name', 'Name (Hindi)', 'Name in Hindi', 'Hindi'),
   required('chainageKm', readKm, 'Km', 'Chainage'),
   required('lat', readLatitude, 'Latitude'),
   required('lng', readLongitude, 'Longitude', 'Lon', 'Long'),
 ];
 
-const PLAZA_HEADINGS = ['Toll plaza', 'Fee plaza', 'Toll plaza name'];
+const PLAZA_HEADINGS = ['Toll plaza', 'Fee plaza', 'Toll plaza name', 'Name of toll plaza'];
 
 /** In the order that an import applies them: rates name plazas, so plazas come first. */
 export const SHEET_KINDS: SheetKind[] = [
@@ -88,7 +88,7 @@ export const SHEET_KINDS: SheetKind[] = [
   {
     name: 'rates',
     columns: [
-      required('plazaId', readText, 'Plaza', 'Plaza name', ...PLAZA_HEADINGS),
+      required('plazaId', readText, 'Plaza', 'Plaza name', 'Name of plaza', ...PLAZA_HEADINGS),
       required(
         'vehicleClass',
         readVehicleClass,
@@ -101,7 +101,15 @@ export const SHEET_KINDS: SheetKind[] = [
       required('single', readRupees, FARE_NAMES.single, 'Single journey', 'Single trip', 'Single fare'),
       required('returnTrip', readRupees, FARE_NAMES.returnTrip, 'Return journey', 'Return fare'),
       required('monthly', readRupees, FARE_NAMES.monthly, 'Monthly pass', 'Monthly fare'),
-      required('effectiveFrom', readDate, 'Effective from', 'Effective date', 'Valid from', 'w.e.f.'),
+      required(
+        'effectiveFrom',
+        readDate,
+        'Effective from',
+        'Effective date',
+        'Fee effective date',
+        'Valid from',
+        'w.e.f.',
+      ),
     ],
   },
   {

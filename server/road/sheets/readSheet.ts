@@ -1,7 +1,8 @@
 import { CellError, quoted, type CellValue } from '../cells/cell';
 import { InputError, type ImportLog, type Source } from '../importLog';
+import { grouped } from '../words';
 import { parseGrid, type GridRow } from './csv';
-import { headersFor, knownHeadings, type Header } from './header';
+import { findHeader, type FoundHeader } from './header';
 import type { Column, SheetKind } from './kinds';
 
 export interface SheetRow {
@@ -16,47 +17,12 @@ export interface Sheet {
   rows: SheetRow[];
 }
 
-type FoundHeader = Header & GridRow & { delimiter: string };
-
-const DELIMITERS = [',', ';', '\t'];
-const HEADER_WITHIN_ROWS = 30;
 /** Far past any real cell. It keeps a runaway one from slowing the patterns that read it. */
 const MAX_CELL_LENGTH = 1_000;
+const MAX_ERRORS = 5_000;
 /** What people put in a cell to say that it has no value. */
 const NO_VALUE = /^(-+|–|—|n\.?\/?a\.?|nil|null|none)$/i;
 const SCIENTIFIC = /^-?\d([.,]\d+)?E[+-]\d+$/;
-
-function findHeader(text: string): FoundHeader {
-  // A title can hold any separator, so the right one is whichever reveals the headings.
-  const candidates = DELIMITERS.flatMap((delimiter) =>
-    parseGrid(text, { delimiter, to: HEADER_WITHIN_ROWS, skip_records_with_error: true }).flatMap((row) =>
-      headersFor(row.cells).map((header) => ({ ...header, ...row, delimiter })),
-    ),
-  );
-  const [header, rival] = candidates.sort((a, b) => knownHeadings(b) - knownHeadings(a));
-  if (!header) {
-    throw new InputError(
-      `No header row found in the first ${HEADER_WITHIN_ROWS} rows. A rates sheet's is: Plaza, Vehicle class, Single, Return, ` +
-        'Monthly, Effective from, between commas, semicolons or tabs. "road export" writes an example of every sheet.',
-    );
-  }
-  if (rival?.cells === header.cells) {
-    throw new InputError(
-      `This header fits both ${header.kind.name} and ${rival.kind.name}. Head the names Interchange, Plaza or Amenity.`,
-      header.number,
-    );
-  }
-  const faults = [
-    ...header.missing.map(({ headings }) => `no ${headings[0]} column`),
-    ...header.kind.columns
-      .filter((column) => header.columns.indexOf(column) !== header.columns.lastIndexOf(column))
-      .map(({ headings }) => `more than one ${headings[0]} column`),
-  ];
-  if (faults.length > 0) {
-    throw new InputError(`This ${header.kind.name} sheet has ${faults.join(', and ')}.`, header.number);
-  }
-  return header;
-}
 
 function readCell(column: Column, text: string): CellValue | undefined {
   if (column.optional && (text === '' || NO_VALUE.test(text))) return undefined;
@@ -120,8 +86,14 @@ export function readSheet(file: string, text: string, log: ImportLog): Sheet {
 
   const repeatsHeader = ({ cells }: GridRow): boolean =>
     header.cells.every((heading, index) => heading === cells[index]);
-  const rows = parseGrid(text, { delimiter: header.delimiter })
-    .filter((row) => row.number > header.number && !repeatsHeader(row))
-    .map((row) => readRow(file, row, header, log));
+  const rows: SheetRow[] = [];
+  const errorLimit = log.errors.length + MAX_ERRORS;
+  for (const row of parseGrid(text, header.delimiter, header.cells.length)) {
+    if (row.number <= header.number || repeatsHeader(row)) continue;
+    if (log.errors.length >= errorLimit) {
+      throw new InputError(`Stopped here, after ${grouped(MAX_ERRORS)} errors in this sheet.`, row.number);
+    }
+    rows.push(readRow(file, row, header, log));
+  }
   return { file, kind: header.kind, rows };
 }
