@@ -8,6 +8,17 @@ export type Landmark =
   | { relation: 'at' | 'after' | 'before' | 'from'; place: Interchange; distanceM: number }
   | { relation: 'between'; place: Interchange; other: Interchange };
 
+export function interchangesAround(
+  interchanges: readonly Interchange[],
+  chainageM: number,
+): { below?: Interchange; above?: Interchange } {
+  const ordered = inRoadOrder(interchanges);
+  return {
+    below: ordered.filter((place) => toMetres(place.chainageKm) <= chainageM).pop(),
+    above: ordered.find((place) => toMetres(place.chainageKm) > chainageM),
+  };
+}
+
 /** How a driver would place themselves: by the interchange last passed, where the direction is known. */
 export function landmarkFor(
   interchanges: readonly Interchange[],
@@ -15,9 +26,7 @@ export function landmarkFor(
   direction: Direction | undefined,
 ): Landmark {
   const distanceTo = (place: Interchange): number => Math.abs(toMetres(place.chainageKm) - chainageM);
-  const ordered = inRoadOrder(interchanges);
-  const below = ordered.filter((place) => toMetres(place.chainageKm) <= chainageM).pop();
-  const above = ordered.find((place) => toMetres(place.chainageKm) > chainageM);
+  const { below, above } = interchangesAround(interchanges, chainageM);
 
   const here = [below, above].find((place) => place && distanceTo(place) < AT_INTERCHANGE_M);
   if (here) return { relation: 'at', place: here, distanceM: distanceTo(here) };

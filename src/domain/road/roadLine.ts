@@ -1,16 +1,14 @@
 import type { LatLng } from '../../../contract/fields';
 import type { RoadOutline } from '../../../contract/reference';
 import { inRoadOrder, toMetres } from './chainage';
-import { createPolyline, type Polyline } from './polyline';
+import { createPolyline, type Polyline, type Projection } from './polyline';
 
 /** Further than this from the line, a position is off the expressway. */
 export const OFF_ROAD_M = 2_000;
 const BUNDLED_LINE_TOLERANCE_M = 500;
 
-export interface Snap {
+export interface Snap extends Projection {
   chainageM: number;
-  offsetM: number;
-  edgeLengthM: number;
 }
 
 export interface RoadLine {
@@ -87,6 +85,7 @@ function calibrate(points: LatLng[], road: Geometry): RoadLine | undefined {
   if (found[0]!.alongM > found[found.length - 1]!.alongM) return calibrate([...points].reverse(), road);
 
   const stones = consistent(found);
+  // Adding 0 turns -0 into 0.
   const chainageAt = (alongM: number): number =>
     Math.round(convert(stones, alongM, 'alongM', 'chainageM')) + 0;
   return {
@@ -97,7 +96,7 @@ function calibrate(points: LatLng[], road: Geometry): RoadLine | undefined {
       const projection = polyline.project(point, OFF_ROAD_M);
       if (!projection) return undefined;
       const { alongM, offsetM, edgeLengthM } = projection;
-      return { chainageM: chainageAt(alongM), offsetM, edgeLengthM };
+      return { chainageM: chainageAt(alongM), alongM, offsetM, edgeLengthM };
     },
     pointAt: (chainageM) => polyline.pointAt(convert(stones, chainageM, 'chainageM', 'alongM')),
   };

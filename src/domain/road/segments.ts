@@ -1,3 +1,4 @@
+import type { Direction } from '../../../contract/fields';
 import type { Segment, VehicleClass } from '../../../contract/reference';
 import { toMetres } from './chainage';
 
@@ -50,4 +51,20 @@ export function speedLimitAt(
     if (chainageM === highM) endingHere = segment;
   }
   return endingHere?.speedLimitKmh[vehicleClass];
+}
+
+/** The limit at the start of a journey, then each place where it changes, in travel order. */
+export function limitsAlong(
+  segments: readonly Segment[],
+  journey: Stretch & { direction: Direction },
+  vehicleClass: VehicleClass,
+): { chainageM: number; limitKmh: number }[] {
+  const parts = segmentsOn(segments, journey);
+  const isUp = journey.direction === 'UP';
+  return (isUp ? parts : parts.reverse())
+    .flatMap(({ segment, lowM, highM }) => {
+      const limitKmh = segment.speedLimitKmh[vehicleClass];
+      return limitKmh === undefined ? [] : [{ chainageM: isUp ? lowM : highM, limitKmh }];
+    })
+    .filter(({ limitKmh }, index, limits) => limitKmh !== limits[index - 1]?.limitKmh);
 }

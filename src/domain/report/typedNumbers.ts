@@ -1,0 +1,23 @@
+import * as v from 'valibot';
+import { MobileNumber } from '../../../contract/incidents';
+
+const DEVANAGARI_ZERO = 0x966;
+
+const withAsciiDigits = (text: string): string =>
+  text.replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - DEVANAGARI_ZERO));
+
+/** Ten digits from a mobile number as people type or paste it, or undefined if it is not one. */
+export function readMobileNumber(typed: string): string | undefined {
+  // Contacts apps wrap a copied number in invisible direction marks.
+  const compact = withAsciiDigits(typed).replace(/[\s().\-\u2010-\u2015\u200e\u200f\u202a-\u202e]/g, '');
+  const digits = /^(?:\+91|0091|91)?0?(\d{10})$/.exec(compact)?.[1];
+  return v.is(MobileNumber, digits) ? digits : undefined;
+}
+
+/** Metres from a km marker: "84.3", "84,3", "km 84", or "84+300" as on the stones. */
+export function readKmMarker(typed: string): number | undefined {
+  const compact = withAsciiDigits(typed).replace(/km\.?|किमी|\s/gi, '');
+  const [, km, separator, rest = ''] = /^(\d{1,4})(?:([.,+])(\d{0,3}))?$/.exec(compact) ?? [];
+  if (km === undefined) return undefined;
+  return Number(km) * 1000 + Number(separator === '+' ? rest : rest.padEnd(3, '0'));
+}

@@ -1,0 +1,22 @@
+import * as v from 'valibot';
+import type { Incident } from '../../../contract/incidents';
+import { FeedRowSchema, feedRowOf } from './feed';
+import { mergeProgress, progressOf, ProgressSchema } from './progress';
+
+/** What is kept of a public incident that has been opened. */
+export const IncidentDetailSchema = v.object({
+  row: FeedRowSchema,
+  description: v.optional(v.string()),
+  progress: ProgressSchema,
+});
+
+export type IncidentDetail = v.InferOutput<typeof IncidentDetailSchema>;
+
+export function detailOf(incident: Incident, known?: IncidentDetail): IncidentDetail {
+  const heard = progressOf(incident);
+  return {
+    row: feedRowOf(incident),
+    description: incident.description,
+    progress: known ? mergeProgress(known.progress, heard) : heard,
+  };
+}
