@@ -14,9 +14,10 @@ export interface RequestOptions {
   signal?: AbortSignal;
 }
 
+/** Null for an empty body, and undefined for one that is not JSON. */
 function parseJson(text: string): unknown {
   try {
-    return JSON.parse(text);
+    return JSON.parse(text || 'null');
   } catch {
     return undefined;
   }
@@ -87,6 +88,6 @@ export async function request<S extends v.GenericSchema>(
     });
   }
   const parsed = v.safeParse(schema, body);
-  if (!parsed.success) throw new RequestFailure('unreadable');
+  if (body === undefined || !parsed.success) throw new RequestFailure('unreadable');
   return parsed.output;
 }

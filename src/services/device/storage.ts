@@ -57,5 +57,15 @@ export async function removeStored(keys: readonly string[]): Promise<void> {
   for (const key of keys) keysToLeaveAlone.delete(key);
 }
 
-/** Keys under this prefix hold only what can be downloaded again, and give way when a report needs the room. */
-export const DISPOSABLE_PREFIX = 'cache:';
+const CACHE_PREFIX = 'cache:';
+
+/** Text that can be downloaded again, and so gives way when a report needs the room. */
+export const cacheStorage = {
+  getItem: (key: string): Promise<string | null> => AsyncStorage.getItem(CACHE_PREFIX + key),
+  setItem: (key: string, text: string): Promise<void> => AsyncStorage.setItem(CACHE_PREFIX + key, text),
+  removeItem: (key: string): Promise<void> => AsyncStorage.removeItem(CACHE_PREFIX + key),
+};
+
+export async function dropCache(): Promise<void> {
+  await removeStored(await storedKeys(CACHE_PREFIX));
+}

@@ -1,0 +1,38 @@
+export const alerts = {
+  switch: 'Speed alerts',
+  speed: 'Your speed',
+  limit: 'Limit here',
+  classUsed: 'Limit for {{vehicle}}. Change the class in Settings.',
+  isOff: 'Switch on to hear a tone when you stay over the limit.',
+  within: 'Within the limit',
+  over: 'Over the limit',
+  cannotJudge: "Can't check your speed. {{why}}",
+  poorGps: 'The GPS signal is too weak',
+  noLimit: 'No limit is known for this stretch',
+  needsLocation: 'Speed alerts are off, because they need your location.',
+  notification: {
+    title: 'Slow down',
+    body: 'You are at {{speed}}. The limit here is {{limit}}.',
+  },
+  service: {
+    title: 'Speed alerts are on',
+    body: 'Your speed and position stay on this phone.',
+  },
+  background: {
+    on: 'Alerts also work behind other apps and with the screen off.',
+    off: 'Alerts work only while this app is on screen.',
+    offer: 'Alert me behind other apps',
+    question: 'Use location all the time?',
+    explanation:
+      'To warn you while the screen is off or another app is open, this app needs location set to "always". It uses it only while speed alerts are on, and your speed and position never leave the phone.',
+    confirm: 'Continue',
+  },
+  notices: {
+    title: 'Notices',
+    none: 'No notices',
+    unavailable: "Notices aren't available",
+    failed: "Couldn't check for notices.",
+    wholeRoad: 'Whole road',
+    until: 'until {{when}}',
+  },
+};

@@ -1,0 +1,15 @@
+import { alerts } from './alerts';
+import { amenities } from './amenities';
+import { common } from './common';
+import { history } from './history';
+import { plan } from './plan';
+import { report } from './report';
+import { road } from './road';
+import { settings } from './settings';
+import { sos } from './sos';
+import { tolls } from './tolls';
+
+export const en = { alerts, amenities, common, history, plan, report, road, settings, sos, tolls };
+
+/** The shape that every language must fill. */
+export type Strings = typeof en;

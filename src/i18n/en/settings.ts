@@ -1,0 +1,50 @@
+export const settings = {
+  vehicleClass: 'Default vehicle class',
+  units: 'Units',
+  unit: {
+    km: 'Kilometres',
+    miles: 'Miles',
+  },
+  language: 'Language · भाषा',
+  languageName: 'English',
+  notifications: 'Notifications',
+  permission: {
+    unasked: 'Not turned on',
+    granted: 'Allowed',
+    denied: 'Blocked',
+  },
+  allowNotifications: 'Allow notifications',
+  openPhoneSettings: 'Open phone settings',
+  privacy: {
+    title: 'This app collects no user data',
+    noAccount: 'There is no account, no analytics and no tracking.',
+    report:
+      'A report holds its type, place and time, any text, photos and number that you add, and a random ID for this install. It is sent to the road operator only when you tap Submit.',
+    public: 'Its place, text and photos may be public. Your phone number is not.',
+    map: 'Where the map view comes from Google, Google sees the area that you look at.',
+  },
+  erase: {
+    button: 'Delete my local data',
+    question: 'Delete your data from this phone?',
+    unsent_one: '{{count}} report is unsent, and will never reach the patrol.',
+    unsent_other: '{{count}} reports are unsent, and will never reach the patrol.',
+    noneUnsent: 'No reports are unsent.',
+    consequence:
+      'Your reports, draft, photos, saved trips and install ID are erased, and speed alerts are switched off. Rates and language stay. The operator keeps reports that it has received.',
+    confirm: 'Delete',
+    done: 'Your data was deleted',
+    failed: "Some data couldn't be deleted. Try again.",
+  },
+  roadData: 'Road data',
+  fromOperator: 'From the road operator',
+  tryPosition: {
+    title: 'Try a position on the road',
+    detail: 'The demo pretends that you are driving, in place of your real location.',
+    where: 'Where to start',
+    early: 'Near the start',
+    middle: 'Halfway',
+    late: 'Near the end',
+    start: 'Start driving',
+    stop: 'Use my real location',
+  },
+};

@@ -1,0 +1,30 @@
+import type { Strings } from '../en';
+
+export const amenities: Strings['amenities'] = {
+  category: {
+    ATM: 'एटीएम',
+    HOSPITAL: 'अस्पताल',
+    RESTAURANT: 'ढाबा/रेस्टोरेंट',
+    POLICE: 'पुलिस',
+    TOLL_PLAZA: 'टोल प्लाज़ा',
+    WORKSHOP: 'मैकेनिक',
+    FUEL: 'पेट्रोल पंप',
+  },
+  nearestFirst: 'सबसे पास वाली पहले',
+  list: 'सूची',
+  map: 'नक्शा',
+  mapLabel: 'पास की सुविधाओं का नक्शा',
+  ahead: 'आगे',
+  behind: 'पीछे',
+  yourSide: 'आपकी तरफ़',
+  otherSide: 'दूसरी तरफ़',
+  bothSides: 'दोनों तरफ़',
+  boundSide: '{{place}} जाने वाली तरफ़',
+  route: 'रास्ता दिखाएँ',
+  routeFailed: 'नक्शे का ऐप नहीं खुल सका',
+  call: 'कॉल करें',
+  noPhone: 'फ़ोन नंबर उपलब्ध नहीं',
+  none: 'इस सड़क पर कोई दर्ज नहीं',
+  noneDetail: 'कोई दूसरी सुविधा चुनें।',
+  from: 'GPS नहीं है। यहाँ से दूरी',
+};

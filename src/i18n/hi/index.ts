@@ -1,0 +1,12 @@
+import { alerts } from './alerts';
+import { amenities } from './amenities';
+import { common } from './common';
+import { history } from './history';
+import { plan } from './plan';
+import { report } from './report';
+import { road } from './road';
+import { settings } from './settings';
+import { sos } from './sos';
+import { tolls } from './tolls';
+
+export const hi = { alerts, amenities, common, history, plan, report, road, settings, sos, tolls };

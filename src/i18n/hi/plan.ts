@@ -1,0 +1,32 @@
+import type { Strings } from '../en';
+
+export const plan: Strings['plan'] = {
+  whereTo: 'कहाँ जाना है?',
+  headline: '{{exit}} तक',
+  fromTo: '{{entry}} से {{exit}}',
+  distance: 'दूरी',
+  time: 'समय',
+  toll: 'टोल',
+  timeUnavailable: 'समय का अंदाज़ा उपलब्ध नहीं',
+  calculate: 'हिसाब लगाएँ',
+  tollDetails: 'टोल का ब्योरा',
+  save: 'यात्रा सेव करें',
+  unsave: 'सेव से हटाएँ',
+  tooManySaved: '{{max}} यात्राएँ ही सेव हो सकती हैं। पहले कोई एक खोलकर हटाएँ।',
+  route: 'आपका रास्ता, {{towards}}',
+  stripLabel: 'रास्ते में, क्रम से',
+  plaza: 'टोल प्लाज़ा',
+  limit: 'सीमा {{speed}}',
+  incidents_one: 'रास्ते में {{count}} घटना जारी',
+  incidents_other: 'रास्ते में {{count}} घटनाएँ जारी',
+  moreIncidents: 'ये सबसे नई हैं। बाकी इतिहास में देखें।',
+  live: {
+    start: 'मेरी जगह से',
+    stop: 'मेरी जगह दिखाना बंद करें',
+    pastExit: 'आप अपने निकास पर हैं या उससे आगे निकल गए हैं',
+    wrongWay: 'लगता है आप अपने निकास से उल्टी दिशा में जा रहे हैं',
+    nextPlaza: 'अगला टोल प्लाज़ा',
+    noPlazaLeft: 'आगे कोई टोल प्लाज़ा नहीं',
+    ahead: '{{distance}} आगे',
+  },
+};

@@ -1,0 +1,57 @@
+import type { Strings } from '../en';
+
+export const tolls: Strings['tolls'] = {
+  unavailableOffline: 'ऑफ़लाइन टोल दरें उपलब्ध नहीं',
+  outdated: 'दरें पुरानी हो सकती हैं',
+  rateUnavailable: '{{plaza}} की दर उपलब्ध नहीं',
+  noRate: 'दर नहीं',
+  lastChecked: 'पिछली जाँच: {{when}}',
+  appliesFrom: 'दरें {{date}} से लागू',
+  rises: '{{date}} से टोल बढ़कर {{amount}} होगा',
+  falls: '{{date}} से टोल घटकर {{amount}} होगा',
+  startsAt: '{{date}} से टोल {{amount}} होगा',
+  tripType: 'यात्रा का प्रकार',
+  trip: {
+    single: 'एक तरफ़',
+    monthly: 'मासिक पास',
+    return: '24 घंटे में वापसी',
+  },
+  total: 'कुल',
+  meaning: {
+    single: 'एक तरफ़ का',
+    monthly: 'महीने में एक तरफ़ की {{cap}} यात्राओं तक',
+    monthlyUncapped: 'एक महीना, यात्राओं की कोई सीमा नहीं मानी गई',
+    return: '24 घंटे में आना-जाना',
+  },
+  noPlaza: 'इस यात्रा में कोई टोल प्लाज़ा नहीं है।',
+  pairedWith: 'वापसी में {{plaza}} भी शामिल',
+  onlyOn: {
+    wayOut: 'सिर्फ़ जाते समय',
+    wayBack: 'सिर्फ़ लौटते समय',
+  },
+  cheapest: {
+    title: 'मेरे लिए सबसे सस्ता क्या है?',
+    roundTrips: 'महीने में कितने फेरे (आना-जाना)',
+    fewer: 'एक कम',
+    more: 'एक और',
+    fare: {
+      singles: 'एक तरफ़ के टिकट',
+      returns: 'वापसी टिकट',
+      pass: 'मासिक पास',
+    },
+    verdict: {
+      singles: 'एक तरफ़ के टिकट सबसे सस्ते हैं',
+      returns: 'वापसी टिकट सबसे सस्ते हैं',
+      pass: 'मासिक पास सबसे सस्ता है',
+    },
+    saving: 'अगले विकल्प से महीने में {{amount}} की बचत।',
+    tie: 'अगले विकल्प का खर्च भी इतना ही है।',
+    pastCap_one: 'सीमा के बाद {{count}} वापसी टिकट के साथ',
+    pastCap_other: 'सीमा के बाद {{count}} वापसी टिकटों के साथ',
+    breakEven: 'रोज़ एक फेरे पर मासिक पास {{day}}वें दिन से फ़ायदे में आता है।',
+    neverBreaksEven: 'इस यात्रा पर मासिक पास से फ़ायदा नहीं होता।',
+    noCap: 'इसमें यात्राओं की कोई सीमा नहीं मानी गई है।',
+    annual: 'सालाना पास, निजी कार',
+    annualTerms: 'साल भर में {{roundTrips}} फेरे, हर फेरे में {{crossings}} टोल पार। करीब {{perTrip}} प्रति फेरा।',
+  },
+};

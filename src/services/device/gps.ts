@@ -1,0 +1,44 @@
+import * as Location from 'expo-location';
+import type { Fix } from '@/domain/road/fix';
+import { permissionFrom, type Permission } from '@/lib/permission';
+import type { Stop } from '@/lib/stops';
+
+export function fixFrom({ coords, timestamp }: Location.LocationObject): Fix {
+  return {
+    lat: coords.latitude,
+    lng: coords.longitude,
+    accuracyM: coords.accuracy,
+    speedMps: coords.speed,
+    timestamp,
+  };
+}
+
+export async function readGpsPermission(): Promise<Permission> {
+  return permissionFrom(await Location.getForegroundPermissionsAsync());
+}
+
+export async function requestGpsPermission(): Promise<Permission> {
+  return permissionFrom(await Location.requestForegroundPermissionsAsync());
+}
+
+/** After `onBroken` the watch gives nothing more, and has to be started again. */
+export function watchGps(onFix: (fix: Fix) => void, onBroken: () => void): Stop {
+  let isStopped = false;
+  const subscription = Location.watchPositionAsync(
+    {
+      accuracy: Location.Accuracy.BestForNavigation,
+      timeInterval: 1000,
+      // With a distance filter a stopped vehicle sends nothing, and its last speed would stay on screen.
+      distanceInterval: 0,
+      // Android's dialog would cover the app, SOS included, each time the watch starts.
+      mayShowUserSettingsDialog: false,
+    },
+    (location) => isStopped || onFix(fixFrom(location)),
+    () => isStopped || onBroken(),
+  ).catch(() => void (isStopped || onBroken()));
+
+  return () => {
+    isStopped = true;
+    void subscription.then((started) => started?.remove());
+  };
+}

@@ -1,0 +1,7 @@
+import { Linking } from 'react-native';
+import type { LatLng } from '@contract/fields';
+import { succeeds } from '@/lib/succeeds';
+import { routeUrl } from './routeUrl';
+
+export const openRoute = (destination: LatLng): Promise<boolean> =>
+  succeeds(Linking.openURL(routeUrl(destination)));

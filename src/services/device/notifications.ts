@@ -1,0 +1,66 @@
+import * as Notifications from 'expo-notifications';
+import { i18n } from '@/i18n';
+import { permissionFrom, type Permission } from '@/lib/permission';
+import type { LocalNotificationOptions } from '@/lib/PushChannel';
+import type { Stop } from '@/lib/stops';
+
+const SPEED_SOUND = 'speed_alert.wav';
+
+// Without a handler, nothing is shown while the app is in front. On Android, no sound also means no banner.
+Notifications.setNotificationHandler({
+  async handleNotification({ request }) {
+    const isLoud = !request.content.data?.isQuiet;
+    return { shouldShowBanner: isLoud, shouldPlaySound: isLoud, shouldShowList: true, shouldSetBadge: false };
+  },
+});
+
+/** Android 13 asks for permission only once a channel exists. Repeating this renames them after a change of language. */
+async function ensureChannels(): Promise<void> {
+  await Notifications.setNotificationChannelAsync('report', {
+    name: i18n.t('history.channel'),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+  // DEFAULT sounds without dropping a banner over the driver's map.
+  await Notifications.setNotificationChannelAsync('speed', {
+    name: i18n.t('alerts.switch'),
+    importance: Notifications.AndroidImportance.DEFAULT,
+    sound: SPEED_SOUND,
+  });
+}
+
+export async function readNotificationPermission(): Promise<Permission> {
+  return permissionFrom(await Notifications.getPermissionsAsync());
+}
+
+export async function requestNotificationPermission(): Promise<Permission> {
+  await ensureChannels();
+  return permissionFrom(await Notifications.requestPermissionsAsync());
+}
+
+export async function showNotification(
+  title: string,
+  body: string,
+  options: LocalNotificationOptions,
+): Promise<void> {
+  const { topic = 'report', reportKey, isQuiet } = options;
+  await ensureChannels();
+  await Notifications.scheduleNotificationAsync({
+    content: { title, body, sound: topic === 'speed' ? SPEED_SOUND : true, data: { reportKey, isQuiet } },
+    trigger: { channelId: topic },
+  });
+}
+
+/** Also reports the tap that launched the app. */
+export function onNotificationTap(listener: (reportKey: string) => void): Stop {
+  function open(response: Notifications.NotificationResponse | null): void {
+    if (!response) return;
+    Notifications.clearLastNotificationResponse();
+    const reportKey = response.notification.request.content.data?.reportKey;
+    if (typeof reportKey === 'string') listener(reportKey);
+  }
+  const subscription = Notifications.addNotificationResponseReceivedListener(open);
+  open(Notifications.getLastNotificationResponse());
+  return () => subscription.remove();
+}
+
+export const clearNotifications = (): Promise<void> => Notifications.dismissAllNotificationsAsync();

@@ -1,0 +1,41 @@
+import { permissionFrom, type Permission } from '@/lib/permission';
+import type { LocalNotificationOptions } from '@/lib/PushChannel';
+import type { Stop } from '@/lib/stops';
+
+const shown = new Set<Notification>();
+let onTap: ((reportKey: string) => void) | undefined;
+
+// Safari on iPhones has no Notification.
+const isOffered = (): boolean => 'Notification' in window;
+
+export async function readNotificationPermission(): Promise<Permission> {
+  return isOffered() ? permissionFrom({ status: Notification.permission }) : 'denied';
+}
+
+export async function requestNotificationPermission(): Promise<Permission> {
+  return isOffered() ? permissionFrom({ status: await Notification.requestPermission() }) : 'denied';
+}
+
+export async function showNotification(
+  title: string,
+  body: string,
+  options: LocalNotificationOptions,
+): Promise<void> {
+  const notification = new Notification(title, { body, silent: options.isQuiet });
+  shown.add(notification);
+  notification.onclose = () => shown.delete(notification);
+  notification.onclick = () => {
+    window.focus();
+    if (options.reportKey) onTap?.(options.reportKey);
+  };
+}
+
+export function onNotificationTap(listener: (reportKey: string) => void): Stop {
+  onTap = listener;
+  return () => (onTap = undefined);
+}
+
+export async function clearNotifications(): Promise<void> {
+  shown.forEach((notification) => notification.close());
+  shown.clear();
+}

@@ -1,0 +1,12 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import type { Stop } from '@/lib/stops';
+import { succeeds } from '@/lib/succeeds';
+
+let holds = 0;
+
+/** A phone in battery saver, or a browser, may refuse; the screen then sleeps as usual. */
+export function stayAwake(): Stop {
+  const tag = `hold-${++holds}`;
+  const isHeld = succeeds(activateKeepAwakeAsync(tag));
+  return () => void isHeld.then((held) => held && succeeds(deactivateKeepAwake(tag)));
+}

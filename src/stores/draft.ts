@@ -1,0 +1,60 @@
+import { create } from 'zustand';
+import { DraftSchema, type Draft } from '@/domain/report/draft';
+import { succeeds } from '@/lib/succeeds';
+import { removeStored, storedFormat } from '@/services/device/storage';
+
+const KEY = 'draft';
+const format = storedFormat(1, DraftSchema);
+
+export type PhotoProblem =
+  { reason: 'tooMany' } | { reason: 'notAPhoto' | 'tooLarge' | 'noRoom'; fileName?: string };
+
+export interface DraftState {
+  draft?: Draft;
+  /** The last write failed, so the draft would not survive a kill. */
+  isUnsaved: boolean;
+  /** A stored draft could not be opened, and its photos must be kept. */
+  isUnopened: boolean;
+  photosInHand: number;
+  photoProblems: PhotoProblem[];
+  isSubmitting: boolean;
+  /** Why the last Submit did not go through. */
+  setback?: { reason: 'faults' | 'queueFull' | 'noRoom' | 'refused'; message?: string };
+}
+
+export const useDraft = create<DraftState>(() => ({
+  isUnsaved: false,
+  isUnopened: false,
+  photosInHand: 0,
+  photoProblems: [],
+  isSubmitting: false,
+}));
+
+export const currentDraft = (): Draft | undefined => useDraft.getState().draft;
+
+export async function loadDraft(): Promise<void> {
+  const stored = await format.read(KEY);
+  useDraft.setState({
+    draft: stored.state === 'found' ? stored.value : undefined,
+    isUnopened: stored.state === 'newer' || stored.state === 'unreadable',
+  });
+}
+
+export async function saveDraft(draft: Draft): Promise<boolean> {
+  useDraft.setState({ draft });
+  const isSaved = await succeeds(format.write(KEY, draft));
+  if (currentDraft()?.key === draft.key) useDraft.setState({ isUnsaved: !isSaved });
+  return isSaved;
+}
+
+/** Empties the form, and tells whether the stored draft is gone too. One that was never opened is left alone. */
+export async function clearDraft(): Promise<boolean> {
+  const { isUnopened } = useDraft.getState();
+  useDraft.setState({ draft: undefined, isUnsaved: false, photoProblems: [], setback: undefined });
+  return isUnopened || succeeds(removeStored([KEY]));
+}
+
+export async function eraseDraft(): Promise<void> {
+  useDraft.setState({ isUnopened: false });
+  if (!(await clearDraft())) throw new Error('The draft could not be erased');
+}

@@ -1,0 +1,92 @@
+import { create } from 'zustand';
+import { OwnReportSchema, type OwnReport } from '@/domain/outbox/ownReport';
+import type { Job } from '@/domain/outbox/transitions';
+import { succeeds } from '@/lib/succeeds';
+import { dropCache, removeStored, storedFormat, storedKeys } from '@/services/device/storage';
+
+// One key a report, so that one bad value costs one report.
+const PREFIX = 'report:';
+const format = storedFormat(1, OwnReportSchema);
+
+export interface MyReportsState {
+  byKey: Record<string, OwnReport>;
+  /** Stored reports that could not be opened. They are left as they are. */
+  unopenedKeys: string[];
+  /** Storage itself failed, so there may be reports that a later load will find. */
+  didReadFail: boolean;
+  /** The request in flight. */
+  sending?: Job;
+}
+
+export const useMyReports = create<MyReportsState>(() => ({
+  byKey: {},
+  unopenedKeys: [],
+  didReadFail: false,
+}));
+
+export const allReports = (): OwnReport[] => Object.values(useMyReports.getState().byKey);
+
+export const reportWithKey = (key: string): OwnReport | undefined => useMyReports.getState().byKey[key];
+
+export const selectReportWithId =
+  (incidentId: string) =>
+  ({ byKey }: MyReportsState): OwnReport | undefined =>
+    Object.values(byKey).find((report) => report.receipt?.id === incidentId);
+
+/** Adds the stored reports that are not in memory yet, so it can be tried again after a failed read. */
+export async function loadMyReports(): Promise<void> {
+  const keys = await storedKeys(PREFIX).catch(() => undefined);
+  const missing = (keys ?? []).map((key) => key.slice(PREFIX.length)).filter((key) => !reportWithKey(key));
+  const reads = await Promise.all(missing.map((key) => format.read(PREFIX + key)));
+  const found = reads.flatMap((read) =>
+    read.state === 'found' ? [[read.value.key, read.value] as const] : [],
+  );
+  useMyReports.setState(({ byKey }) => ({
+    byKey: { ...Object.fromEntries(found), ...byKey },
+    unopenedKeys: missing.filter((_, index) => reads[index]!.state !== 'found'),
+    didReadFail: !keys || reads.some((read) => read.state === 'unreadable'),
+  }));
+}
+
+/** Puts a report in the list without writing it. */
+export function holdReport(report: OwnReport): void {
+  useMyReports.setState(({ byKey }) => ({ byKey: { ...byKey, [report.key]: report } }));
+}
+
+/** Tries again without the cached feed, writing whatever the report has become by then. */
+async function write(latest: () => OwnReport | undefined): Promise<boolean> {
+  const attempt = async (): Promise<boolean> => {
+    const report = latest();
+    return report !== undefined && succeeds(format.write(PREFIX + report.key, report));
+  };
+  return (await attempt()) || ((await succeeds(dropCache())) && attempt());
+}
+
+/** The report joins the list, where the sender finds it, only once it is on disk. */
+export async function saveNewReport(report: OwnReport): Promise<boolean> {
+  const isSaved = await write(() => report);
+  if (isSaved) holdReport(report);
+  return isSaved;
+}
+
+/** Changes it in memory at once, and tells whether a change reached the disk. A deleted report stays deleted. */
+export async function updateReport(key: string, change: (report: OwnReport) => OwnReport): Promise<boolean> {
+  const before = reportWithKey(key);
+  const after = before && change(before);
+  if (!after || after === before) return false;
+  holdReport(after);
+  return write(() => reportWithKey(key));
+}
+
+/** It leaves the list first, so that the sender cannot pick it up, and returns if storage refuses. */
+export async function removeReport(report: OwnReport): Promise<boolean> {
+  useMyReports.setState(({ byKey: { [report.key]: _removed, ...byKey } }) => ({ byKey }));
+  const isRemoved = await succeeds(removeStored([PREFIX + report.key]));
+  if (!isRemoved) holdReport(report);
+  return isRemoved;
+}
+
+export async function eraseMyReports(): Promise<void> {
+  useMyReports.setState(useMyReports.getInitialState(), true);
+  await removeStored(await storedKeys(PREFIX));
+}
