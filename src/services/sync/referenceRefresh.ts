@@ -1,4 +1,5 @@
 import { isRefreshDue } from '@/domain/referenceAge';
+import { stopAll, type Stop } from '@/lib/stops';
 import { getReference } from '@/services/api/reference';
 import { onFrontChange } from '@/services/device/foreground';
 import { onReconnect } from '@/stores/connection';
@@ -20,8 +21,10 @@ function refreshIfDue(): void {
   if (isRefreshDue(useReference.getState().syncedAt, Date.now())) void refreshReference();
 }
 
-export function startReferenceRefresh(): () => void {
+export function startReferenceRefresh(): Stop {
   refreshIfDue();
-  const stops = [onFrontChange((inFront) => inFront && refreshIfDue()), onReconnect(refreshIfDue)];
-  return () => stops.forEach((stop) => stop());
+  return stopAll(
+    onFrontChange((inFront) => inFront && refreshIfDue()),
+    onReconnect(refreshIfDue),
+  );
 }

@@ -1,0 +1,61 @@
+import {
+  afterProbeSuccess,
+  PROBE_EVERY_MS,
+  withTrouble,
+  WORKING_LINK,
+  type Reconnect,
+} from '@/domain/outbox/link';
+import { RequestFailure } from '@/lib/RequestFailure';
+import { getIncidentsSince } from '@/services/api/incidents';
+
+export interface LinkProbe {
+  setRunning(isRunning: boolean): void;
+  uploadSucceeded(): void;
+  /** After a long silence the link is probed at once, as it may be back already. */
+  uploadFailed(afterMs: number): void;
+}
+
+/** Finds out when a link that is "connected" but dead comes back, which the phone never announces. */
+export function createLinkProbe(
+  uploadInFlight: () => { isOverdue: boolean } | undefined,
+  onReconnect: (reconnect: Reconnect) => void,
+): LinkProbe {
+  let link = WORKING_LINK;
+  let running: { timer: ReturnType<typeof setInterval>; controller: AbortController } | undefined;
+
+  async function probe(): Promise<void> {
+    if (!running) return;
+    try {
+      await getIncidentsSince(Date.now(), running.controller.signal);
+      const reconnect = afterProbeSuccess(link, uploadInFlight());
+      link = reconnect.link;
+      onReconnect(reconnect);
+    } catch (error) {
+      const kind = error instanceof RequestFailure ? error.kind : undefined;
+      if (kind === 'timeout') link = withTrouble(link, 'probeSilent');
+      if (kind === 'network' || kind === 'unreadable') link = withTrouble(link, 'probeFailed');
+    }
+  }
+
+  return {
+    setRunning(isRunning) {
+      if (isRunning) {
+        running ??= {
+          timer: setInterval(() => void probe(), PROBE_EVERY_MS),
+          controller: new AbortController(),
+        };
+      } else if (running) {
+        clearInterval(running.timer);
+        running.controller.abort();
+        running = undefined;
+      }
+    },
+    uploadSucceeded() {
+      link = WORKING_LINK;
+    },
+    uploadFailed(afterMs) {
+      link = withTrouble(link, 'uploadFailed');
+      if (afterMs >= PROBE_EVERY_MS) void probe();
+    },
+  };
+}

@@ -1,0 +1,24 @@
+import { stopAll, type Stop } from '@/lib/stops';
+import { onFrontChange } from '@/services/device/foreground';
+import { clearDraft, currentDraft, loadDraft } from '@/stores/draft';
+import { loadMyReports, reportWithKey, useMyReports } from '@/stores/myReports';
+import { sweepOrphanPhotos } from './photoCleanup';
+import { startSender } from './sender';
+
+/** Loads the stored reports, again if need be. A kill just after Submit leaves a draft that is already one of them. */
+export async function openStoredReports(): Promise<void> {
+  await loadMyReports();
+  const key = currentDraft()?.key;
+  if (key && (reportWithKey(key) || useMyReports.getState().unopenedKeys.includes(key))) await clearDraft();
+}
+
+/** Picks up where the last launch stopped, however it ended, and starts sending. */
+export async function openOutbox(): Promise<Stop> {
+  await loadDraft();
+  await openStoredReports();
+  await sweepOrphanPhotos();
+  return stopAll(
+    startSender(),
+    onFrontChange((inFront) => inFront && useMyReports.getState().didReadFail && void openStoredReports()),
+  );
+}

@@ -1,0 +1,30 @@
+import { shownStatusOf } from '@/domain/outbox/ownReport';
+import { DRIVING_ABOVE_KMH, usableSpeedKmh } from '@/domain/speed/speedRule';
+import type { StatusChange } from '@/lib/PushChannel';
+import type { Stop } from '@/lib/stops';
+import { succeeds } from '@/lib/succeeds';
+import { currentFormat } from '@/stores/currentFormat';
+import { selectReportWithId, useMyReports } from '@/stores/myReports';
+import { selectUsableReading, usePosition } from '@/stores/position';
+import { refreshOwnReports } from '../history/refresh';
+import { pushChannel } from './pushChannel';
+
+function isDriving(): boolean {
+  const fix = selectUsableReading(usePosition.getState())?.fix;
+  return ((fix && usableSpeedKmh(fix)) ?? 0) > DRIVING_ABOVE_KMH;
+}
+
+function notify({ incidentId, status, note, noteHi }: StatusChange): void {
+  const report = selectReportWithId(incidentId)(useMyReports.getState());
+  if (!report?.receipt || report.isHidden) return;
+  // A real channel hears of a change before the app does.
+  if (shownStatusOf(report) !== status) void refreshOwnReports();
+
+  const { t, inLanguage } = currentFormat();
+  const summary = `${t(`report.type.${report.content.type}`)} · ${report.receipt.ref}`;
+  const title = `${t(`history.status.${status}`)}: ${summary}`;
+  const body = inLanguage(note, noteHi) || t(`history.headline.${status}`);
+  void succeeds(pushChannel.showLocal(title, body, { reportKey: report.key, isQuiet: isDriving() }));
+}
+
+export const startStatusNotifications = (): Stop => pushChannel.onStatusChange(notify);

@@ -1,0 +1,50 @@
+import { isCurrent } from '@/domain/road/fix';
+import { speedLimitAt } from '@/domain/road/segments';
+import { judgeSpeed, usableSpeedKmh, type SpeedWatch } from '@/domain/speed/speedRule';
+import { succeeds } from '@/lib/succeeds';
+import { playAlertTone } from '@/services/device/alertTone';
+import { isInFront } from '@/services/device/foreground';
+import { readNotificationPermission } from '@/services/device/notifications';
+import { currentFormat } from '@/stores/currentFormat';
+import { usePosition, type Reading } from '@/stores/position';
+import { useReference } from '@/stores/reference';
+import { useSettings } from '@/stores/settings';
+import { pushChannel } from '../push/pushChannel';
+
+// Outlives the switch, so that turning it off and on cannot shorten the 60 s.
+let watch: SpeedWatch = {};
+let isListening = false;
+
+function limitFor({ snap }: Reading): number | undefined {
+  const segments = useReference.getState().reference?.segments;
+  return snap && segments && speedLimitAt(segments, snap.chainageM, useSettings.getState().vehicleClass);
+}
+
+async function sound(speedKmh: number, limitKmh: number): Promise<void> {
+  const { t, speed } = currentFormat();
+  const body = t('alerts.notification.body', { speed: speed(speedKmh), limit: speed(limitKmh) });
+  void succeeds(
+    pushChannel.showLocal(t('alerts.notification.title'), body, { topic: 'speed', isQuiet: true }),
+  );
+  // Behind other apps the notification carries the tone, if it is allowed to show.
+  if (isInFront() || (await readNotificationPermission()) !== 'granted') await playAlertTone();
+}
+
+function judge(reading: Reading): void {
+  if (!useSettings.getState().speedAlertsOn) {
+    watch = { alertedAtSteadyMs: watch.alertedAtSteadyMs };
+    return;
+  }
+  if (!isCurrent(reading.takenAt, reading.receivedAt)) return;
+  const limitKmh = limitFor(reading);
+  const verdict = judgeSpeed(watch, { ...reading, limitKmh });
+  watch = verdict.watch;
+  if (verdict.alerts) void succeeds(sound(usableSpeedKmh(reading.fix)!, limitKmh!));
+}
+
+/** Judges every reading from now on. The app and the background task both call it. */
+export function listenForSpeeding(): void {
+  if (isListening) return;
+  isListening = true;
+  usePosition.subscribe(({ reading }, before) => reading && reading !== before.reading && judge(reading));
+}
