@@ -1,0 +1,60 @@
+import { CameraView } from 'expo-camera';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { FullCover } from '../sheets/FullCover';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { Columns } from '../ui/layout';
+import type { CameraCaptureProps } from './CameraCapture';
+
+export function Viewfinder({ onPhoto, onClose }: CameraCaptureProps): ReactElement {
+  const { t } = useTranslation();
+  const camera = useRef<CameraView>(null);
+  const [state, setState] = useState<'starting' | 'ready' | 'taking'>('starting');
+  const [hasFailed, setHasFailed] = useState(false);
+  const [isTorchOn, setIsTorchOn] = useState(false);
+
+  async function take(): Promise<void> {
+    setState('taking');
+    const photo = await camera.current?.takePictureAsync().catch(() => undefined);
+    setState('ready');
+    setHasFailed(!photo);
+    if (!photo) return;
+    onPhoto(photo);
+    onClose();
+  }
+
+  const controls = (
+    <>
+      {hasFailed && <Banner tone="danger" title={t('report.photos.cameraFailed')} />}
+      <Columns>
+        <Button
+          icon={isTorchOn ? 'flash-off-outline' : 'flash-outline'}
+          label={t(isTorchOn ? 'report.photos.torchOff' : 'report.photos.torchOn')}
+          onPress={() => setIsTorchOn(!isTorchOn)}
+        />
+        <Button
+          kind="primary"
+          icon="camera"
+          label={t('report.photos.take')}
+          isBusy={state !== 'ready'}
+          onPress={take}
+          testID="camera-take"
+        />
+      </Columns>
+    </>
+  );
+
+  return (
+    <FullCover title={t('report.photos.camera')} onClose={onClose} controls={controls}>
+      <CameraView
+        ref={camera}
+        style={StyleSheet.absoluteFill}
+        enableTorch={isTorchOn}
+        onCameraReady={() => setState('ready')}
+        onMountError={() => setHasFailed(true)}
+      />
+    </FullCover>
+  );
+}

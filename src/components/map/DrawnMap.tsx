@@ -1,0 +1,142 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import Svg, { Circle, Polyline } from 'react-native-svg';
+import { useFormat } from '@/hooks/useFormat';
+import { useRoad } from '@/hooks/useRoad';
+import { lineOf } from '@/stores/reference';
+import { iconSize, makeStyles, radius, size, space, useTheme } from '@/theme';
+import { IconButton } from '../ui/Button';
+import { Icon, IconSquare } from '../ui/Icon';
+import { Stack } from '../ui/layout';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import type { RoadMapProps } from './mapProps';
+import { createViewport, spacedOut, type Pixel } from './viewport';
+
+const NARROWEST_SPAN_M = 500;
+const WIDEST_SPAN_M = 300_000;
+const NAMES_APART = 90;
+
+const at = ({ x, y }: Pixel, dx: number, dy: number): ViewStyle => ({
+  position: 'absolute',
+  left: x + dx,
+  top: y + dy,
+});
+
+/** The road drawn from its own line, which needs neither a key nor a signal. */
+export function DrawnMap({ label, centre, spanM, pin, onMovePin, markers = [] }: RoadMapProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { t, name, marker } = useFormat();
+  const road = useRoad();
+  const [{ width, height }, setFrame] = useState({ width: 0, height: 0 });
+  const [zoom, setZoom] = useState(1);
+
+  const shownSpanM = spanM * zoom;
+  const view = createViewport(centre, shownSpanM, width, height);
+  const line = lineOf(road);
+  const track = line.points.map(view.pixelOf).map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`);
+  const stones = Array.from({ length: Math.floor((line.endM - line.startM) / 1000) }, (_, index) => {
+    const chainageM = (Math.ceil(line.startM / 1000) + index) * 1000;
+    return { ...view.pixelOf(line.pointAt(chainageM)), text: marker(chainageM) };
+  });
+  const interchanges = road.interchanges.map((place) => ({ ...view.pixelOf(place), text: name(place) }));
+  const names = spacedOut([...interchanges, ...(onMovePin ? stones : [])].filter(view.shows), NAMES_APART);
+  const placed = markers.map((each) => ({ ...each, ...view.pixelOf(each.point) })).filter(view.shows);
+
+  return (
+    <View
+      style={styles.map}
+      role="group"
+      aria-label={label}
+      onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
+    >
+      <View style={styles.drawing} aria-hidden>
+        <Svg width={width} height={height}>
+          <Polyline
+            points={track.join(' ')}
+            fill="none"
+            stroke={colors.accent}
+            strokeWidth={space.sm}
+            strokeLinejoin="round"
+          />
+          {names.map(({ x, y, text }) => (
+            <Circle
+              key={text}
+              cx={x}
+              cy={y}
+              r={space.xs}
+              fill={colors.card}
+              stroke={colors.accent}
+              strokeWidth={size.ring}
+            />
+          ))}
+        </Svg>
+        {names.map((each) => (
+          <View key={each.text} style={at(each, space.sm, space.xs)}>
+            <Text variant="caption" color="secondary" maxScale={1.3} numberOfLines={1}>
+              {each.text}
+            </Text>
+          </View>
+        ))}
+        {pin && (
+          <View style={at(view.pixelOf(pin), -iconSize.huge / 2, -iconSize.huge)}>
+            <Icon name="location" color="sos" size="huge" />
+          </View>
+        )}
+      </View>
+      {onMovePin && (
+        <View
+          testID="map-surface"
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={({ nativeEvent }) =>
+            onMovePin(view.pointAt({ x: nativeEvent.locationX, y: nativeEvent.locationY }))
+          }
+        />
+      )}
+      {spacedOut(placed, size.iconSquare).map((each) => (
+        <Touchable
+          key={each.id}
+          aria-label={each.label}
+          onPress={each.onPress}
+          testID="map-marker"
+          style={[styles.marker, at(each, -size.target / 2, -size.target / 2)]}
+        >
+          <View style={styles.edged}>
+            <IconSquare name={each.icon} />
+          </View>
+        </Touchable>
+      ))}
+      <Stack gap="xs" style={styles.zoom}>
+        <IconButton
+          icon="add"
+          label={t('road.zoomIn')}
+          disabled={shownSpanM <= NARROWEST_SPAN_M}
+          onPress={() => setZoom(zoom / 2)}
+          style={styles.edged}
+        />
+        <IconButton
+          icon="remove"
+          label={t('road.zoomOut')}
+          disabled={shownSpanM >= WIDEST_SPAN_M}
+          onPress={() => setZoom(zoom * 2)}
+          style={styles.edged}
+        />
+      </Stack>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  map: { flex: 1, overflow: 'hidden', backgroundColor: colors.field },
+  drawing: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  marker: { width: size.target, height: size.target, alignItems: 'center', justifyContent: 'center' },
+  edged: {
+    borderRadius: radius.control,
+    borderWidth: size.hairline,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  zoom: { position: 'absolute', right: space.sm, bottom: space.sm },
+}));

@@ -1,0 +1,82 @@
+import { Image } from 'expo-image';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { photoUri } from '@/services/device/photoFiles';
+import { makeStyles, space } from '@/theme';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+/** A photo that is on this phone, on the backend, or both. */
+export interface PhotoSource {
+  name?: string;
+  url?: string;
+}
+
+interface Props extends PhotoSource {
+  label: string;
+  isFullSize?: boolean;
+}
+
+/** Null once it is known that the phone has no copy. */
+function useLocalUri(name: string | undefined, isFullSize: boolean): string | null | undefined {
+  const [uri, setUri] = useState<string | null | undefined>(name === undefined ? null : undefined);
+  useEffect(() => {
+    if (name === undefined) return;
+    const [first, second] = isFullSize ? (['full', 'small'] as const) : (['small', 'full'] as const);
+    const find = async (): Promise<string | undefined> =>
+      (await photoUri(name, first)) ?? photoUri(name, second);
+    find().then(
+      (found) => setUri(found ?? null),
+      () => setUri(null),
+    );
+  }, [name, isFullSize]);
+  return uri;
+}
+
+/** Fills its parent, and is keyed by it. The phone's copy comes first; full size, the backend's is laid over it. */
+export function Photo({ name, url, label, isFullSize = false }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const localUri = useLocalUri(name, isFullSize);
+  const [failed, setFailed] = useState<string[]>([]);
+
+  const usable =
+    localUri === undefined
+      ? []
+      : [localUri, url].filter((uri): uri is string => !!uri && !failed.includes(uri));
+  const layers = isFullSize ? usable : usable.slice(0, 1);
+  return (
+    <View style={styles.frame}>
+      {localUri !== undefined && layers.length === 0 && (
+        <>
+          <Icon name="image-outline" color="secondary" size="large" />
+          <Text variant="caption" color="secondary" isCentred maxScale={1.2}>
+            {t('common.photoUnavailable')}
+          </Text>
+        </>
+      )}
+      {layers.map((uri) => (
+        <Image
+          key={uri}
+          source={uri}
+          accessibilityLabel={label}
+          contentFit={isFullSize ? 'contain' : 'cover'}
+          cachePolicy={uri === url ? 'disk' : 'none'}
+          style={StyleSheet.absoluteFill}
+          onError={() => setFailed((uris) => [...uris, uri])}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  frame: {
+    flex: 1,
+    padding: space.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.field,
+  },
+}));

@@ -1,0 +1,31 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { IconName } from '../ui/Icon';
+import { Row } from '../ui/Row';
+import { OptionSheet, type OptionSheetProps } from './OptionSheet';
+
+export interface PickerProps<Id extends string> extends Omit<OptionSheetProps<Id>, 'onClose'> {
+  icon: IconName;
+  testID: string;
+}
+
+/** A row that shows the choice, and opens the list of options. */
+export function Picker<Id extends string>({ icon, testID, ...choice }: PickerProps<Id>): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const chosen = choice.options.find((option) => option.id === choice.value)?.label ?? t('common.choose');
+  return (
+    <>
+      <Row
+        icon={icon}
+        caption={choice.label}
+        title={chosen}
+        endIcon="chevron-down"
+        aria-label={`${choice.label}: ${chosen}`}
+        testID={testID}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <OptionSheet {...choice} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}

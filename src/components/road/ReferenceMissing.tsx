@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { refreshReference } from '@/services/sync/referenceRefresh';
+import { useReference } from '@/stores/reference';
+import { Button } from '../ui/Button';
+import { Skeleton } from '../ui/Skeleton';
+import { StateMessage } from '../ui/StateMessage';
+
+/** Stands in for a screen's content until the road's data has been downloaded once. */
+export function ReferenceMissing({ title }: { title?: string }): ReactElement {
+  const { t } = useTranslation();
+  const isComing = useReference(
+    ({ download, reference }) => download === 'running' || (download === 'idle' && !reference),
+  );
+  if (isComing) return <Skeleton label={t('common.loading')} />;
+  return (
+    <StateMessage
+      icon="cloud-offline-outline"
+      title={title ?? t('road.missing')}
+      detail={t('road.missingDetail')}
+    >
+      <Button
+        kind="primary"
+        icon="refresh"
+        label={t('common.retry')}
+        onPress={refreshReference}
+        testID="retry"
+      />
+    </StateMessage>
+  );
+}

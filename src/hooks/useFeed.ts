@@ -1,0 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import type { FeedRow } from '@/domain/timeline/feed';
+import { feedQuery, queryClient } from '@/services/sync/history/queries';
+
+const NONE: FeedRow[] = [];
+
+/** Public incidents from the cache, brought up to date quietly when the screen comes on show. */
+export function useFeed(): FeedRow[] {
+  return useQuery({ ...feedQuery, enabled: useIsFocused() }, queryClient).data ?? NONE;
+}
