@@ -1,0 +1,17 @@
+const { createHash } = require('node:crypto');
+const { getConfig } = require('expo/config');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// A module is evaluated when it is first used, so a screen's libraries cost nothing until it opens.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
+// The backend's URL and the bundled road are written into modules, and Metro's cache does not notice a change.
+config.cacheVersion = createHash('sha256')
+  .update(JSON.stringify([process.env.EXPO_PUBLIC_API_URL, getConfig(__dirname).exp.extra]))
+  .digest('hex');
+
+module.exports = config;

@@ -1,0 +1,54 @@
+import { stopAll, type Stop } from '@/lib/stops';
+import { succeeds } from '@/lib/succeeds';
+import { useLaterParts } from '@/navigation/LaterScreen';
+import { followFrontForGps } from '@/services/sync/position/gpsDemand';
+import { startReferenceRefresh } from '@/services/sync/referenceRefresh';
+import { followConnection, onReconnect } from '@/stores/connection';
+import { loadFonts } from '@/theme/typeface';
+import { loadBasics } from './loadBasics';
+
+/** SOS never waits for storage longer than this. */
+const STORAGE_PATIENCE_MS = 500;
+
+/**
+ * Start-up, in order: stored basics and fonts; then `show`, which is given what to call once the first screen
+ * is up; then everything else. There is one import() for all of that, because Metro moves whatever two lazy
+ * bundles share into the first download.
+ */
+export function launch(show: (onFirstScreen: () => void) => void): Stop {
+  const stops = [
+    followConnection(),
+    followFrontForGps(),
+    onReconnect(() => useLaterParts.getState().retry?.()),
+  ];
+  let isStopped = false;
+  const keep = (stop: Stop): unknown => (isStopped ? stop() : stops.push(stop));
+  const basics = loadBasics();
+
+  async function startTheRest(): Promise<void> {
+    useLaterParts.setState({ retry: undefined });
+    try {
+      const { laterParts, startLaterWork } = await import('./laterWork');
+      await basics;
+      keep(await startLaterWork());
+      useLaterParts.setState({ parts: laterParts });
+    } catch {
+      useLaterParts.setState({ retry: startTheRest });
+    }
+  }
+
+  const patience = new Promise((resolve) => {
+    const timer = setTimeout(resolve, STORAGE_PATIENCE_MS);
+    keep(() => clearTimeout(timer));
+  });
+  void basics.then(() => keep(startReferenceRefresh()));
+  void Promise.all([succeeds(loadFonts()), Promise.race([basics, patience])]).then(() =>
+    // A timer, since a page in a hidden tab gets no animation frames and must still send its queue.
+    show(() => setTimeout(startTheRest)),
+  );
+
+  return () => {
+    isStopped = true;
+    stopAll(...stops)();
+  };
+}

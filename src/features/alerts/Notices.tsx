@@ -1,0 +1,74 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import type { Notice } from '@contract/notices';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Stack } from '@/components/ui/layout';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { StateMessage } from '@/components/ui/StateMessage';
+import { Text } from '@/components/ui/Text';
+import { toMetres } from '@/domain/road/chainage';
+import { useNow } from '@/hooks/useClock';
+import { useFormat } from '@/hooks/useFormat';
+import { noticesQuery, queryClient } from '@/services/sync/history/queries';
+
+function NoticeCard({ notice, now }: { notice: Notice; now: number }): ReactElement {
+  const { t, inLanguage, marker, when } = useFormat();
+  const ends = [notice.fromChainage, notice.toChainage].flatMap((km) =>
+    km === undefined ? [] : marker(toMetres(km)),
+  );
+  return (
+    <Card testID="notice-row">
+      <Stack gap="xs">
+        <Text isMedium>{inLanguage(notice.title, notice.titleHi)}</Text>
+        <Text variant="label">{inLanguage(notice.body, notice.bodyHi)}</Text>
+        <Text variant="caption" color="muted">
+          {ends.join(' – ') || t('alerts.notices.wholeRoad')} ·{' '}
+          {t('alerts.notices.until', { when: when(Date.parse(notice.validUntil), now) })}
+        </Text>
+      </Stack>
+    </Card>
+  );
+}
+
+export function Notices(): ReactElement {
+  const { t, when } = useFormat();
+  const now = useNow();
+  const { data, dataUpdatedAt, isError, refetch } = useQuery(
+    { ...noticesQuery, enabled: useIsFocused() },
+    queryClient,
+  );
+  const inForce = data?.filter((notice) => Date.parse(notice.validUntil) > now);
+
+  return (
+    <Stack gap="md">
+      <Text variant="heading" role="heading" aria-level={2}>
+        {t('alerts.notices.title')}
+      </Text>
+      {data === undefined && !isError && <Skeleton label={t('common.loading')} />}
+      {data === null && <StateMessage icon="megaphone-outline" title={t('alerts.notices.unavailable')} />}
+      {inForce?.length === 0 && !isError && (
+        <StateMessage icon="checkmark-done-outline" title={t('alerts.notices.none')} />
+      )}
+      {inForce?.map((notice) => (
+        <NoticeCard key={notice.id} notice={notice} now={now} />
+      ))}
+      {isError && (
+        <>
+          <Text variant="label" color="secondary" role="status">
+            {t('alerts.notices.failed')}{' '}
+            {dataUpdatedAt > 0 && t('history.lastChecked', { when: when(dataUpdatedAt, now) })}
+          </Text>
+          <Button
+            kind="raised"
+            icon="refresh"
+            label={t('common.retry')}
+            onPress={() => refetch()}
+            testID="retry"
+          />
+        </>
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,54 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo, useRef, useState } from 'react';
+import type { LatLng } from '@contract/fields';
+import { metresBetween } from '@/domain/road/polyline';
+import { SECOND_MS } from '@/domain/time';
+import { stopAll } from '@/lib/stops';
+import { selectUsableReading, usePosition } from '@/stores/position';
+
+const RESORT_AFTER_M = 250;
+const HANDS_OFF_FOR_MS = 4 * SECOND_MS;
+
+export interface ListTouches {
+  onPressIn: () => void;
+  onPressOut: () => void;
+  onScroll: (offsetY: number) => void;
+  onListGone: () => void;
+}
+
+/** The point that the list is sorted from. It follows GPS, but never while the list is in the user's hand. */
+export function useSteadyOrigin(): { point?: LatLng; touches: ListTouches } {
+  const [point, setPoint] = useState<LatLng>();
+  const hand = useRef({ isPressing: false, isScrolledDown: false, touchedAt: -Infinity });
+
+  useFocusEffect(
+    useCallback(() => {
+      let sortedFrom: LatLng | undefined;
+      function follow(): void {
+        const fix = selectUsableReading(usePosition.getState())?.fix;
+        const { isPressing, isScrolledDown, touchedAt } = hand.current;
+        const isInHand = isPressing || isScrolledDown || performance.now() - touchedAt < HANDS_OFF_FOR_MS;
+        if (!fix || (sortedFrom && (isInHand || metresBetween(sortedFrom, fix) < RESORT_AFTER_M))) return;
+        sortedFrom = fix;
+        setPoint(fix);
+      }
+      follow();
+      // A vehicle that has stopped may send no further fix once the hand is off.
+      const timer = setInterval(follow, SECOND_MS);
+      return stopAll(usePosition.subscribe(follow), () => clearInterval(timer));
+    }, []),
+  );
+
+  const touches = useMemo((): ListTouches => {
+    const touch = (change: Partial<typeof hand.current>): void => {
+      Object.assign(hand.current, change, { touchedAt: performance.now() });
+    };
+    return {
+      onPressIn: () => touch({ isPressing: true }),
+      onPressOut: () => touch({ isPressing: false }),
+      onScroll: (offsetY) => touch({ isScrolledDown: offsetY > 0 }),
+      onListGone: () => void Object.assign(hand.current, { isPressing: false, isScrolledDown: false }),
+    };
+  }, []);
+  return { point, touches };
+}

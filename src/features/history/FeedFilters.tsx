@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { INCIDENT_TYPES, type IncidentType } from '@contract/incidents';
+import { TYPE_ICONS } from '@/components/incidents/looks';
+import { Chip } from '@/components/ui/Chip';
+import { ChipBar } from '@/components/ui/ChipBar';
+
+export interface FeedChoices {
+  type?: IncidentType;
+  isOpenOnly?: boolean;
+  isOnTrip?: boolean;
+}
+
+export function FeedFilters({
+  choices,
+  onChange,
+}: {
+  choices: FeedChoices;
+  onChange: (choices: FeedChoices) => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ChipBar>
+      <Chip
+        label={t('history.filter.open')}
+        isOn={!!choices.isOpenOnly}
+        onPress={() => onChange({ ...choices, isOpenOnly: !choices.isOpenOnly })}
+        testID="history-filter-open"
+      />
+      <Chip
+        label={t('history.filter.trip')}
+        isOn={!!choices.isOnTrip}
+        onPress={() => onChange({ ...choices, isOnTrip: !choices.isOnTrip })}
+        testID="history-filter-trip"
+      />
+      {INCIDENT_TYPES.map((type) => (
+        <Chip
+          key={type}
+          icon={TYPE_ICONS[type]}
+          label={t(`report.type.${type}`)}
+          isOn={choices.type === type}
+          onPress={() => onChange({ ...choices, type: choices.type === type ? undefined : type })}
+          testID={`history-filter-${type}`}
+        />
+      ))}
+    </ChipBar>
+  );
+}

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { CallButton } from '@/components/CallButton';
+import { DeliveryActions } from '@/components/incidents/DeliveryActions';
+import { DeliveryStatus } from '@/components/incidents/DeliveryStatus';
+import { StatusBadge } from '@/components/incidents/StatusBadge';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Stack } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { isUnsent } from '@/domain/outbox/ownReport';
+import { numberFor, POLICE_NUMBER } from '@/domain/road/contacts';
+import { latestNoteOf } from '@/domain/timeline/progress';
+import { isUnanswered } from '@/domain/timeline/timeline';
+import { incidentSummary } from '@/helpers/placeWords';
+import { useClock } from '@/hooks/useClock';
+import { useFormat } from '@/hooks/useFormat';
+import { useRoad } from '@/hooks/useRoad';
+import { openSos } from '@/stores/sos';
+import type { IncidentView } from './incidentView';
+
+/** Answers "is help coming?", and says what to do when the answer is "not yet". */
+export function IncidentHeadline({ view }: { view: IncidentView }): ReactElement {
+  const format = useFormat();
+  const { t } = format;
+  const road = useRoad();
+  const { own, status, progress } = view;
+  const needsChasing = useClock((now) => own !== undefined && isUnanswered(view, now));
+  const headline = t(`history.headline.${status}`);
+  const action = progress && latestNoteOf(progress);
+  const number = numberFor(road.contacts, 'CONTROL') ?? numberFor(road.contacts, 'HELPLINE') ?? POLICE_NUMBER;
+  useAnnouncement(headline);
+
+  return (
+    <Card>
+      <StatusBadge status={status} />
+      <Stack gap="xs" role="status">
+        <Text variant="title" testID="incident-headline">
+          {headline}
+        </Text>
+        {action && <Text testID="incident-note">{format.inLanguage(action.note, action.noteHi)}</Text>}
+      </Stack>
+      <Text variant="label" color="secondary">
+        {incidentSummary(road, view, format)}
+      </Text>
+      {own && <DeliveryStatus report={own} />}
+      {own && <DeliveryActions report={own} />}
+      {own && isUnsent(own) && (
+        <Banner tone="warning" title={t('report.done.notReceived')}>
+          <Button kind="danger" icon="call" label={t('report.done.useSos')} onPress={openSos} />
+        </Banner>
+      )}
+      {needsChasing && (
+        <Banner
+          tone="warning"
+          icon="time-outline"
+          title={t('history.chase.title')}
+          detail={t('history.chase.detail', { ref: view.ref })}
+        >
+          <CallButton
+            kind="primary"
+            label={t('sos.call', { number })}
+            number={number}
+            testID="incident-call"
+          />
+        </Banner>
+      )}
+    </Card>
+  );
+}

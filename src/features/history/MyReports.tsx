@@ -1,0 +1,121 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { memo, useMemo, useState, type ReactElement } from 'react';
+import { DeliveryActions } from '@/components/incidents/DeliveryActions';
+import { DeliveryStatus } from '@/components/incidents/DeliveryStatus';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { CardList } from '@/components/ui/CardList';
+import { Stack } from '@/components/ui/layout';
+import { StateMessage } from '@/components/ui/StateMessage';
+import { Text } from '@/components/ui/Text';
+import { inListOrder, shownStatusOf, type OwnReport } from '@/domain/outbox/ownReport';
+import { latestNoteOf } from '@/domain/timeline/progress';
+import { useFormat } from '@/hooks/useFormat';
+import { ownReportsQuery, queryClient } from '@/services/sync/history/queries';
+import { refreshOwnReports } from '@/services/sync/history/refresh';
+import { openStoredReports } from '@/services/sync/outbox/openOutbox';
+import { useMyReports } from '@/stores/myReports';
+import { IncidentCard } from './IncidentCard';
+import { LastChecked } from './LastChecked';
+import { useRefresh } from './useRefresh';
+
+const OwnReportCard = memo(function OwnReportCard({ report }: { report: OwnReport }): ReactElement {
+  const { t, inLanguage } = useFormat();
+  const status = shownStatusOf(report);
+  const action = report.progress && latestNoteOf(report.progress);
+  return (
+    <IncidentCard
+      link={{ reportKey: report.key }}
+      incident={report.content}
+      status={status}
+      at={report.savedAt}
+      reference={report.receipt?.ref}
+      latest={inLanguage(action?.note, action?.noteHi)}
+      mark={report.isHidden ? 'hidden' : report.hasNews ? 'news' : undefined}
+      actions={<DeliveryActions key={report.key} report={report} />}
+    >
+      {status === 'QUEUED' && (
+        <Text variant="label" color="warning" isMedium>
+          {t('report.done.queued')}
+        </Text>
+      )}
+      <DeliveryStatus report={report} />
+    </IncidentCard>
+  );
+});
+
+const renderReport = ({ item }: { item: OwnReport }): ReactElement => <OwnReportCard report={item} />;
+const keyOf = (report: OwnReport): string => report.key;
+
+function UnopenedReports(): ReactElement | null {
+  const { t } = useFormat();
+  const count = useMyReports((state) => state.unopenedKeys.length);
+  const didReadFail = useMyReports((state) => state.didReadFail);
+  if (count === 0 && !didReadFail) return null;
+  return (
+    <Banner
+      tone="warning"
+      title={count > 0 ? t('history.unopened', { count }) : t('history.readFailed')}
+      detail={t('history.unopenedDetail')}
+    >
+      {didReadFail && (
+        <Button kind="raised" label={t('common.retry')} onPress={openStoredReports} testID="retry" />
+      )}
+    </Banner>
+  );
+}
+
+export function MyReports(): ReactElement {
+  const { t } = useFormat();
+  const navigation = useNavigation();
+  const byKey = useMyReports((state) => state.byKey);
+  const checkedAt = useQuery({ ...ownReportsQuery, enabled: false }, queryClient).dataUpdatedAt;
+  const refresh = useRefresh(refreshOwnReports);
+  const [showsHidden, setShowsHidden] = useState(false);
+
+  const all = useMemo(() => inListOrder(Object.values(byKey)), [byKey]);
+  const shown = useMemo(() => all.filter((report) => showsHidden || !report.isHidden), [all, showsHidden]);
+  const hiddenCount = all.filter((report) => report.isHidden).length;
+
+  return (
+    <CardList
+      data={shown}
+      renderItem={renderReport}
+      keyExtractor={keyOf}
+      refreshing={refresh.isRefreshing}
+      onRefresh={refresh.refresh}
+      ListHeaderComponent={
+        <Stack>
+          <UnopenedReports />
+          <LastChecked at={checkedAt} {...refresh} />
+        </Stack>
+      }
+      ListEmptyComponent={
+        <StateMessage
+          icon="document-text-outline"
+          title={t('history.noneMine')}
+          detail={t('history.noneMineDetail')}
+        >
+          <Button
+            kind="primary"
+            label={t('history.makeReport')}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Report' })}
+          />
+        </StateMessage>
+      }
+      ListFooterComponent={
+        hiddenCount === 0 ? null : (
+          <Button
+            kind="link"
+            label={
+              showsHidden ? t('history.leaveOutHidden') : t('history.showHidden', { number: hiddenCount })
+            }
+            onPress={() => setShowsHidden(!showsHidden)}
+            testID="history-hidden"
+          />
+        )
+      }
+    />
+  );
+}

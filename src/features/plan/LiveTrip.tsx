@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { MissingRates } from '@/components/road/MissingRates';
+import { PositionTrouble } from '@/components/road/PositionTrouble';
+import { StripDot } from '@/components/road/StripMap';
+import { Banner } from '@/components/ui/Banner';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { metresAhead, toMetres } from '@/domain/road/chainage';
+import { journeyBetween, liesOn, type Journey } from '@/domain/road/journey';
+import { estimateJourney } from '@/domain/tolls/estimate';
+import { placeSentence } from '@/helpers/placeWords';
+import { useFormat } from '@/hooks/useFormat';
+import { useGpsOnShow } from '@/hooks/useGpsOnShow';
+import { selectPositionStatus, selectUsableReading, usePosition } from '@/stores/position';
+import { EstimateFigures } from './EstimateFigures';
+import type { PlannedJourney } from './PlannedJourney';
+
+const useChainage = (): number | undefined =>
+  usePosition((state) => selectUsableReading(state)?.snap?.chainageM);
+
+/** What is left of the journey from the user's position. */
+export function LiveTrip({ result }: { result: PlannedJourney }): ReactElement | null {
+  const format = useFormat();
+  const { t } = format;
+  const status = usePosition(selectPositionStatus);
+  const direction = usePosition((state) => state.reading?.direction);
+  const chainageM = useChainage();
+  useGpsOnShow({ asks: true });
+
+  if (status !== 'onRoad') return <PositionTrouble status={status} />;
+  if (chainageM === undefined) return null;
+
+  const { reference, question } = result;
+  const planned = question.journey;
+  const here = (
+    <Text variant="label" color="secondary" testID="live-place">
+      {placeSentence(reference, { chainageM, direction }, format)}
+    </Text>
+  );
+  if (metresAhead(chainageM, planned.toM, planned.direction) <= 0) {
+    return (
+      <>
+        {here}
+        <Banner tone="neutral" icon="flag-outline" title={t('plan.live.pastExit')} />
+      </>
+    );
+  }
+
+  const left = estimateJourney(reference, { ...question, journey: journeyBetween(chainageM, planned.toM) });
+  const next = left.toll.lines[0];
+  return (
+    <>
+      {here}
+      {direction && direction !== planned.direction && (
+        <Banner tone="warning" title={t('plan.live.wrongWay')} />
+      )}
+      <EstimateFigures estimate={left} testIDPrefix="live" />
+      <MissingRates quote={left.toll} />
+      <Row
+        icon="cash-outline"
+        caption={next && t('plan.live.nextPlaza')}
+        title={next ? format.name(next.plaza) : t('plan.live.noPlazaLeft')}
+        detail={
+          next &&
+          t('plan.live.ahead', {
+            distance: format.distance(Math.abs(toMetres(next.plaza.chainageKm) - chainageM)),
+          })
+        }
+        value={next?.fare === undefined ? undefined : format.rupees(next.fare)}
+        testID="live-next-plaza"
+      />
+    </>
+  );
+}
+
+/** Follows the position by itself, so that a fix does not redraw the strip. */
+export function YouOnStrip({
+  journey,
+  yOf,
+}: {
+  journey: Journey;
+  yOf: (chainageM: number) => number;
+}): ReactElement | null {
+  const chainageM = useChainage();
+  return chainageM !== undefined && liesOn(journey, chainageM) ? <StripDot y={yOf(chainageM)} /> : null;
+}

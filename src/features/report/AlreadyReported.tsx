@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Direction } from '@contract/fields';
+import { IncidentLinkRow } from '@/components/incidents/IncidentLinkRow';
+import { Banner } from '@/components/ui/Banner';
+import { alreadyReported } from '@/domain/timeline/feed';
+import { useNow } from '@/hooks/useClock';
+import { useFeed } from '@/hooks/useFeed';
+
+export function AlreadyReported(here: { chainageM: number; direction?: Direction }): ReactElement | null {
+  const { t } = useTranslation();
+  const row = alreadyReported(useFeed(), here, useNow());
+  if (!row) return null;
+  return (
+    <Banner
+      tone="accent"
+      icon="information-circle-outline"
+      title={t('report.already.title')}
+      detail={t('report.already.detail')}
+    >
+      <IncidentLinkRow row={row} testID="report-already" />
+    </Banner>
+  );
+}

@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MAX_DESCRIPTION_LENGTH } from '@contract/limits';
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { Inline } from '@/components/ui/layout';
+import { TextField } from '@/components/ui/TextField';
+import { editDraft } from '@/services/sync/drafting/editDraft';
+import { currentDraft, useDraft } from '@/stores/draft';
+import { useFault } from './useFault';
+
+// Each part reads its own slice of the draft, so that typing redraws only its field.
+
+function DescriptionField(): ReactElement {
+  const { t } = useTranslation();
+  const description = useDraft((state) => state.draft?.description ?? '');
+  return (
+    <TextField
+      label={t('report.description')}
+      aside={`${[...description].length}/${MAX_DESCRIPTION_LENGTH}`}
+      multiline
+      value={description}
+      error={useFault('description')}
+      onChangeText={(text) => editDraft({ description: text })}
+      testID="report-description"
+    />
+  );
+}
+
+function addPhrase(phrase: string): void {
+  const description = currentDraft()?.description.trimEnd() ?? '';
+  if (description.includes(phrase)) return;
+  const joint = /^$|[.।!?,]$/.test(description) ? ' ' : ', ';
+  void editDraft({ description: (description + joint + phrase).trimStart() });
+}
+
+function Phrases(): ReactElement | null {
+  const { t } = useTranslation();
+  const type = useDraft((state) => state.draft?.type);
+  if (!type) return null;
+  return (
+    <Inline wraps>
+      {(['a', 'b', 'c'] as const).map((slot) => {
+        const phrase = t(`report.phrases.${type}.${slot}`);
+        return (
+          <Chip
+            key={slot}
+            icon="add"
+            label={phrase}
+            onPress={() => addPhrase(phrase)}
+            testID="report-phrase"
+          />
+        );
+      })}
+    </Inline>
+  );
+}
+
+function PhoneField(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      label={t('report.phone')}
+      placeholder={t('report.phoneHint')}
+      inputMode="tel"
+      autoComplete="tel"
+      value={useDraft((state) => state.draft?.phone ?? '')}
+      error={useFault('phone')}
+      onChangeText={(phone) => editDraft({ phone })}
+      testID="report-phone"
+    />
+  );
+}
+
+export function DetailsCard(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card title={t('report.details')}>
+      <Phrases />
+      <DescriptionField />
+      <PhoneField />
+    </Card>
+  );
+}

@@ -1,0 +1,33 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QuestionSheet } from '@/components/sheets/QuestionSheet';
+import { Button } from '@/components/ui/Button';
+import { discardDraft } from '@/services/sync/drafting/editDraft';
+import { useDraft } from '@/stores/draft';
+
+export function DiscardDraft({ onDiscarded }: { onDiscarded: () => void }): ReactElement | null {
+  const { t } = useTranslation();
+  const canDiscard = useDraft((state) => state.draft !== undefined && !state.isSubmitting);
+  const [isAsking, setIsAsking] = useState(false);
+  if (!canDiscard) return null;
+  return (
+    <>
+      <Button
+        kind="link"
+        icon="trash-outline"
+        label={t('report.discard.confirm')}
+        onPress={() => setIsAsking(true)}
+        testID="report-discard"
+      />
+      {isAsking && (
+        <QuestionSheet
+          question={t('report.discard.question')}
+          consequence={t('report.discard.consequence')}
+          confirmLabel={t('report.discard.confirm')}
+          onConfirm={() => discardDraft().then(onDiscarded)}
+          onClose={() => setIsAsking(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import { useRef, useState, type ReactElement } from 'react';
+import type { LatLng } from '@contract/fields';
+import { TextField } from '@/components/ui/TextField';
+import { readKmMarker } from '@/domain/report/typedNumbers';
+import type { RoadLine } from '@/domain/road/roadLine';
+import { useFormat } from '@/hooks/useFormat';
+import { editDraft, moveDraftTo } from '@/services/sync/drafting/editDraft';
+import { currentDraft } from '@/stores/draft';
+
+/** The first and last stones may stand a little beyond the line's ends, which are shown rounded. */
+const END_TOLERANCE_M = 100;
+
+export function MarkerField({ line }: { line: RoadLine }): ReactElement {
+  const { t, marker } = useFormat();
+  const [text, setText] = useState('');
+  const [hasLeft, setHasLeft] = useState(false);
+
+  const pointBeforeTyping = useRef<LatLng>(undefined);
+
+  function onRoad(typed: string): number | undefined {
+    const chainageM = readKmMarker(typed);
+    if (chainageM === undefined) return undefined;
+    return chainageM >= line.startM - END_TOLERANCE_M && chainageM <= line.endM + END_TOLERANCE_M
+      ? chainageM
+      : undefined;
+  }
+
+  function type(typed: string): void {
+    if (text === '') pointBeforeTyping.current = currentDraft()?.point;
+    setText(typed);
+    setHasLeft(false);
+    const chainageM = onRoad(typed);
+    // "843" must not leave the place at the "84" that was typed on the way.
+    if (chainageM === undefined) void editDraft({ point: pointBeforeTyping.current });
+    else moveDraftTo(line.pointAt(chainageM));
+  }
+
+  // "8" is on its way to "84", so a marker below the road's start is a fault only once the field is left.
+  const mayGrow = !hasLeft && (readKmMarker(text) ?? Infinity) < line.startM;
+  const isFaulty = text.trim() !== '' && onRoad(text) === undefined && !mayGrow;
+  return (
+    <TextField
+      label={t('report.place.marker')}
+      placeholder={t('report.place.markerExample')}
+      inputMode="decimal"
+      value={text}
+      error={
+        isFaulty
+          ? t('report.place.markerRange', { from: marker(line.startM), to: marker(line.endM) })
+          : undefined
+      }
+      onChangeText={type}
+      onBlur={() => setHasLeft(true)}
+      testID="report-marker"
+    />
+  );
+}

@@ -1,0 +1,87 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MAX_PHOTOS } from '@contract/limits';
+import { CameraCapture } from '@/components/camera/CameraCapture';
+import { PhotoGrid } from '@/components/photos/PhotoGrid';
+import { showToast } from '@/components/toasts';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { FieldError } from '@/components/ui/FieldError';
+import { Columns } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
+import { usePermission } from '@/hooks/usePermission';
+import { readCameraPermission, requestCameraPermission } from '@/services/device/cameraPermission';
+import { pickFromGallery } from '@/services/device/gallery';
+import { addPhotos, makeRoomForPhotos, removePhoto } from '@/services/sync/drafting/draftPhotos';
+import { useDraft } from '@/stores/draft';
+
+const NONE: string[] = [];
+
+export function PhotosCard(): ReactElement {
+  const { t } = useTranslation();
+  const names = useDraft((state) => state.draft?.photos ?? NONE);
+  const isAdding = useDraft((state) => state.photosInHand > 0);
+  const problems = useDraft((state) => state.photoProblems);
+  const [cameraPermission, askForCamera] = usePermission(readCameraPermission, requestCameraPermission);
+  const [isCameraOpen, setIsCameraOpen] = useState(false);
+
+  async function openCamera(): Promise<void> {
+    if (makeRoomForPhotos() > 0) setIsCameraOpen((await askForCamera()) === 'granted');
+  }
+  function openGallery(): void {
+    const room = makeRoomForPhotos();
+    if (room > 0) pickFromGallery(room).then(addPhotos, () => showToast(t('report.photos.galleryFailed')));
+  }
+
+  const count = (
+    <Text variant="caption" color="muted">
+      {t('report.photos.count', { number: names.length, max: MAX_PHOTOS })}
+    </Text>
+  );
+  return (
+    <Card title={t('report.photos.title')} aside={count}>
+      {(names.length > 0 || isAdding) && (
+        <PhotoGrid
+          photos={names.map((name) => ({ name }))}
+          isAdding={isAdding}
+          onRemove={(index) => removePhoto(names[index]!)}
+          testID="report-photo"
+        />
+      )}
+      <Columns>
+        {cameraPermission !== 'denied' && (
+          <Button
+            icon="camera-outline"
+            label={t('report.photos.camera')}
+            onPress={openCamera}
+            testID="report-camera"
+          />
+        )}
+        <Button
+          icon="images-outline"
+          label={t('report.photos.gallery')}
+          onPress={openGallery}
+          testID="report-gallery"
+        />
+      </Columns>
+      {problems.map((problem, index) => (
+        <FieldError
+          key={index}
+          message={
+            problem.reason === 'tooMany'
+              ? t('report.photos.tooMany')
+              : `${problem.fileName ?? t('report.photos.unnamed')}: ${t(`report.photos.${problem.reason}`)}`
+          }
+        />
+      ))}
+      {cameraPermission === 'denied' && (
+        <Text variant="label" color="secondary">
+          {t('report.photos.cameraDenied')}
+        </Text>
+      )}
+      {isCameraOpen && (
+        <CameraCapture onPhoto={(photo) => addPhotos([photo])} onClose={() => setIsCameraOpen(false)} />
+      )}
+    </Card>
+  );
+}

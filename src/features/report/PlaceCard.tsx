@@ -1,0 +1,80 @@
+import { useState, type ReactElement } from 'react';
+import { DIRECTIONS } from '@contract/fields';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { FieldError } from '@/components/ui/FieldError';
+import { IconSquare } from '@/components/ui/Icon';
+import { Inline, Stack } from '@/components/ui/layout';
+import { Segments } from '@/components/ui/Segments';
+import { Text } from '@/components/ui/Text';
+import { endName, placeSentence } from '@/helpers/placeWords';
+import { useFormat } from '@/hooks/useFormat';
+import { useRoad } from '@/hooks/useRoad';
+import { editDraft } from '@/services/sync/drafting/editDraft';
+import { selectPositionStatus, usePosition } from '@/stores/position';
+import { AlreadyReported } from './AlreadyReported';
+import { PlaceCorrection } from './PlaceCorrection';
+import { useDraftPlace } from './useDraftPlace';
+import { useFault } from './useFault';
+
+export function PlaceCard(): ReactElement {
+  const format = useFormat();
+  const { t } = format;
+  const road = useRoad();
+  const place = useDraftPlace();
+  const { point, chainageM, direction } = place;
+  const status = usePosition((state) => (point ? 'onRoad' : selectPositionStatus(state)));
+  const [isCorrecting, setIsCorrecting] = useState(false);
+  // Once GPS has failed the controls stay, or they would vanish at the first digit of a km marker.
+  if (!point && status !== 'searching' && !isCorrecting) setIsCorrecting(true);
+
+  const isOffRoad = point !== undefined && chainageM === undefined;
+  let words = t('road.position.offRoad');
+  if (chainageM !== undefined) words = placeSentence(road, { chainageM, direction }, format);
+  else if (status !== 'onRoad') words = t(`road.position.${status}`);
+
+  return (
+    <Card title={t('report.place.title')}>
+      <Inline gap="md">
+        <IconSquare name="location-outline" tone={chainageM === undefined ? 'warning' : 'accent'} />
+        <Stack fills>
+          <Text isMedium testID="report-place">
+            {words}
+          </Text>
+          {chainageM === undefined && status !== 'searching' && (
+            <Text variant="label" color="secondary">
+              {t(isOffRoad ? 'report.place.offRoadDetail' : 'report.place.giveMarker')}
+            </Text>
+          )}
+        </Stack>
+      </Inline>
+      <FieldError message={useFault('place')} />
+      {isCorrecting && <PlaceCorrection {...place} />}
+      {!isOffRoad && (
+        <Segments
+          label={t('report.place.direction')}
+          options={DIRECTIONS.map((value) => ({
+            value,
+            label: t('report.place.towards', { place: endName(road, value, format) }),
+            testID: `report-towards-${value}`,
+          }))}
+          value={direction}
+          onChange={(value) => editDraft({ direction: value })}
+        />
+      )}
+      {!isCorrecting && (
+        <Button
+          kind="link"
+          icon="create-outline"
+          label={t(point ? 'report.place.correct' : 'report.place.enter')}
+          onPress={() => {
+            void editDraft();
+            setIsCorrecting(true);
+          }}
+          testID="report-place-correct"
+        />
+      )}
+      {chainageM !== undefined && <AlreadyReported chainageM={chainageM} direction={direction} />}
+    </Card>
+  );
+}

@@ -1,0 +1,118 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import type { LatLng } from '@contract/fields';
+import { RoadMap } from '@/components/map/RoadMap';
+import { OptionSheet } from '@/components/pickers/OptionSheet';
+import { useInterchangeOptions } from '@/components/pickers/useInterchangeOptions';
+import { Chip } from '@/components/ui/Chip';
+import { Inline } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
+import { toMetres } from '@/domain/road/chainage';
+import { useFormat } from '@/hooks/useFormat';
+import { useRoad } from '@/hooks/useRoad';
+import { editDraft, moveDraftTo, placeByGps } from '@/services/sync/drafting/editDraft';
+import { selectUsableReading, usePosition } from '@/stores/position';
+import { lineOf } from '@/stores/reference';
+import { makeStyles, radius, size } from '@/theme';
+import { MarkerField } from './MarkerField';
+import type { DraftPlace } from './useDraftPlace';
+
+const STEPS_BACK_M = [500, 1000, 2000, 3000];
+const PIN_SPAN_M = 3_000;
+
+/** Every way to move the place by hand. All but the map work with no GPS and no signal. */
+export function PlaceCorrection({ point, chainageM, direction }: DraftPlace): ReactElement {
+  const { t } = useFormat();
+  const styles = useStyles();
+  const road = useRoad();
+  const line = lineOf(road);
+  const interchanges = useInterchangeOptions();
+  const hasFix = usePosition((state) => selectUsableReading(state) !== undefined);
+  const [isChoosing, setIsChoosing] = useState(false);
+  // A move by any other control empties the marker field, which would no longer be true.
+  const [otherMoves, setOtherMoves] = useState(0);
+
+  function moveTo(target: LatLng): void {
+    moveDraftTo(target);
+    setOtherMoves(otherMoves + 1);
+  }
+  function moveToInterchange(id: string): void {
+    const place = road.interchanges.find((each) => each.id === id);
+    if (place) moveTo(line.pointAt(toMetres(place.chainageKm)));
+  }
+  function moveToGps(): void {
+    const here = placeByGps();
+    if (!here?.point) return;
+    moveTo(here.point);
+    if (here.direction) void editDraft({ direction: here.direction });
+  }
+
+  return (
+    <>
+      <MarkerField key={otherMoves} line={line} />
+      <Inline wraps>
+        <Chip
+          icon="git-merge-outline"
+          label={t('report.place.interchange')}
+          onPress={() => setIsChoosing(true)}
+          testID="report-interchange"
+        />
+        {hasFix && (
+          <Chip
+            icon="locate-outline"
+            label={t('report.place.here')}
+            onPress={moveToGps}
+            testID="report-here"
+          />
+        )}
+        {chainageM !== undefined &&
+          direction &&
+          STEPS_BACK_M.map((metres) => (
+            <Chip
+              key={metres}
+              label={
+                metres < 1000
+                  ? t('report.place.metresBack', { metres })
+                  : t('report.place.kmBack', { km: metres / 1000 })
+              }
+              onPress={() => moveTo(line.pointAt(chainageM + (direction === 'UP' ? -metres : metres)))}
+              testID={`report-back-${metres}`}
+            />
+          ))}
+      </Inline>
+      {chainageM !== undefined && !direction && (
+        <Text variant="label" color="secondary">
+          {t('report.place.backNeedsDirection')}
+        </Text>
+      )}
+      {point && (
+        <>
+          <View style={styles.map}>
+            <RoadMap
+              label={t('report.place.map')}
+              centre={point}
+              spanM={PIN_SPAN_M}
+              pin={point}
+              onMovePin={moveTo}
+            />
+          </View>
+          <Text variant="caption" color="muted">
+            {t('report.place.map')}
+          </Text>
+        </>
+      )}
+      {isChoosing && (
+        <OptionSheet
+          label={t('report.place.interchange')}
+          options={interchanges}
+          onChange={moveToInterchange}
+          onClose={() => setIsChoosing(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  map: { height: size.map, borderRadius: radius.control, overflow: 'hidden' },
+}));

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { INCIDENT_TYPES } from '@contract/incidents';
+import { TYPE_ICONS } from '@/components/incidents/looks';
+import { Card } from '@/components/ui/Card';
+import { FieldError } from '@/components/ui/FieldError';
+import { Icon } from '@/components/ui/Icon';
+import { Inline } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { editDraft } from '@/services/sync/drafting/editDraft';
+import { useDraft } from '@/stores/draft';
+import { makeStyles, radius, size, space } from '@/theme';
+import { useFault } from './useFault';
+
+export function TypeTiles(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const chosen = useDraft((state) => state.draft?.type);
+  return (
+    <Card title={t('report.whatHappened')}>
+      <Inline wraps role="radiogroup" aria-label={t('report.whatHappened')} style={styles.tiles}>
+        {INCIDENT_TYPES.map((type) => {
+          const isOn = type === chosen;
+          return (
+            <Touchable
+              key={type}
+              role="radio"
+              aria-checked={isOn}
+              onPress={() => editDraft({ type })}
+              style={[styles.tile, isOn && styles.on]}
+              testID={`report-type-${type}`}
+            >
+              <Icon name={isOn ? 'checkmark-circle' : TYPE_ICONS[type]} color="accent" size="huge" />
+              <Text variant="label" color={isOn ? 'accent' : 'text'} isMedium isCentred>
+                {t(`report.type.${type}`)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </Inline>
+      <FieldError message={useFault('type')} />
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ colors, isLargeText }) => ({
+  tiles: { alignItems: 'stretch' },
+  tile: {
+    flexGrow: 1,
+    flexBasis: isLargeText ? 'auto' : '30%',
+    minWidth: isLargeText ? '45%' : undefined,
+    paddingVertical: space.md,
+    alignItems: 'center',
+    gap: space.xs,
+    borderRadius: radius.card,
+    borderWidth: size.ring,
+    borderColor: colors.field,
+    backgroundColor: colors.field,
+  },
+  on: { borderColor: colors.accent, backgroundColor: colors.accentTint },
+}));

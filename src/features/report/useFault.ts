@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+import { blankDraft, faultsIn, type DraftField } from '@/domain/report/draft';
+import { useDraft, type DraftState } from '@/stores/draft';
+
+/** Nothing is called a fault until Submit has been tried, except a description that has run over. */
+export function selectFaults({ draft, setback }: DraftState): DraftField[] {
+  const faults = faultsIn(draft ?? blankDraft('', 0));
+  return setback?.reason === 'faults' ? faults : faults.filter((field) => field === 'description');
+}
+
+export function useFault(field: DraftField): string | undefined {
+  const { t } = useTranslation();
+  return useDraft((state) => selectFaults(state).includes(field)) ? t(`report.fault.${field}`) : undefined;
+}

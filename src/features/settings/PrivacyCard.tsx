@@ -1,0 +1,52 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QuestionSheet } from '@/components/sheets/QuestionSheet';
+import { showToast } from '@/components/toasts';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { isUnsent } from '@/domain/outbox/ownReport';
+import { eraseLocalData } from '@/services/sync/eraseLocalData';
+import { useMyReports } from '@/stores/myReports';
+
+const FACTS = ['noAccount', 'report', 'public', 'map'] as const;
+
+export function PrivacyCard(): ReactElement {
+  const { t } = useTranslation();
+  const unsent = useMyReports((state) => Object.values(state.byKey).filter(isUnsent).length);
+  const [step, setStep] = useState<'asking' | 'erasing'>();
+
+  async function erase(): Promise<void> {
+    setStep('erasing');
+    showToast(t((await eraseLocalData()) ? 'settings.erase.done' : 'settings.erase.failed'));
+    setStep(undefined);
+  }
+
+  const unsentWords =
+    unsent > 0 ? t('settings.erase.unsent', { count: unsent }) : t('settings.erase.noneUnsent');
+  return (
+    <Card title={t('settings.privacy.title')}>
+      {FACTS.map((fact) => (
+        <Text key={fact} variant="label" color="secondary">
+          {t(`settings.privacy.${fact}`)}
+        </Text>
+      ))}
+      <Button
+        icon="trash-outline"
+        label={t('settings.erase.button')}
+        isBusy={step === 'erasing'}
+        onPress={() => setStep('asking')}
+        testID="settings-delete"
+      />
+      {step === 'asking' && (
+        <QuestionSheet
+          question={t('settings.erase.question')}
+          consequence={`${unsentWords} ${t('settings.erase.consequence')}`}
+          confirmLabel={t('settings.erase.confirm')}
+          onConfirm={erase}
+          onClose={() => setStep(undefined)}
+        />
+      )}
+    </Card>
+  );
+}

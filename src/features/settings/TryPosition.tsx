@@ -1,0 +1,2 @@
+/** Only the web demo offers a pretend position. */
+export const TryPosition = (): null => null;

@@ -1,0 +1,49 @@
+import { useEffect, type ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Stack } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
+import { placeSentence } from '@/helpers/placeWords';
+import { useNow } from '@/hooks/useClock';
+import { useFormat } from '@/hooks/useFormat';
+import { useRoad } from '@/hooks/useRoad';
+import { askForLocation, holdGps } from '@/services/sync/position/gpsDemand';
+import { selectPositionStatus, usePosition } from '@/stores/position';
+import { makeStyles, radius, space } from '@/theme';
+
+/** Where the caller is, in a sentence to read out. It never prompts for location by itself. */
+export function SosPlace(): ReactElement {
+  const format = useFormat();
+  const { t } = format;
+  const road = useRoad();
+  const now = useNow();
+  const status = usePosition(selectPositionStatus);
+  const reading = usePosition((state) => state.reading);
+  useEffect(holdGps, []);
+
+  const sentence =
+    reading?.snap && placeSentence(road, { ...reading.snap, direction: reading.direction }, format);
+  let advice = t(status === 'onRoad' ? 'sos.readOut' : 'sos.lookForStone');
+  if (status === 'offRoad' && reading) {
+    advice = t('sos.coordinates', { lat: reading.fix.lat.toFixed(5), lng: reading.fix.lng.toFixed(5) });
+  } else if (status !== 'onRoad' && sentence) {
+    advice = t('sos.lastKnown', { age: format.ago(reading.takenAt, now), place: sentence });
+  }
+
+  return (
+    <Stack gap="xs" style={useStyles().panel}>
+      <Stack testID="sos-place" accessible>
+        <Text variant="heading">{status === 'onRoad' ? sentence : t(`road.position.${status}`)}</Text>
+        <Text variant="label" color="secondary">
+          {advice}
+        </Text>
+      </Stack>
+      {status === 'unasked' && (
+        <Button kind="raised" icon="locate-outline" label={t('sos.findMe')} onPress={askForLocation} />
+      )}
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  panel: { padding: space.md, borderRadius: radius.card, backgroundColor: colors.accentTint },
+}));

@@ -1,0 +1,106 @@
+import type { ReactElement } from 'react';
+import type { Reference } from '@contract/reference';
+import { MissingRates } from '@/components/road/MissingRates';
+import { Banner } from '@/components/ui/Banner';
+import { Card } from '@/components/ui/Card';
+import { Stack } from '@/components/ui/layout';
+import { Divider, Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { toMetres } from '@/domain/road/chainage';
+import {
+  appliesFrom,
+  nextTollChange,
+  quoteToll,
+  type TollLine,
+  type TollQuestion,
+  type TripType,
+} from '@/domain/tolls/quote';
+import type { Format } from '@/helpers/format';
+import { useNow } from '@/hooks/useClock';
+import { useFormat } from '@/hooks/useFormat';
+import { useReference } from '@/stores/reference';
+
+interface Props {
+  reference: Reference;
+  question: TollQuestion;
+  tripType: TripType;
+}
+
+function lineDetail({ plaza, pairedWith, onlyOn }: TollLine, { t, name, marker }: Format): string {
+  const note = pairedWith
+    ? t('tolls.pairedWith', { plaza: name(pairedWith) })
+    : onlyOn && t(`tolls.onlyOn.${onlyOn}`);
+  return [marker(toMetres(plaza.chainageKm)), note].filter(Boolean).join(' · ');
+}
+
+function meaningOf(tripType: TripType, cap: number | undefined, { t }: Format): string {
+  if (tripType !== 'monthly') return t(`tolls.meaning.${tripType}`);
+  return cap === undefined ? t('tolls.meaning.monthlyUncapped') : t('tolls.meaning.monthly', { cap });
+}
+
+export function TollBreakdown({ reference, question, tripType }: Props): ReactElement {
+  const format = useFormat();
+  const { t, rupees, date } = format;
+  const now = useNow();
+  const syncedAt = useReference((state) => state.syncedAt);
+  const quote = quoteToll(reference, question, tripType);
+  const since = appliesFrom(quote);
+  const change = nextTollChange(reference, question, tripType);
+  const total = quote.total === undefined ? undefined : rupees(quote.total);
+  useAnnouncement(total && `${t('tolls.total')} ${total}`);
+
+  return (
+    <Card>
+      <Stack role="status">
+        <Text variant="label" color="secondary">
+          {t('tolls.total')} · {meaningOf(tripType, reference.monthlyTripCap, format)}
+        </Text>
+        {total && (
+          <Text variant="display" testID="toll-total">
+            {total}
+          </Text>
+        )}
+      </Stack>
+      <MissingRates quote={quote} />
+      {change && (
+        <Banner
+          tone="accent"
+          icon="calendar-outline"
+          title={t(
+            quote.total === undefined
+              ? 'tolls.startsAt'
+              : change.total > quote.total
+                ? 'tolls.rises'
+                : 'tolls.falls',
+            {
+              amount: rupees(change.total),
+              date: date(change.date),
+            },
+          )}
+        />
+      )}
+      <Divider />
+      {quote.lines.length === 0 && <Text color="secondary">{t('tolls.noPlaza')}</Text>}
+      <Stack>
+        {quote.lines.map((line) => (
+          <Row
+            key={line.plaza.id}
+            title={format.name(line.plaza)}
+            detail={lineDetail(line, format)}
+            value={line.fare === undefined ? t('tolls.noRate') : rupees(line.fare)}
+            testID="toll-line"
+          />
+        ))}
+      </Stack>
+      <Text variant="caption" color="muted">
+        {[
+          since && t('tolls.appliesFrom', { date: date(since) }),
+          t('tolls.lastChecked', { when: format.when(syncedAt ?? now, now) }),
+        ]
+          .filter(Boolean)
+          .join('\n')}
+      </Text>
+    </Card>
+  );
+}

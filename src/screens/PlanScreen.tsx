@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue, type ComponentType, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TripPickers } from '@/components/pickers/TripPickers';
+import { DemoNote } from '@/components/road/DemoNote';
+import { MissingRates } from '@/components/road/MissingRates';
+import { ReferenceMissing } from '@/components/road/ReferenceMissing';
+import { TripWarnings } from '@/components/road/TripWarnings';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { FieldError } from '@/components/ui/FieldError';
+import { Columns } from '@/components/ui/layout';
+import { Page } from '@/components/ui/Page';
+import { PlanHero } from '@/features/plan/PlanHero';
+import type { PlannedJourney } from '@/features/plan/PlannedJourney';
+import { SavedTrips } from '@/features/plan/SavedTrips';
+import { usePlan } from '@/features/plan/usePlan';
+import { useReference } from '@/stores/reference';
+
+interface Props {
+  /** The strip map and what goes with it load after the first screen. */
+  Details?: ComponentType<{ result: PlannedJourney }>;
+}
+
+export function PlanScreen({ Details }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const hasReference = useReference((state) => state.reference !== undefined);
+  const { trip, result, fault, change, calculate } = usePlan();
+  // The hero shows the new toll first; a long strip follows it.
+  const detailed = useDeferredValue(result);
+
+  return (
+    <Page top={<PlanHero result={result} />}>
+      {hasReference ? (
+        <>
+          <TripWarnings trip={trip} />
+          {result && <MissingRates quote={result.estimate.toll} />}
+          {result && result.estimate.minutes === undefined && (
+            <Banner tone="warning" title={t('plan.timeUnavailable')} />
+          )}
+          <SavedTrips current={trip} />
+          <TripPickers trip={trip} onChange={change} testIDPrefix="plan" />
+          <FieldError message={fault && t(`road.${fault}`)} />
+        </>
+      ) : (
+        <ReferenceMissing />
+      )}
+      <Columns>
+        {hasReference && (
+          <Button kind="primary" label={t('plan.calculate')} onPress={calculate} testID="plan-calculate" />
+        )}
+        <Button
+          kind="raised"
+          label={t('plan.tollDetails')}
+          onPress={() => navigation.navigate('TollInfo', trip)}
+          testID="plan-toll-details"
+        />
+      </Columns>
+      {Details && result && detailed && <Details result={detailed} />}
+      <DemoNote />
+    </Page>
+  );
+}
