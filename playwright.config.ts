@@ -1,0 +1,21 @@
+import { defineConfig } from '@playwright/test';
+import { chromiumLaunchOptions } from './testing/chromium';
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: '100%',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    launchOptions: chromiumLaunchOptions(),
+    viewport: { width: 390, height: 844 },
+    locale: 'en-IN',
+    // Not India's, so that a rule which leans on the phone's zone fails.
+    timezoneId: 'UTC',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
+});
