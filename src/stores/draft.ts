@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { DraftSchema, type Draft } from '@/domain/report/draft';
 import { succeeds } from '@/lib/succeeds';
-import { removeStored, storedFormat } from '@/services/device/storage';
+import { removeStored, storedFormat, writeBeforeCache } from '@/services/device/storage';
 
 const KEY = 'draft';
 const format = storedFormat(1, DraftSchema);
@@ -18,6 +18,8 @@ export interface DraftState {
   photosInHand: number;
   photoProblems: PhotoProblem[];
   isSubmitting: boolean;
+  /** The draft as it was when it was last sent straight from the form. */
+  sentDirectly?: Draft;
   /** Why the last Submit did not go through. */
   setback?: { reason: 'faults' | 'queueFull' | 'noRoom' | 'refused'; message?: string };
 }
@@ -40,9 +42,14 @@ export async function loadDraft(): Promise<void> {
   });
 }
 
+/** Leaves the stored draft, and its photos, for the next launch. */
+export function setDraftAside(): void {
+  useDraft.setState({ draft: undefined, isUnopened: true });
+}
+
 export async function saveDraft(draft: Draft): Promise<boolean> {
   useDraft.setState({ draft });
-  const isSaved = await succeeds(format.write(KEY, draft));
+  const isSaved = !useDraft.getState().isUnopened && (await writeBeforeCache(format, KEY, currentDraft));
   if (currentDraft()?.key === draft.key) useDraft.setState({ isUnsaved: !isSaved });
   return isSaved;
 }
@@ -50,7 +57,13 @@ export async function saveDraft(draft: Draft): Promise<boolean> {
 /** Empties the form, and tells whether the stored draft is gone too. One that was never opened is left alone. */
 export async function clearDraft(): Promise<boolean> {
   const { isUnopened } = useDraft.getState();
-  useDraft.setState({ draft: undefined, isUnsaved: false, photoProblems: [], setback: undefined });
+  useDraft.setState({
+    draft: undefined,
+    sentDirectly: undefined,
+    isUnsaved: false,
+    photoProblems: [],
+    setback: undefined,
+  });
   return isUnopened || succeeds(removeStored([KEY]));
 }
 

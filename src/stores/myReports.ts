@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import { OwnReportSchema, type OwnReport } from '@/domain/outbox/ownReport';
 import type { Job } from '@/domain/outbox/transitions';
 import { succeeds } from '@/lib/succeeds';
-import { dropCache, removeStored, storedFormat, storedKeys } from '@/services/device/storage';
+import { removeStored, storedFormat, storedKeys, writeBeforeCache } from '@/services/device/storage';
 
 // One key a report, so that one bad value costs one report.
 const PREFIX = 'report:';
@@ -53,18 +53,9 @@ export function holdReport(report: OwnReport): void {
   useMyReports.setState(({ byKey }) => ({ byKey: { ...byKey, [report.key]: report } }));
 }
 
-/** Tries again without the cached feed, writing whatever the report has become by then. */
-async function write(latest: () => OwnReport | undefined): Promise<boolean> {
-  const attempt = async (): Promise<boolean> => {
-    const report = latest();
-    return report !== undefined && succeeds(format.write(PREFIX + report.key, report));
-  };
-  return (await attempt()) || ((await succeeds(dropCache())) && attempt());
-}
-
 /** The report joins the list, where the sender finds it, only once it is on disk. */
 export async function saveNewReport(report: OwnReport): Promise<boolean> {
-  const isSaved = await write(() => report);
+  const isSaved = await writeBeforeCache(format, PREFIX + report.key, () => report);
   if (isSaved) holdReport(report);
   return isSaved;
 }
@@ -75,7 +66,7 @@ export async function updateReport(key: string, change: (report: OwnReport) => O
   const after = before && change(before);
   if (!after || after === before) return false;
   holdReport(after);
-  return write(() => reportWithKey(key));
+  return writeBeforeCache(format, PREFIX + key, () => reportWithKey(key));
 }
 
 /** It leaves the list first, so that the sender cannot pick it up, and returns if storage refuses. */

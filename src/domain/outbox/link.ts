@@ -5,25 +5,33 @@ export const PROBE_EVERY_MS = 15 * SECOND_MS;
 const ONE_BAR_BYTES_PER_MS = 50_000 / 8 / SECOND_MS;
 const REPLY_ALLOWANCE_MS = 25 * SECOND_MS;
 
-/** How long the bytes take at 50 kbit/s. */
-export const oneBarMs = (bytes: number): number => bytes / ONE_BAR_BYTES_PER_MS;
+/** Enough for half of one bar's 50 kbit/s, and for a slow backend to answer. */
+export const uploadTimeoutMs = (bytes: number): number =>
+  Math.ceil(REPLY_ALLOWANCE_MS + (2 * bytes) / ONE_BAR_BYTES_PER_MS);
 
-/** Enough for half that speed, and for a slow backend to answer. */
-export const uploadTimeoutMs = (bytes: number): number => Math.ceil(REPLY_ALLOWANCE_MS + 2 * oneBarMs(bytes));
+/** Weakest first. */
+const TROUBLES = [undefined, 'uploadFailed', 'probeSilent', 'probeFailed'] as const;
+/** Each restart makes the next one wait for this many times more silence. */
+const SILENCE_GROWTH = 4;
 
-/** What probes and uploads have shown of a link that the phone calls connected. */
+/** What probes and uploads have shown of a link that the phone calls connected, since an upload got through. */
 export interface Link {
-  /** The strongest sign of failure since the last success. */
-  trouble?: 'uploadFailed' | 'probeSilent' | 'probeFailed';
-  /** Whether a reconnect has already been acted on since an upload last got through. */
+  /** The strongest sign of failure that has not been acted on. */
+  trouble?: (typeof TROUBLES)[number];
+  /** Probes in a row that timed out. */
+  silentProbes: number;
+  restarts: number;
   hasRetriedEarly: boolean;
 }
 
-export const WORKING_LINK: Link = { hasRetriedEarly: false };
+export const WORKING_LINK: Link = { silentProbes: 0, restarts: 0, hasRetriedEarly: false };
 
 export function withTrouble(link: Link, trouble: NonNullable<Link['trouble']>): Link {
-  const strength = [undefined, 'uploadFailed', 'probeSilent', 'probeFailed'];
-  return strength.indexOf(trouble) > strength.indexOf(link.trouble) ? { ...link, trouble } : link;
+  return {
+    ...link,
+    trouble: TROUBLES.indexOf(trouble) > TROUBLES.indexOf(link.trouble) ? trouble : link.trouble,
+    silentProbes: link.silentProbes + (trouble === 'probeSilent' ? 1 : 0),
+  };
 }
 
 export interface Reconnect {
@@ -33,17 +41,24 @@ export interface Reconnect {
 }
 
 /**
- * A probe got through. After a failure that is a reconnect, but weak signs count only once: a server that
- * fails only on POST answers every probe, and a slow upload can starve probes while it is itself advancing.
+ * A probe got through. After a failure that is a reconnect, but weak signs wear out: a server that fails
+ * only on POST answers every probe, and a slow upload can starve probes while it is itself advancing.
  */
-export function afterProbeSuccess(link: Link, upload?: { isOverdue: boolean }): Reconnect {
-  const { trouble, hasRetriedEarly } = link;
+export function afterProbeSuccess(link: Link, isUploading: boolean): Reconnect {
+  const { trouble, silentProbes, restarts, hasRetriedEarly } = link;
   const skipsWait = trouble === 'uploadFailed' ? !hasRetriedEarly : trouble !== undefined;
-  const isHung =
-    trouble === 'probeFailed' || (trouble === 'probeSilent' && (!hasRetriedEarly || !!upload?.isOverdue));
+  const restartsUpload =
+    isUploading && (trouble === 'probeFailed' || silentProbes >= SILENCE_GROWTH ** restarts);
+  // An upload that is spared may yet prove to be hung, and its wait is then skipped.
+  const isSpared = isUploading && !restartsUpload && trouble === 'probeSilent';
   return {
-    link: { hasRetriedEarly: hasRetriedEarly || skipsWait },
+    link: {
+      trouble: isSpared ? trouble : undefined,
+      silentProbes: 0,
+      restarts: restarts + (restartsUpload ? 1 : 0),
+      hasRetriedEarly: hasRetriedEarly || skipsWait,
+    },
     skipsWait,
-    restartsUpload: upload !== undefined && isHung,
+    restartsUpload,
   };
 }

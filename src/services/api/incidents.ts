@@ -21,8 +21,7 @@ interface Sender {
 
 const incidentPath = (id: string): string => `/incidents/${encodeURIComponent(id)}`;
 
-export const bytesIn = (photos: readonly Blob[]): number =>
-  photos.reduce((sum, photo) => sum + photo.size, 0);
+const bytesIn = (photos: readonly Blob[]): number => photos.reduce((sum, photo) => sum + photo.size, 0);
 
 /** On a phone each photo is an expo-file-system File: Expo's fetch throws on a `{uri, name, type}` part. */
 export function postIncident(

@@ -23,10 +23,11 @@ function parseJson(text: string): unknown {
   }
 }
 
-/** Retry-After is a number of seconds or an HTTP date. */
+/** Retry-After is a number of seconds or an HTTP date, which is by the backend's clock and not the phone's. */
 function retryAfterMs(response: Response): number | undefined {
   const header = response.headers.get('Retry-After')?.trim() ?? '';
-  const waitMs = /^\d+$/.test(header) ? Number(header) * SECOND_MS : Date.parse(header) - Date.now();
+  const now = Date.parse(response.headers.get('Date') ?? '') || Date.now();
+  const waitMs = /^\d+$/.test(header) ? Number(header) * SECOND_MS : Date.parse(header) - now;
   return waitMs > 0 ? waitMs : undefined;
 }
 

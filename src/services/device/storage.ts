@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as v from 'valibot';
+import { succeeds } from '@/lib/succeeds';
 
 /** `newer` was written by a later release; `unreadable` means that the read itself failed. */
 export type StoredRead<T> =
@@ -68,4 +69,17 @@ export const cacheStorage = {
 
 export async function dropCache(): Promise<void> {
   await removeStored(await storedKeys(CACHE_PREFIX));
+}
+
+/** Tells whether it was written. If storage is full the cache goes, and whatever the value has become is tried again. */
+export async function writeBeforeCache<T>(
+  format: StoredFormat<T>,
+  key: string,
+  latest: () => T | undefined,
+): Promise<boolean> {
+  const attempt = async (): Promise<boolean> => {
+    const value = latest();
+    return value !== undefined && succeeds(format.write(key, value));
+  };
+  return (await attempt()) || ((await succeeds(dropCache())) && attempt());
 }

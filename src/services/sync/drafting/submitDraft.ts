@@ -1,7 +1,8 @@
 import { isUnsent, MAX_UNSENT_REPORTS, queuedReport, type OwnReport } from '@/domain/outbox/ownReport';
 import { beginJob, finishJob, type Job } from '@/domain/outbox/transitions';
-import { contentOf } from '@/domain/report/draft';
+import { contentOf, type Draft } from '@/domain/report/draft';
 import { whenStore } from '@/lib/whenStore';
+import { randomId } from '@/services/device/randomId';
 import { useConnection } from '@/stores/connection';
 import { clearDraft, currentDraft, useDraft, type DraftState } from '@/stores/draft';
 import { getInstallId } from '@/stores/installId';
@@ -10,27 +11,34 @@ import { selectPositionStatus, usePosition } from '@/stores/position';
 import { currentRoad, lineOf } from '@/stores/reference';
 import { attempt } from '../outbox/attempt';
 import { photosSettled } from './draftPhotos';
-import { discardDraft } from './editDraft';
+import { discardDraft, editDraft } from './editDraft';
 
 type Setback = DraftState['setback'];
 
 const isInForm = (key: string): boolean => currentDraft()?.key === key;
 
 /** With no room to queue it, the report goes whole, under the same key, while the form still holds it. */
-async function sendDirectly(report: OwnReport): Promise<Setback> {
+async function sendDirectly(report: OwnReport, draft: Draft): Promise<Setback> {
   if (!useConnection.getState().isConnected) return { reason: 'noRoom' };
+  useDraft.setState({ sentDirectly: draft });
   const job: Job = { key: report.key, part: 'whole' };
   const outcome = await attempt(report, job);
   const after = finishJob(beginJob(report, job), job, outcome, Date.now());
-  if (outcome.result === 'photosMissing') return sendDirectly(after);
+  if (outcome.result === 'photosMissing') return sendDirectly(after, draft);
   if (outcome.result === 'refused') return { reason: 'refused', message: outcome.message };
   if (outcome.result !== 'received') return { reason: 'noRoom' };
   if (isInForm(report.key) && !(await saveNewReport(after))) holdReport(after);
   return undefined;
 }
 
+/** The backend answers a key that it has seen as it did the first time, which would drop the edit. */
+async function renewKeyIfEdited(): Promise<void> {
+  const { draft, sentDirectly } = useDraft.getState();
+  if (!sentDirectly || draft?.key !== sentDirectly.key) return;
+  if (JSON.stringify(draft) !== JSON.stringify(sentDirectly)) await editDraft({ key: randomId() });
+}
+
 async function handOver(): Promise<{ key?: string; setback?: Setback }> {
-  await photosSettled();
   if (currentDraft()?.type && !currentDraft()?.point) {
     // GPS is on its way, and stops searching by itself within seconds.
     await whenStore(
@@ -38,6 +46,8 @@ async function handOver(): Promise<{ key?: string; setback?: Setback }> {
       (state) => selectPositionStatus(state) !== 'searching' || state.signal === 'off',
     );
   }
+  await photosSettled();
+  await renewKeyIfEdited();
   const draft = currentDraft();
   const content = draft && contentOf(draft, lineOf(currentRoad()));
   if (!draft || !content) return { setback: { reason: 'faults' } };
@@ -50,7 +60,7 @@ async function handOver(): Promise<{ key?: string; setback?: Setback }> {
     return { key };
   }
 
-  const setback = await sendDirectly(report);
+  const setback = await sendDirectly(report, draft);
   // The user may have deleted their data meanwhile.
   if (!isInForm(key)) return {};
   if (setback) return { setback };

@@ -1,13 +1,8 @@
 import { waitingPhotos, type OwnReport } from '@/domain/outbox/ownReport';
 import { failureForStatus, type Job, type Outcome } from '@/domain/outbox/transitions';
 import { RequestFailure } from '@/lib/RequestFailure';
-import { bytesIn, postIncident, putPhoto } from '@/services/api/incidents';
+import { postIncident, putPhoto } from '@/services/api/incidents';
 import { readPhoto } from '@/services/device/photoFiles';
-
-interface AttemptOptions {
-  signal?: AbortSignal;
-  onUploadStart?: (bytes: number) => void;
-}
 
 function photoNamesFor(report: OwnReport, job: Job): string[] {
   if (job.part === 'photo') return [report.photos[job.index]!.name];
@@ -24,7 +19,7 @@ function outcomeOf(error: unknown): Outcome {
 }
 
 /** Makes one request for a job and says how it went. It never rejects. */
-export async function attempt(report: OwnReport, job: Job, options: AttemptOptions = {}): Promise<Outcome> {
+export async function attempt(report: OwnReport, job: Job, signal?: AbortSignal): Promise<Outcome> {
   try {
     const names = photoNamesFor(report, job);
     const files = await Promise.all(names.map(readPhoto));
@@ -33,8 +28,7 @@ export async function attempt(report: OwnReport, job: Job, options: AttemptOptio
       return { result: 'photosMissing', names: names.filter((_, index) => !files[index]) };
     }
 
-    options.onUploadStart?.(bytesIn(photos));
-    const sender = { key: report.key, installId: report.installId, signal: options.signal };
+    const sender = { key: report.key, installId: report.installId, signal };
     if (job.part !== 'photo')
       return { result: 'received', receipt: await postIncident(report.content, photos, sender) };
     await putPhoto(report.receipt!.id, job.index, photos[0]!, sender);

@@ -17,7 +17,7 @@ export interface LinkProbe {
 
 /** Finds out when a link that is "connected" but dead comes back, which the phone never announces. */
 export function createLinkProbe(
-  uploadInFlight: () => { isOverdue: boolean } | undefined,
+  isUploading: () => boolean,
   onReconnect: (reconnect: Reconnect) => void,
 ): LinkProbe {
   let link = WORKING_LINK;
@@ -27,7 +27,7 @@ export function createLinkProbe(
     if (!running) return;
     try {
       await getIncidentsSince(Date.now(), running.controller.signal);
-      const reconnect = afterProbeSuccess(link, uploadInFlight());
+      const reconnect = afterProbeSuccess(link, isUploading());
       link = reconnect.link;
       onReconnect(reconnect);
     } catch (error) {
@@ -48,6 +48,8 @@ export function createLinkProbe(
         clearInterval(running.timer);
         running.controller.abort();
         running = undefined;
+        // Old trouble would restart the next upload, however well it was going.
+        link = WORKING_LINK;
       }
     },
     uploadSucceeded() {
@@ -55,7 +57,8 @@ export function createLinkProbe(
     },
     uploadFailed(afterMs) {
       link = withTrouble(link, 'uploadFailed');
-      if (afterMs >= PROBE_EVERY_MS) void probe();
+      // With the early retry spent, only a failed probe can tell a short outage from a failing server.
+      if (afterMs >= PROBE_EVERY_MS || link.hasRetriedEarly) void probe();
     },
   };
 }

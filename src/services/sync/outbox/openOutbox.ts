@@ -1,6 +1,6 @@
 import { stopAll, type Stop } from '@/lib/stops';
 import { onFrontChange } from '@/services/device/foreground';
-import { clearDraft, currentDraft, loadDraft } from '@/stores/draft';
+import { clearDraft, currentDraft, loadDraft, setDraftAside } from '@/stores/draft';
 import { loadMyReports, reportWithKey, useMyReports } from '@/stores/myReports';
 import { sweepOrphanPhotos } from './photoCleanup';
 import { startSender } from './sender';
@@ -16,6 +16,9 @@ export async function openStoredReports(): Promise<void> {
 export async function openOutbox(): Promise<Stop> {
   await loadDraft();
   await openStoredReports();
+  const { didReadFail, unopenedKeys } = useMyReports.getState();
+  // The reports could not even be listed, so the draft may be one of them, which Submit would overwrite.
+  if (didReadFail && unopenedKeys.length === 0 && currentDraft()) setDraftAside();
   await sweepOrphanPhotos();
   return stopAll(
     startSender(),

@@ -34,9 +34,9 @@ export async function deleteReport(key: string): Promise<boolean> {
 
 /** Moves a refused report back into the form, in place of any draft. It is on disk throughout. */
 export async function editRefusedReport(key: string): Promise<boolean> {
-  await discardDraft();
   const report = idleUnsentReport(key);
   if (!report?.refusal) return false;
+  await discardDraft();
   const draft = draftFrom(report.content, waitingPhotos(report), randomId(), Date.now());
   if ((await saveDraft(draft)) && (await deleteReport(key))) return true;
   await clearDraft();

@@ -1,5 +1,4 @@
 import { PHOTO_UPLOAD_FEATURE } from '@contract/reference';
-import { oneBarMs } from '@/domain/outbox/link';
 import type { OwnReport } from '@/domain/outbox/ownReport';
 import {
   beginJob,
@@ -23,8 +22,6 @@ import { createWaitTimers } from './waitTimers';
 interface Flight {
   job: Job;
   controller: AbortController;
-  /** When the upload should have ended on one bar of signal, by performance.now(). */
-  dueAt: number;
 }
 
 const canSendTextFirst = (): boolean =>
@@ -42,25 +39,24 @@ export function startSender(): Stop {
   let isStopped = false;
   const keepWaitTimers = createWaitTimers();
   const probe = createLinkProbe(
-    () => flight && { isOverdue: performance.now() > flight.dueAt },
+    () => flight !== undefined,
     ({ restartsUpload, skipsWait }) => {
       if (restartsUpload) flight?.controller.abort();
       if (skipsWait) skipWaits(allReports().filter(waitsForLink));
     },
   );
 
-  async function fly(current: Flight): Promise<void> {
-    const { job, controller } = current;
+  async function fly({ job, controller }: Flight): Promise<void> {
     const startedAt = performance.now();
     useMyReports.setState({ sending: job });
-    await updateReport(job.key, (report) => beginJob(report, job));
+    const isRecorded = await updateReport(job.key, (report) => beginJob(report, job));
     const report = reportWithKey(job.key);
     if (!report) return;
 
-    const outcome = await attempt(report, job, {
-      signal: controller.signal,
-      onUploadStart: (bytes) => (current.dueAt = performance.now() + oneBarMs(bytes)),
-    });
+    // A text may go alone only once the disk says so. A later launch could otherwise repeat the key with the
+    // photos, and take the first receipt to cover them.
+    const request: Job = job.part === 'text' && !isRecorded ? { key: job.key, part: 'whole' } : job;
+    const outcome = await attempt(report, request, controller.signal);
     if (isStopped) return;
     if (outcome.result === 'received' || outcome.result === 'photoStored') probe.uploadSucceeded();
     const saving = updateReport(job.key, (latest) => finishJob(latest, job, outcome, Date.now()));
@@ -85,7 +81,7 @@ export function startSender(): Stop {
     if (flight) {
       if (mustBreakOff(flight, next)) flight.controller.abort();
     } else if (next) {
-      flight = { job: next, controller: new AbortController(), dueAt: Infinity };
+      flight = { job: next, controller: new AbortController() };
       void fly(flight).finally(() => {
         flight = undefined;
         if (!isStopped) useMyReports.setState({ sending: undefined });
