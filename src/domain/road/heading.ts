@@ -15,6 +15,8 @@ export interface Heading {
   direction?: Direction;
   /** The direction without the guess that is made from the first two sightings. */
   confirmed?: Direction;
+  /** The direction before a long silence, which two sightings are too few to reverse. */
+  former?: Direction;
   /** Where movement is measured from. */
   mark: Sighting;
   recent: Sighting[];
@@ -28,11 +30,13 @@ function movement(fromM: number, toM: number): Direction | undefined {
 export function followHeading(heading: Heading | undefined, sighting: Sighting): Heading {
   const previous = heading?.recent[heading.recent.length - 1];
   if (!heading || !previous || Math.abs(sighting.at - previous.at) > RECENT_MS) {
-    return { mark: sighting, recent: [sighting] };
+    return { former: heading?.confirmed, mark: sighting, recent: [sighting] };
   }
   const recent = [...heading.recent.slice(-2), sighting];
-  if (recent.length < 3)
-    return { ...heading, recent, direction: movement(previous.chainageM, sighting.chainageM) };
+  if (recent.length < 3) {
+    const guess = movement(previous.chainageM, sighting.chainageM);
+    return { ...heading, recent, direction: guess === (heading.former ?? guess) ? guess : undefined };
+  }
 
   // The median of three ignores one wild fix, such as the first after a tunnel.
   const median = [...recent].sort((a, b) => a.chainageM - b.chainageM)[1]!;

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type { Incident } from '../../../contract/incidents';
-import { FeedRowSchema, feedRowOf } from './feed';
+import { FeedRowSchema, feedRowOf, laterRow } from './feed';
 import { mergeProgress, progressOf, ProgressSchema } from './progress';
 
 /** What is kept of a public incident that has been opened. */
@@ -15,7 +15,7 @@ export type IncidentDetail = v.InferOutput<typeof IncidentDetailSchema>;
 export function detailOf(incident: Incident, known?: IncidentDetail): IncidentDetail {
   const heard = progressOf(incident);
   return {
-    row: feedRowOf(incident),
+    row: laterRow(known?.row, feedRowOf(incident)),
     description: incident.description,
     progress: known ? mergeProgress(known.progress, heard) : heard,
   };
