@@ -57,6 +57,13 @@ export class App {
     });
   }
 
+  /** Taps a call button, and gives the link that it hands to the dialer. The page takes no more taps after that. */
+  async dial(testId: string) {
+    const call = this.page.waitForRequest(/^tel:/);
+    await this.tap(testId);
+    return (await call).url();
+  }
+
   /** Airplane mode. A page cannot be reloaded in it: to launch with no backend, use `cutBackend`. */
   setOffline(isOffline: boolean) {
     return this.page.context().setOffline(isOffline);

@@ -23,6 +23,12 @@ const at = ({ x, y }: Pixel, dx: number, dy: number): ViewStyle => ({
   top: y + dy,
 });
 
+/** A name stands on the side of its dot that has more room. */
+const beside = (dot: Pixel, width: number): ViewStyle =>
+  dot.x < width / 2
+    ? at(dot, space.sm, space.sm)
+    : { position: 'absolute', right: width - dot.x + space.sm, top: dot.y - space.xl };
+
 /** The road drawn from its own line, which needs neither a key nor a signal. */
 export function DrawnMap({ label, centre, spanM, pin, onMovePin, markers = [] }: RoadMapProps): ReactElement {
   const styles = useStyles();
@@ -73,17 +79,12 @@ export function DrawnMap({ label, centre, spanM, pin, onMovePin, markers = [] }:
           ))}
         </Svg>
         {names.map((each) => (
-          <View key={each.text} style={at(each, space.sm, space.xs)}>
+          <View key={each.text} style={beside(each, width)}>
             <Text variant="caption" color="secondary" maxScale={1.3} numberOfLines={1}>
               {each.text}
             </Text>
           </View>
         ))}
-        {pin && (
-          <View style={at(view.pixelOf(pin), -iconSize.huge / 2, -iconSize.huge)}>
-            <Icon name="location" color="sos" size="huge" />
-          </View>
-        )}
       </View>
       {onMovePin && (
         <View
@@ -108,6 +109,11 @@ export function DrawnMap({ label, centre, spanM, pin, onMovePin, markers = [] }:
           </View>
         </Touchable>
       ))}
+      {pin && (
+        <View style={[styles.pin, at(view.pixelOf(pin), -iconSize.huge / 2, -iconSize.huge)]}>
+          <Icon name="location" color="sos" size="huge" />
+        </View>
+      )}
       <Stack gap="xs" style={styles.zoom}>
         <IconButton
           icon="add"
@@ -131,6 +137,7 @@ export function DrawnMap({ label, centre, spanM, pin, onMovePin, markers = [] }:
 const useStyles = makeStyles(({ colors }) => ({
   map: { flex: 1, overflow: 'hidden', backgroundColor: colors.field },
   drawing: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  pin: { pointerEvents: 'none' },
   marker: { width: size.target, height: size.target, alignItems: 'center', justifyContent: 'center' },
   edged: {
     borderRadius: radius.control,

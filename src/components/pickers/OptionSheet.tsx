@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { makeStyles, size } from '@/theme';
 import { Sheet } from '../sheets/Sheet';
 import { Row } from '../ui/Row';
 
@@ -19,6 +20,7 @@ export interface OptionSheetProps<Id extends string> {
 
 export function OptionSheet<Id extends string>(props: OptionSheetProps<Id>): ReactElement {
   const { label, options, value, onChange, onClose } = props;
+  const styles = useStyles();
   return (
     <Sheet title={label} onClose={onClose}>
       <View role="radiogroup" aria-label={label}>
@@ -26,6 +28,7 @@ export function OptionSheet<Id extends string>(props: OptionSheetProps<Id>): Rea
           <Row
             key={option.id}
             role="radio"
+            style={styles.option}
             aria-checked={option.id === value}
             title={option.label}
             detail={option.detail}
@@ -41,3 +44,7 @@ export function OptionSheet<Id extends string>(props: OptionSheetProps<Id>): Rea
     </Sheet>
   );
 }
+
+const useStyles = makeStyles(({ colors }) => ({
+  option: { borderTopWidth: size.hairline, borderColor: colors.hairline },
+}));

@@ -6,11 +6,18 @@ import { OptionSheet, type OptionSheetProps } from './OptionSheet';
 
 export interface PickerProps<Id extends string> extends Omit<OptionSheetProps<Id>, 'onClose'> {
   icon: IconName;
+  /** Leaves out the chevron, where a button beside the row needs the room. */
+  isNarrow?: boolean;
   testID: string;
 }
 
 /** A row that shows the choice, and opens the list of options. */
-export function Picker<Id extends string>({ icon, testID, ...choice }: PickerProps<Id>): ReactElement {
+export function Picker<Id extends string>({
+  icon,
+  isNarrow,
+  testID,
+  ...choice
+}: PickerProps<Id>): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const chosen = choice.options.find((option) => option.id === choice.value)?.label ?? t('common.choose');
@@ -20,7 +27,7 @@ export function Picker<Id extends string>({ icon, testID, ...choice }: PickerPro
         icon={icon}
         caption={choice.label}
         title={chosen}
-        endIcon="chevron-down"
+        endIcon={isNarrow ? undefined : 'chevron-down'}
         aria-label={`${choice.label}: ${chosen}`}
         testID={testID}
         onPress={() => setIsOpen(true)}

@@ -29,6 +29,7 @@ export function TripPickers({ trip, onChange, testIDPrefix }: Props): ReactEleme
             icon="radio-button-on-outline"
             label={t('road.entry')}
             options={interchanges}
+            isNarrow
             value={trip.entryId}
             onChange={(entryId) => onChange({ entryId })}
             testID={`${testIDPrefix}-entry`}
@@ -38,6 +39,7 @@ export function TripPickers({ trip, onChange, testIDPrefix }: Props): ReactEleme
             icon="flag-outline"
             label={t('road.exit')}
             options={interchanges}
+            isNarrow
             value={trip.exitId}
             onChange={(exitId) => onChange({ exitId })}
             testID={`${testIDPrefix}-exit`}
@@ -64,6 +66,6 @@ export function TripPickers({ trip, onChange, testIDPrefix }: Props): ReactEleme
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  card: { paddingVertical: space.xs, gap: 0 },
+  card: { paddingVertical: 0, gap: 0 },
   swap: { backgroundColor: colors.field },
 }));

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
 import { layOutStrip } from '@/domain/road/stripLayout';
 import { makeStyles, size, space, useTheme, type ColorName } from '@/theme';
+import { Icon } from '../ui/Icon';
 import { Stack } from '../ui/layout';
 import { Text } from '../ui/Text';
 
@@ -10,7 +11,7 @@ const LABEL_HEIGHT = 44;
 const RAIL_WIDTH = 52;
 const TRACK_X = 12;
 const TRACK_WIDTH = 8;
-const YOU_SIZE = 24;
+const YOU_SIZE = 28;
 
 // Later kinds are drawn over earlier ones.
 const MARKS = {
@@ -130,7 +131,11 @@ export function StripMap({ label, stops, children }: Props): ReactElement {
 
 /** The user's dot, at a height from `yOf`. */
 export function StripDot({ y }: { y: number }): ReactElement {
-  return <View testID="strip-you" style={[useStyles().you, { top: y - YOU_SIZE / 2 }]} />;
+  return (
+    <View testID="strip-you" style={[useStyles().you, { top: y - YOU_SIZE / 2 }]}>
+      <Icon name="arrow-down" color="card" size="small" />
+    </View>
+  );
 }
 
 const useStyles = makeStyles(({ colors, isLargeText }) => ({
@@ -147,8 +152,10 @@ const useStyles = makeStyles(({ colors, isLargeText }) => ({
     width: YOU_SIZE,
     height: YOU_SIZE,
     borderRadius: YOU_SIZE / 2,
-    borderWidth: space.xs,
-    borderColor: colors.successTint,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: size.ring,
+    borderColor: colors.card,
     backgroundColor: colors.success,
   },
 }));

@@ -48,5 +48,5 @@ export const useSheetStyles = makeStyles(({ colors }) => ({
     borderTopRightRadius: radius.sheet,
   },
   panel: { marginTop: 'auto', maxHeight: '97%' },
-  title: { paddingLeft: space.gutter, paddingRight: space.sm, paddingVertical: space.sm },
+  title: { paddingLeft: space.gutter, paddingRight: space.sm, paddingTop: space.md, paddingBottom: space.sm },
 }));

@@ -8,11 +8,12 @@ interface Props {
   /** A dash stands in when there is none. */
   value?: string;
   isOnHero?: boolean;
+  isLarge?: boolean;
   testID?: string;
 }
 
 /** A tile with one figure, to be read at a glance. */
-export function Figure({ label, value, isOnHero, testID }: Props): ReactElement {
+export function Figure({ label, value, isOnHero, isLarge, testID }: Props): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.tile, isOnHero && styles.onHero]} accessible>
@@ -20,7 +21,7 @@ export function Figure({ label, value, isOnHero, testID }: Props): ReactElement 
         {label}
       </Text>
       <Text
-        variant="heading"
+        variant={isLarge ? 'display' : 'heading'}
         color={isOnHero ? 'heroText' : 'text'}
         testID={value === undefined ? undefined : testID}
       >

@@ -71,7 +71,7 @@ export function Divider(): ReactElement {
 const useStyles = makeStyles(({ colors }) => ({
   row: {
     minHeight: size.row,
-    paddingVertical: space.xs,
+    paddingVertical: space.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,

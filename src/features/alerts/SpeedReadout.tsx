@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Figure } from '@/components/ui/Figure';
-import { Inline } from '@/components/ui/layout';
+import { Stack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { speedLimitAt } from '@/domain/road/segments';
 import { isOnCarriageway, LONGEST_FIX_GAP_MS, usableSpeedKmh } from '@/domain/speed/speedRule';
@@ -48,10 +48,11 @@ export function SpeedReadout(): ReactElement {
 
   return (
     <>
-      <Inline wraps>
+      <Stack gap="sm">
         <Figure
           label={t('alerts.speed')}
           value={speedKmh === undefined ? undefined : speed(speedKmh)}
+          isLarge
           testID="alerts-speed"
         />
         <Figure
@@ -59,7 +60,7 @@ export function SpeedReadout(): ReactElement {
           value={limitKmh === undefined ? undefined : speed(limitKmh)}
           testID="alerts-limit"
         />
-      </Inline>
+      </Stack>
       <Text variant="label" color={isProblem ? 'warning' : 'secondary'} isMedium testID="alerts-verdict">
         {words}
       </Text>

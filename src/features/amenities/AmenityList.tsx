@@ -3,6 +3,7 @@ import type { Amenity } from '@contract/reference';
 import { DemoNote } from '@/components/road/DemoNote';
 import { useCardStyles } from '@/components/ui/Card';
 import { CardList } from '@/components/ui/CardList';
+import { Stack } from '@/components/ui/layout';
 import { Row } from '@/components/ui/Row';
 import { StateMessage } from '@/components/ui/StateMessage';
 import type { Origin } from '@/domain/amenities/nearest';
@@ -44,16 +45,22 @@ export function AmenityList({ amenities, origin, touches, onOpen }: Props): Reac
     [name, origin, onOpen, touches, card],
   );
   return (
-    <CardList
-      data={amenities}
-      renderItem={renderItem}
-      keyExtractor={keyOf}
-      onScroll={({ nativeEvent }) => touches.onScroll(nativeEvent.contentOffset.y)}
-      ListEmptyComponent={
-        <StateMessage icon="search-outline" title={t('amenities.none')} detail={t('amenities.noneDetail')} />
-      }
-      ListFooterComponent={DemoNote}
-      ListFooterComponentStyle={footer}
-    />
+    <Stack fills onStartShouldSetResponderCapture={touches.onTouch}>
+      <CardList
+        data={amenities}
+        renderItem={renderItem}
+        keyExtractor={keyOf}
+        onScroll={({ nativeEvent }) => touches.onScroll(nativeEvent.contentOffset.y)}
+        ListEmptyComponent={
+          <StateMessage
+            icon="search-outline"
+            title={t('amenities.none')}
+            detail={t('amenities.noneDetail')}
+          />
+        }
+        ListFooterComponent={DemoNote}
+        ListFooterComponentStyle={footer}
+      />
+    </Stack>
   );
 }

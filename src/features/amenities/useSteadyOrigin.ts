@@ -10,6 +10,8 @@ const RESORT_AFTER_M = 250;
 const HANDS_OFF_FOR_MS = 4 * SECOND_MS;
 
 export interface ListTouches {
+  /** The moment that a finger lands, which a press reports only after a delay. */
+  onTouch: () => false;
   onPressIn: () => void;
   onPressOut: () => void;
   onScroll: (offsetY: number) => void;
@@ -44,6 +46,10 @@ export function useSteadyOrigin(): { point?: LatLng; touches: ListTouches } {
       Object.assign(hand.current, change, { touchedAt: performance.now() });
     };
     return {
+      onTouch() {
+        touch({});
+        return false;
+      },
       onPressIn: () => touch({ isPressing: true }),
       onPressOut: () => touch({ isPressing: false }),
       onScroll: (offsetY) => touch({ isScrolledDown: offsetY > 0 }),

@@ -54,6 +54,9 @@ export function LiveTrip({ result }: { result: PlannedJourney }): ReactElement |
       {direction && direction !== planned.direction && (
         <Banner tone="warning" title={t('plan.live.wrongWay')} />
       )}
+      <Text variant="label" isMedium>
+        {t('plan.live.left')}
+      </Text>
       <EstimateFigures estimate={left} testIDPrefix="live" />
       <MissingRates quote={left.toll} />
       <Row

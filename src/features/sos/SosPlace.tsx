@@ -10,6 +10,9 @@ import { askForLocation, holdGps } from '@/services/sync/position/gpsDemand';
 import { selectPositionStatus, usePosition } from '@/stores/position';
 import { makeStyles, radius, space } from '@/theme';
 
+/** Any larger, and the sentence pushes the call buttons off a small screen. */
+const MAX_SCALE = 1.3;
+
 /** Where the caller is, in a sentence to read out. It never prompts for location by itself. */
 export function SosPlace(): ReactElement {
   const format = useFormat();
@@ -32,8 +35,10 @@ export function SosPlace(): ReactElement {
   return (
     <Stack gap="xs" style={useStyles().panel}>
       <Stack testID="sos-place" accessible>
-        <Text variant="heading">{status === 'onRoad' ? sentence : t(`road.position.${status}`)}</Text>
-        <Text variant="label" color="secondary">
+        <Text variant="heading" maxScale={MAX_SCALE}>
+          {status === 'onRoad' ? sentence : t(`road.position.${status}`)}
+        </Text>
+        <Text variant="label" color="secondary" maxScale={MAX_SCALE}>
           {advice}
         </Text>
       </Stack>

@@ -21,6 +21,7 @@ export const plan = {
   live: {
     start: 'From where I am',
     stop: 'Stop following me',
+    left: 'Left to your exit',
     pastExit: 'You are at or past your exit',
     wrongWay: 'You seem to be heading away from your exit',
     nextPlaza: 'Next toll plaza',
