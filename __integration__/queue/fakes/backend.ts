@@ -101,3 +101,13 @@ export function fakeFetch(url, init) {
     ).then(resolve, reject);
   });
 }
+
+export function postGapsInSeconds() {
+  const posts = requestsOf('post');
+  return posts.slice(1).map((post, index) => Math.round((post.at - posts[index].at) / 1000));
+}
+
+/** Gives the treatments in turn to the reports and photos that come, and answers the rest. */
+export function treatUploads(...treatments) {
+  backend.treats = ({ kind }) => (kind !== 'probe' && treatments.shift()) || 'answer';
+}

@@ -46,7 +46,8 @@ async function handOver(): Promise<{ key?: string; setback?: Setback }> {
       (state) => selectPositionStatus(state) !== 'searching' || state.signal === 'off',
     );
   }
-  await photosSettled();
+  // A second pick may be waiting behind the first.
+  while (useDraft.getState().photosInHand > 0) await photosSettled();
   await renewKeyIfEdited();
   const draft = currentDraft();
   const content = draft && contentOf(draft, lineOf(currentRoad()));

@@ -1,0 +1,144 @@
+import { fillForm, finish, launch, newPhone, photosOf, report, setOnline } from './fakes/phone';
+import { shownStatusOf } from '@/domain/outbox/ownReport';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time';
+import { editDraft } from '@/services/sync/drafting/editDraft';
+import { submitDraft } from '@/services/sync/drafting/submitDraft';
+import {
+  deleteReport,
+  editRefusedReport,
+  retryReport,
+  sendWithoutPhotos,
+  setHidden,
+} from '@/services/sync/outbox/reportActions';
+import { currentDraft } from '@/stores/draft';
+import { allReports, reportWithKey } from '@/stores/myReports';
+import { incidents, requestsOf, treatUploads } from './fakes/backend';
+import { pass } from './fakes/clock';
+import { device } from './fakes/device';
+
+async function reportMeeting(treatment) {
+  treatUploads(treatment);
+  const key = await report('crash', 2);
+  await pass(5 * SECOND_MS);
+  return key;
+}
+
+beforeEach(async () => {
+  await newPhone();
+  await launch('singlePost');
+});
+
+test('Q8: the first of three is refused with its message and left alone, and the others go', async () => {
+  setOnline(false);
+  for (const description of ['first', 'second', 'third']) await report(description, 1);
+  treatUploads({ status: 422, message: 'Outside our stretch' });
+  setOnline(true);
+  await pass(HOUR_MS);
+  await launch('singlePost');
+  await pass(MINUTE_MS);
+
+  expect(allReports().map(shownStatusOf)).toEqual(['NOT_SENT', 'SUBMITTED', 'SUBMITTED']);
+  expect(allReports()[0].refusal).toEqual({ message: 'Outside our stretch' });
+  expect(requestsOf('post')).toHaveLength(3);
+});
+
+test('a refusal in HTML has no message', async () => {
+  expect(reportWithKey(await reportMeeting({ status: 403 })).refusal).toEqual({ message: undefined });
+});
+
+test('Q8: Edit keeps the time, place and photos, and sends them under a new key', async () => {
+  const key = await reportMeeting({ status: 422 });
+  await pass(HOUR_MS);
+  expect(await finish(editRefusedReport(key))).toBe(true);
+  await finish(editDraft({ description: 'edited' }));
+  const newKey = await finish(submitDraft());
+  await pass(5 * SECOND_MS);
+
+  const [refused, edited] = requestsOf('post');
+  expect(edited.key).not.toBe(key);
+  expect(edited.fields).toEqual({ ...refused.fields, description: 'edited' });
+  expect(incidents()).toMatchObject([{ photos: photosOf('crash', 2) }]);
+  expect(allReports()).toMatchObject([{ key: newKey }]);
+});
+
+test('Edit on a report that is not refused leaves the draft in the form', async () => {
+  const key = await reportMeeting({ status: 500 });
+  await fillForm('another');
+
+  expect(await finish(editRefusedReport(key))).toBe(false);
+  expect(currentDraft().description).toBe('another');
+});
+
+test.each(['setItem', 'multiRemove'])(
+  'Edit leaves the refused report whole when %s fails',
+  async (failing) => {
+    const key = await reportMeeting({ status: 422 });
+    device.storageFails = (method) => method === failing;
+
+    expect(await finish(editRefusedReport(key))).toBe(false);
+    expect(shownStatusOf(reportWithKey(key))).toBe('NOT_SENT');
+    expect(device.files.full.size).toBe(2);
+  },
+);
+
+test('Retry sends a refused report again under the same key', async () => {
+  const key = await reportMeeting({ status: 422 });
+  retryReport(key);
+  await pass(5 * SECOND_MS);
+
+  expect(requestsOf('post').map((post) => post.key)).toEqual([key, key]);
+  expect(shownStatusOf(reportWithKey(key))).toBe('SUBMITTED');
+});
+
+test('Send without photos breaks off a stuck POST and sends the text at once', async () => {
+  const key = await reportMeeting('hang');
+  await finish(sendWithoutPhotos(key));
+  await pass(SECOND_MS);
+
+  expect(incidents()).toMatchObject([{ description: 'crash', photos: [] }]);
+  expect(reportWithKey(key).photos).toMatchObject([{ state: 'skipped' }, { state: 'skipped' }]);
+  expect(device.files.full.size).toBe(0);
+});
+
+test('a deleted report is never sent, and leaves no file', async () => {
+  const key = await reportMeeting({ status: 500 });
+  expect(await finish(deleteReport(key))).toBe(true);
+  await launch('singlePost');
+  await pass(HOUR_MS);
+
+  expect([allReports(), incidents()]).toEqual([[], []]);
+  expect(device.files.full.size + device.files.small.size).toBe(0);
+});
+
+test.each([
+  ['in flight', 'hang'],
+  ['once submitted', 'answer'],
+])('a report cannot be deleted %s', async (_, treatment) => {
+  const key = await reportMeeting(treatment);
+
+  expect(await finish(deleteReport(key))).toBe(false);
+  expect(allReports()).toHaveLength(1);
+});
+
+test.each([
+  ['loseReply', true],
+  ['hang', true],
+  [{ status: 422 }, false],
+])('after %j and a kill, whether it may have arrived is %s', async (treatment, mayHaveArrived) => {
+  const key = await reportMeeting(treatment);
+  device.isAlive = false;
+  setOnline(false);
+  await launch('singlePost');
+
+  expect(reportWithKey(key).unanswered > 0).toBe(mayHaveArrived);
+});
+
+test('hiding lasts through a launch, and can be undone', async () => {
+  const key = await reportMeeting('answer');
+  for (const isHidden of [true, false]) {
+    setHidden(key, isHidden);
+    await pass(SECOND_MS);
+    await launch('singlePost');
+    expect(reportWithKey(key).isHidden).toBe(isHidden);
+  }
+});
