@@ -33,8 +33,9 @@ export const FeedRowSchema = v.object({
 export type FeedRow = v.InferOutput<typeof FeedRowSchema>;
 
 function preview(note: string | undefined): string | undefined {
-  if (!note || note.length <= NOTE_PREVIEW_LENGTH) return note;
-  return `${[...note].slice(0, NOTE_PREVIEW_LENGTH - 1).join('')}…`;
+  const characters = [...(note ?? '')];
+  if (characters.length <= NOTE_PREVIEW_LENGTH) return note;
+  return `${characters.slice(0, NOTE_PREVIEW_LENGTH - 1).join('')}…`;
 }
 
 export function feedRowOf(incident: Incident): FeedRow {
