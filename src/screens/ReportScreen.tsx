@@ -1,23 +1,30 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Confirmation } from '@/features/report/Confirmation';
 import { ReportForm } from '@/features/report/ReportForm';
+import { useFormGeneration } from '@/features/report/useFormGeneration';
+import type { TabRoutes } from '@/lib/routes';
+import { stopAll } from '@/lib/stops';
 import { useMyReports } from '@/stores/myReports';
 
 export function ReportScreen(): ReactElement {
-  const navigation = useNavigation();
+  const navigation = useNavigation<BottomTabNavigationProp<TabRoutes, 'Report'>>();
   const [savedKey, setSavedKey] = useState<string>();
-  const [discards, setDiscards] = useState(0);
   const saved = useMyReports((state) => (savedKey === undefined ? undefined : state.byKey[savedKey]));
-  // The next visit starts a new report.
-  useFocusEffect(useCallback(() => () => setSavedKey(undefined), []));
+  const generation = useFormGeneration();
 
-  if (!saved)
-    return <ReportForm key={discards} onSaved={setSavedKey} onDiscarded={() => setDiscards(discards + 1)} />;
+  // The next visit, or a tap on the tab while here, starts a new report.
+  useEffect(() => {
+    const startAnother = (): void => setSavedKey(undefined);
+    return stopAll(
+      navigation.addListener('blur', startAnother),
+      navigation.addListener('tabPress', () => navigation.isFocused() && startAnother()),
+    );
+  }, [navigation]);
+
+  if (!saved) return <ReportForm key={generation} onSaved={setSavedKey} />;
   return (
-    <Confirmation
-      report={saved}
-      onDone={() => navigation.navigate('Tabs', { screen: 'History', params: { showMineAt: Date.now() } })}
-    />
+    <Confirmation report={saved} onDone={() => navigation.navigate('History', { showMineAt: Date.now() })} />
   );
 }

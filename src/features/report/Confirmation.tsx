@@ -32,7 +32,7 @@ function NotReceived({ report }: { report: OwnReport }): ReactElement {
       tone={report.refusal ? 'danger' : 'warning'}
       icon={report.refusal ? 'alert-circle-outline' : 'time-outline'}
       title={t(`report.done.${state}`)}
-      detail={t('report.done.notReceived')}
+      detail={t(report.refusal ? 'report.done.willNotGo' : 'report.done.notReceived')}
       testID={`report-${state}`}
     >
       <Button

@@ -9,6 +9,9 @@ import { editDraft } from '@/services/sync/drafting/editDraft';
 import { currentDraft, useDraft } from '@/stores/draft';
 import { useFault } from './useFault';
 
+/** Touching a field starts the report, so its place does not drift while the user finds the words. */
+const startDraft = (): void => void editDraft();
+
 // Each part reads its own slice of the draft, so that typing redraws only its field.
 
 function DescriptionField(): ReactElement {
@@ -21,6 +24,7 @@ function DescriptionField(): ReactElement {
       multiline
       value={description}
       error={useFault('description')}
+      onFocus={startDraft}
       onChangeText={(text) => editDraft({ description: text })}
       testID="report-description"
     />
@@ -66,6 +70,7 @@ function PhoneField(): ReactElement {
       autoComplete="tel"
       value={useDraft((state) => state.draft?.phone ?? '')}
       error={useFault('phone')}
+      onFocus={startDraft}
       onChangeText={(phone) => editDraft({ phone })}
       testID="report-phone"
     />

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { discardDraft } from '@/services/sync/drafting/editDraft';
 import { useDraft } from '@/stores/draft';
 
-export function DiscardDraft({ onDiscarded }: { onDiscarded: () => void }): ReactElement | null {
+export function DiscardDraft(): ReactElement | null {
   const { t } = useTranslation();
   const canDiscard = useDraft((state) => state.draft !== undefined && !state.isSubmitting);
   const [isAsking, setIsAsking] = useState(false);
@@ -24,7 +24,7 @@ export function DiscardDraft({ onDiscarded }: { onDiscarded: () => void }): Reac
           question={t('report.discard.question')}
           consequence={t('report.discard.consequence')}
           confirmLabel={t('report.discard.confirm')}
-          onConfirm={() => discardDraft().then(onDiscarded)}
+          onConfirm={discardDraft}
           onClose={() => setIsAsking(false)}
         />
       )}

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import type { LatLng } from '@contract/fields';
 import { TextField } from '@/components/ui/TextField';
 import { readKmMarker } from '@/domain/report/typedNumbers';
@@ -6,6 +6,7 @@ import type { RoadLine } from '@/domain/road/roadLine';
 import { useFormat } from '@/hooks/useFormat';
 import { editDraft, moveDraftTo } from '@/services/sync/drafting/editDraft';
 import { currentDraft } from '@/stores/draft';
+import { useMarkerFault } from './markerFault';
 
 /** The first and last stones may stand a little beyond the line's ends, which are shown rounded. */
 const END_TOLERANCE_M = 100;
@@ -35,9 +36,15 @@ export function MarkerField({ line }: { line: RoadLine }): ReactElement {
     else moveDraftTo(line.pointAt(chainageM));
   }
 
+  const isUnusable = text.trim() !== '' && onRoad(text) === undefined;
+  useEffect(() => {
+    useMarkerFault.setState(isUnusable);
+    return () => useMarkerFault.setState(false);
+  }, [isUnusable]);
+
   // "8" is on its way to "84", so a marker below the road's start is a fault only once the field is left.
   const mayGrow = !hasLeft && (readKmMarker(text) ?? Infinity) < line.startM;
-  const isFaulty = text.trim() !== '' && onRoad(text) === undefined && !mayGrow;
+  const isFaulty = isUnusable && !mayGrow;
   return (
     <TextField
       label={t('report.place.marker')}

@@ -7,6 +7,7 @@ import { useNow } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { editDraft } from '@/services/sync/drafting/editDraft';
 import { useDraft } from '@/stores/draft';
+import { useDraftPlace } from './useDraftPlace';
 
 function keepPlace(): void {
   void editDraft({ placedAt: Date.now() });
@@ -18,7 +19,8 @@ function dropPlace(): void {
 }
 
 export function OldDraftQuestion(): ReactElement | null {
-  const { t, ago } = useFormat();
+  const { t, ago, marker } = useFormat();
+  const { chainageM } = useDraftPlace();
   const now = useNow();
   const startedAt = useDraft(({ draft }) => (draft && isPlaceOld(draft, now) ? draft.startedAt : undefined));
   if (startedAt === undefined) return null;
@@ -27,7 +29,10 @@ export function OldDraftQuestion(): ReactElement | null {
       tone="warning"
       icon="time-outline"
       title={t('report.old.title')}
-      detail={t('report.old.detail', { age: ago(startedAt, now) })}
+      detail={t('report.old.detail', {
+        age: ago(startedAt, now),
+        place: chainageM === undefined ? t('road.noMarker') : marker(chainageM),
+      })}
     >
       <Columns>
         <Button kind="raised" label={t('report.old.keep')} onPress={keepPlace} testID="report-keep-place" />

@@ -48,6 +48,17 @@ export function PhotosCard(): ReactElement {
           testID="report-photo"
         />
       )}
+      {/* Above the buttons: under them, the Submit bar could hide the answer to a tap. */}
+      {problems.map((problem, index) => (
+        <FieldError
+          key={index}
+          message={
+            problem.reason === 'tooMany'
+              ? t('report.photos.tooMany')
+              : `${problem.fileName ?? t('report.photos.unnamed')}: ${t(`report.photos.${problem.reason}`)}`
+          }
+        />
+      ))}
       <Columns>
         {cameraPermission !== 'denied' && (
           <Button
@@ -64,16 +75,6 @@ export function PhotosCard(): ReactElement {
           testID="report-gallery"
         />
       </Columns>
-      {problems.map((problem, index) => (
-        <FieldError
-          key={index}
-          message={
-            problem.reason === 'tooMany'
-              ? t('report.photos.tooMany')
-              : `${problem.fileName ?? t('report.photos.unnamed')}: ${t(`report.photos.${problem.reason}`)}`
-          }
-        />
-      ))}
       {cameraPermission === 'denied' && (
         <Text variant="label" color="secondary">
           {t('report.photos.cameraDenied')}

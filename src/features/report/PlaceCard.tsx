@@ -13,6 +13,7 @@ import { useRoad } from '@/hooks/useRoad';
 import { editDraft } from '@/services/sync/drafting/editDraft';
 import { selectPositionStatus, usePosition } from '@/stores/position';
 import { AlreadyReported } from './AlreadyReported';
+import { LastKnownPlace } from './LastKnownPlace';
 import { PlaceCorrection } from './PlaceCorrection';
 import { useDraftPlace } from './useDraftPlace';
 import { useFault } from './useFault';
@@ -48,19 +49,25 @@ export function PlaceCard(): ReactElement {
           )}
         </Stack>
       </Inline>
+      {!point && status === 'noFix' && <LastKnownPlace />}
       <FieldError message={useFault('place')} />
       {isCorrecting && <PlaceCorrection {...place} />}
       {!isOffRoad && (
-        <Segments
-          label={t('report.place.direction')}
-          options={DIRECTIONS.map((value) => ({
-            value,
-            label: t('report.place.towards', { place: endName(road, value, format) }),
-            testID: `report-towards-${value}`,
-          }))}
-          value={direction}
-          onChange={(value) => editDraft({ direction: value })}
-        />
+        <Stack gap="xs">
+          <Text variant="label" isMedium aria-hidden>
+            {t('report.place.direction')}
+          </Text>
+          <Segments
+            label={t('report.place.direction')}
+            options={DIRECTIONS.map((value) => ({
+              value,
+              label: t('report.place.towards', { place: endName(road, value, format) }),
+              testID: `report-towards-${value}`,
+            }))}
+            value={direction}
+            onChange={(value) => editDraft({ direction: value })}
+          />
+        </Stack>
       )}
       {!isCorrecting && (
         <Button

@@ -11,6 +11,7 @@ import { useTheme } from '@/theme';
 import { DetailsCard } from './DetailsCard';
 import { DiscardDraft } from './DiscardDraft';
 import { EmergencyOffer } from './EmergencyOffer';
+import { useMarkerFault } from './markerFault';
 import { OldDraftQuestion } from './OldDraftQuestion';
 import { PhotosCard } from './PhotosCard';
 import { PlaceCard } from './PlaceCard';
@@ -18,12 +19,7 @@ import { SubmitBar } from './SubmitBar';
 import { TypeTiles } from './TypeTiles';
 import { selectFaults } from './useFault';
 
-interface Props {
-  onSaved: (reportKey: string) => void;
-  onDiscarded: () => void;
-}
-
-export function ReportForm({ onSaved, onDiscarded }: Props): ReactElement {
+export function ReportForm({ onSaved }: { onSaved: (reportKey: string) => void }): ReactElement {
   // Pinned, Submit is always the second tap. Large text needs the room more.
   const isPinned = !useTheme().isLargeText;
   const isSubmitting = useDraft((state) => state.isSubmitting);
@@ -33,6 +29,8 @@ export function ReportForm({ onSaved, onDiscarded }: Props): ReactElement {
 
   async function submit(): Promise<void> {
     Keyboard.dismiss();
+    // The report would go with the very place that the user was correcting.
+    if (useMarkerFault.getState()) return page.current?.scrollTo({ y: placeTop.current });
     const key = await submitDraft();
     if (key) {
       onSaved(key);
@@ -58,7 +56,7 @@ export function ReportForm({ onSaved, onDiscarded }: Props): ReactElement {
         <PhotosCard />
         <DetailsCard />
         {!isPinned && submitBar}
-        <DiscardDraft onDiscarded={onDiscarded} />
+        <DiscardDraft />
       </Page>
       {isPinned && submitBar}
     </Stack>

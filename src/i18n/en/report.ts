@@ -14,7 +14,7 @@ export const report = {
   },
   old: {
     title: 'Is this still the right place?',
-    detail: 'You started this report {{age}}.',
+    detail: 'You started this report {{age}} ({{place}}).',
     keep: 'Same place',
     drop: 'New place',
   },
@@ -122,6 +122,7 @@ export const report = {
     refused: 'Not sent',
     notReceived:
       'The control centre has not received it yet. It goes only while this app is open. In an emergency, use SOS.',
+    willNotGo: 'The control centre does not have it. Edit it or try again. In an emergency, use SOS.',
     useSos: 'Call for help',
     toHistory: 'Go to History',
   },
