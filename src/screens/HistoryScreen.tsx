@@ -1,6 +1,7 @@
 import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RestWhileHidden } from '@/components/RestWhileHidden';
 import { ListControls } from '@/components/ui/CardList';
 import { Stack } from '@/components/ui/layout';
 import { Segments } from '@/components/ui/Segments';
@@ -33,5 +34,10 @@ function Lists(): ReactElement {
 }
 
 export function HistoryScreen(): ReactElement {
-  return <Lists key={useRoute<RouteProp<TabRoutes, 'History'>>().params?.showMineAt} />;
+  const { params } = useRoute<RouteProp<TabRoutes, 'History'>>();
+  return (
+    <RestWhileHidden>
+      <Lists key={params?.showMineAt} />
+    </RestWhileHidden>
+  );
 }

@@ -61,7 +61,7 @@ export function IncidentScreen(): ReactElement {
       {(!!description || photos.length > 0) && (
         <Card title={t('history.whatWasReported')}>
           {!!description && <Text testID="incident-description">{description}</Text>}
-          {photos.length > 0 && <PhotoGrid photos={photos} testID="incident-photo" />}
+          {photos.length > 0 && <PhotoGrid photos={photos} checkedAt={checkedAt} testID="incident-photo" />}
         </Card>
       )}
       <IncidentPlace view={view} />

@@ -18,8 +18,13 @@ import { Inline } from '../ui/layout';
 
 type Question = 'delete' | 'replaceDraft';
 
+interface Props {
+  report: OwnReport;
+  onDeleted?: () => void;
+}
+
 /** What the user can do about a report that has not all gone. Key it by the report in a recycled row. */
-export function DeliveryActions({ report }: { report: OwnReport }): ReactElement | null {
+export function DeliveryActions({ report, onDeleted }: Props): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { job, isConnected } = useDelivery(report);
@@ -30,10 +35,10 @@ export function DeliveryActions({ report }: { report: OwnReport }): ReactElement
     if (await editRefusedReport(key)) navigation.navigate('Tabs', { screen: 'Report' }, { pop: true });
     else showToast(t('common.saveFailed'));
   }
-  const answers: Record<Question, () => Promise<void>> = {
-    delete: async () => void ((await deleteReport(key)) || showToast(t('report.actions.deleteFailed'))),
-    replaceDraft: edit,
-  };
+  async function remove(): Promise<void> {
+    if (await deleteReport(key)) onDeleted?.();
+    else showToast(t('report.actions.deleteFailed'));
+  }
 
   const isHeldUp =
     needsSending(report) && !job && (!isConnected || (wait !== undefined && wait.cause !== 'asked'));
@@ -88,7 +93,7 @@ export function DeliveryActions({ report }: { report: OwnReport }): ReactElement
               : `report.actions.${question}.consequence`,
           )}
           confirmLabel={t(`report.actions.${question}.confirm`)}
-          onConfirm={answers[question]}
+          onConfirm={question === 'delete' ? remove : edit}
           onClose={() => setQuestion(undefined)}
         />
       )}

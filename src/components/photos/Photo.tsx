@@ -16,6 +16,8 @@ export interface PhotoSource {
 interface Props extends PhotoSource {
   label: string;
   isFullSize?: boolean;
+  /** When the backend last answered. A new time gives a photo that failed another try. */
+  checkedAt?: number;
 }
 
 /** Null once it is known that the phone has no copy. */
@@ -35,16 +37,15 @@ function useLocalUri(name: string | undefined, isFullSize: boolean): string | nu
 }
 
 /** Fills its parent, and is keyed by it. The phone's copy comes first; full size, the backend's is laid over it. */
-export function Photo({ name, url, label, isFullSize = false }: Props): ReactElement {
+export function Photo({ name, url, label, isFullSize = false, checkedAt }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const localUri = useLocalUri(name, isFullSize);
-  const [failed, setFailed] = useState<string[]>([]);
+  const [failedAt, setFailedAt] = useState<Record<string, Props['checkedAt']>>({});
+  const hasFailed = (uri: string): boolean => uri in failedAt && failedAt[uri] === checkedAt;
 
   const usable =
-    localUri === undefined
-      ? []
-      : [localUri, url].filter((uri): uri is string => !!uri && !failed.includes(uri));
+    localUri === undefined ? [] : [localUri, url].filter((uri): uri is string => !!uri && !hasFailed(uri));
   const layers = isFullSize ? usable : usable.slice(0, 1);
   return (
     <View style={styles.frame}>
@@ -60,11 +61,11 @@ export function Photo({ name, url, label, isFullSize = false }: Props): ReactEle
         <Image
           key={uri}
           source={uri}
-          accessibilityLabel={label}
+          accessibilityLabel={uri === layers.at(-1) ? label : ''}
           contentFit={isFullSize ? 'contain' : 'cover'}
           cachePolicy={uri === url ? 'disk' : 'none'}
           style={StyleSheet.absoluteFill}
-          onError={() => setFailed((uris) => [...uris, uri])}
+          onError={() => setFailedAt((others) => ({ ...others, [uri]: checkedAt }))}
         />
       ))}
     </View>

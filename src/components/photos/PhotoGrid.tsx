@@ -13,13 +13,14 @@ interface Props {
   /** Shows one more tile, with a spinner. */
   isAdding?: boolean;
   onRemove?: (index: number) => void;
+  checkedAt?: number;
   testID: string;
 }
 
 const keyOf = ({ name, url }: PhotoSource): string | undefined => name ?? url;
 
 /** Thumbnails that open full screen. */
-export function PhotoGrid({ photos, isAdding, onRemove, testID }: Props): ReactElement {
+export function PhotoGrid({ photos, isAdding, onRemove, checkedAt, testID }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -37,7 +38,7 @@ export function PhotoGrid({ photos, isAdding, onRemove, testID }: Props): ReactE
             style={styles.tile}
             testID={testID}
           >
-            <Photo {...photo} label={labelOf(index)} />
+            <Photo {...photo} label={labelOf(index)} checkedAt={checkedAt} />
           </Touchable>
           {onRemove && (
             <IconButton

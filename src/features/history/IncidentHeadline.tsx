@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { CallButton } from '@/components/CallButton';
 import { DeliveryActions } from '@/components/incidents/DeliveryActions';
@@ -11,7 +12,6 @@ import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { isUnsent } from '@/domain/outbox/ownReport';
 import { numberFor, POLICE_NUMBER } from '@/domain/road/contacts';
-import { latestNoteOf } from '@/domain/timeline/progress';
 import { isUnanswered } from '@/domain/timeline/timeline';
 import { incidentSummary } from '@/helpers/placeWords';
 import { useClock } from '@/hooks/useClock';
@@ -25,10 +25,11 @@ export function IncidentHeadline({ view }: { view: IncidentView }): ReactElement
   const format = useFormat();
   const { t } = format;
   const road = useRoad();
-  const { own, status, progress } = view;
+  const navigation = useNavigation();
+  const { own, status } = view;
   const needsChasing = useClock((now) => own !== undefined && isUnanswered(view, now));
   const headline = t(`history.headline.${status}`);
-  const action = progress && latestNoteOf(progress);
+  const note = format.inLanguage(view.latest?.note, view.latest?.noteHi);
   const number = numberFor(road.contacts, 'CONTROL') ?? numberFor(road.contacts, 'HELPLINE') ?? POLICE_NUMBER;
   useAnnouncement(headline);
 
@@ -39,15 +40,15 @@ export function IncidentHeadline({ view }: { view: IncidentView }): ReactElement
         <Text variant="title" testID="incident-headline">
           {headline}
         </Text>
-        {action && <Text testID="incident-note">{format.inLanguage(action.note, action.noteHi)}</Text>}
+        {!!note && <Text testID="incident-note">{note}</Text>}
       </Stack>
       <Text variant="label" color="secondary">
         {incidentSummary(road, view, format)}
       </Text>
       {own && <DeliveryStatus report={own} />}
-      {own && <DeliveryActions report={own} />}
+      {own && <DeliveryActions report={own} onDeleted={navigation.goBack} />}
       {own && isUnsent(own) && (
-        <Banner tone="warning" title={t('report.done.notReceived')}>
+        <Banner tone="warning" title={t(own.refusal ? 'report.done.willNotGo' : 'report.done.notReceived')}>
           <Button kind="danger" icon="call" label={t('report.done.useSos')} onPress={openSos} />
         </Banner>
       )}

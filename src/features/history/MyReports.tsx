@@ -10,8 +10,8 @@ import { Stack } from '@/components/ui/layout';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { Text } from '@/components/ui/Text';
 import { inListOrder, shownStatusOf, type OwnReport } from '@/domain/outbox/ownReport';
-import { latestNoteOf } from '@/domain/timeline/progress';
 import { useFormat } from '@/hooks/useFormat';
+import { currentNoteOf } from '@/services/sync/history/currentNote';
 import { ownReportsQuery, queryClient } from '@/services/sync/history/queries';
 import { refreshOwnReports } from '@/services/sync/history/refresh';
 import { openStoredReports } from '@/services/sync/outbox/openOutbox';
@@ -23,7 +23,7 @@ import { useRefresh } from './useRefresh';
 const OwnReportCard = memo(function OwnReportCard({ report }: { report: OwnReport }): ReactElement {
   const { t, inLanguage } = useFormat();
   const status = shownStatusOf(report);
-  const action = report.progress && latestNoteOf(report.progress);
+  const action = currentNoteOf(report.progress);
   return (
     <IncidentCard
       link={{ reportKey: report.key }}
@@ -80,6 +80,8 @@ export function MyReports(): ReactElement {
 
   return (
     <CardList
+      // Recycled rows move on screen but not in the page, where a screen reader would keep the old order.
+      key={all.map(keyOf).join()}
       data={shown}
       renderItem={renderReport}
       keyExtractor={keyOf}

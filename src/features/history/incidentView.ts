@@ -1,5 +1,5 @@
 import type { Direction } from '@contract/fields';
-import type { IncidentType } from '@contract/incidents';
+import type { IncidentAction, IncidentType } from '@contract/incidents';
 import type { PhotoSource } from '@/components/photos/Photo';
 import { shownStatusOf, type OwnReport, type ShownStatus } from '@/domain/outbox/ownReport';
 import type { IncidentDetail } from '@/domain/timeline/detail';
@@ -7,6 +7,7 @@ import type { FeedRow } from '@/domain/timeline/feed';
 import { mergeProgress, progressAt, statusOf } from '@/domain/timeline/progress';
 import type { TimelineFacts } from '@/domain/timeline/timeline';
 import { absolutePhotoUrl } from '@/services/api/incidents';
+import { currentNoteOf } from '@/services/sync/history/currentNote';
 
 /** One incident as its screen shows it, whether it is an own report or somebody else's. */
 export interface IncidentView extends TimelineFacts {
@@ -16,6 +17,8 @@ export interface IncidentView extends TimelineFacts {
   description?: string;
   ref?: string;
   status: ShownStatus;
+  /** What the operator wrote about that status. */
+  latest?: Pick<IncidentAction, 'note' | 'noteHi'>;
   photos: PhotoSource[];
   own?: OwnReport;
 }
@@ -31,6 +34,7 @@ export function viewOfOwn(report: OwnReport): IncidentView {
     ...content,
     ref: receipt?.ref,
     status: shownStatusOf(report),
+    latest: currentNoteOf(progress),
     savedAt,
     submittedAt: receipt?.at,
     progress,
@@ -52,6 +56,7 @@ export function viewOfPublic(
     ...row,
     description: detail?.description,
     status: statusOf(progress),
+    latest: detail && detail.row.updatedAt >= row.updatedAt ? currentNoteOf(progress) : row,
     submittedAt: row.createdAt,
     progress,
     photos: progress.photoUrls.map((url) => ({ url: absolutePhotoUrl(url) })),

@@ -38,7 +38,7 @@ export function useIncident(link: IncidentLink): Incident {
 
   return {
     view: own ? viewOfOwn(own) : viewOfPublic(listed, detail.data),
-    checkedAt: Math.max(detail.dataUpdatedAt, own?.receipt ? ownCheckedAt : 0),
+    checkedAt: Math.max(detail.dataUpdatedAt, own?.receipt && !own.isHidden ? ownCheckedAt : 0),
     ...refreshing,
   };
 }

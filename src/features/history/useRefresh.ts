@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { showToast } from '@/components/toasts';
 import { i18n } from '@/i18n';
 
@@ -12,9 +12,15 @@ export interface Refresh {
 /** Runs when the screen comes on show, and on request. A failure keeps what is there, and says so. */
 export function useRefresh(run: () => Promise<boolean>): Refresh {
   const [running, setRunning] = useState(0);
+  const hasToldOfFailure = useRef(false);
   const runAndTell = useCallback(
-    async (isStillShown = (): boolean => true): Promise<void> => {
-      if (!(await run()) && isStillShown()) showToast(i18n.t('history.refreshFailed'));
+    async (shouldTell = (): boolean => true): Promise<void> => {
+      if (await run()) {
+        hasToldOfFailure.current = false;
+      } else if (shouldTell()) {
+        hasToldOfFailure.current = true;
+        showToast(i18n.t('history.refreshFailed'));
+      }
     },
     [run],
   );
@@ -22,7 +28,8 @@ export function useRefresh(run: () => Promise<boolean>): Refresh {
   useFocusEffect(
     useCallback(() => {
       let isShown = true;
-      void runAndTell(() => isShown);
+      // Once is enough for one spell without signal. Said at every return, it would cover another toast's Undo.
+      void runAndTell(() => isShown && !hasToldOfFailure.current);
       return () => (isShown = false);
     }, [runAndTell]),
   );

@@ -1,8 +1,9 @@
 import type { Incident } from '@contract/incidents';
-import { isNews, latestNoteOf, mergeProgress, progressOf, statusOf } from '@/domain/timeline/progress';
+import { isNews, mergeProgress, progressOf, statusOf } from '@/domain/timeline/progress';
 import type { StatusChange } from '@/lib/PushChannel';
 import type { Stop } from '@/lib/stops';
 import { allReports, reportWithKey, updateReport } from '@/stores/myReports';
+import { currentNoteOf } from './currentNote';
 
 const listeners = new Set<(change: StatusChange) => void>();
 
@@ -21,9 +22,7 @@ async function learn(key: string, incident: Incident): Promise<void> {
   if (!hasNews) return;
 
   const status = statusOf(progress);
-  const latest = latestNoteOf(progress);
-  // An earlier step's note would misdescribe this one.
-  const action = latest?.status === status ? latest : undefined;
+  const action = currentNoteOf(progress);
   listeners.forEach((listener) =>
     listener({ incidentId: incident.id, status, note: action?.note, noteHi: action?.noteHi }),
   );

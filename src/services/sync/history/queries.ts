@@ -25,12 +25,16 @@ export const queryClient = new QueryClient({
 
 const knownFeed = (): FeedRow[] | undefined => queryClient.getQueryData(queryKeys.feed);
 
+/** Incidents that the list lacks, heard of since it was last asked for. Its reply may be older than they are. */
+const heardMeanwhile = new Map<string, FeedRow>();
+
 /** Keeps the list in step with what one incident's own reply says, without counting as a check of the list. */
 function patchFeed(incident: Incident): void {
   const rows = knownFeed() ?? [];
   const known = rows.find((row) => row.id === incident.id);
-  const later = known && laterRow(known, feedRowOf(incident));
-  if (!later || later === known) return;
+  const later = laterRow(known ?? heardMeanwhile.get(incident.id), feedRowOf(incident));
+  if (!known) heardMeanwhile.set(incident.id, later);
+  if (!known || later === known) return;
   const updatedAt = queryClient.getQueryState(queryKeys.feed)?.dataUpdatedAt;
   const patched = rows.map((row) => (row === known ? later : row));
   queryClient.setQueryData(queryKeys.feed, patched, { updatedAt });
@@ -47,10 +51,11 @@ async function fetchIncident(id: string, signal: AbortSignal): Promise<Incident>
 export const feedQuery = queryOptions({
   queryKey: queryKeys.feed,
   async queryFn({ signal }): Promise<FeedRow[]> {
+    heardMeanwhile.clear();
     const incidents = await getIncidentsSince(Date.now() - KEPT_FOR_MS, signal);
     // Without its actions a row would announce the status now, and its note a moment later.
     await learnOwnProgress(incidents.filter((incident) => incident.actions.length > 0));
-    return replaceFeed(knownFeed() ?? [], incidents);
+    return replaceFeed([...heardMeanwhile.values(), ...(knownFeed() ?? [])], incidents);
   },
   staleTime: 2 * MINUTE_MS,
   // replaceFeed keeps unchanged rows by id. The default compares by index, and one new row shifts them all.
