@@ -1,9 +1,8 @@
-import { permissionFrom, type Permission } from '@/lib/permission';
+import { phonePermission } from './phonePermission';
 
 const camera = async () => (await import('expo-camera')).Camera;
 
-export const readCameraPermission = async (): Promise<Permission> =>
-  permissionFrom(await (await camera()).getCameraPermissionsAsync());
-
-export const requestCameraPermission = async (): Promise<Permission> =>
-  permissionFrom(await (await camera()).requestCameraPermissionsAsync());
+export const { read: readCameraPermission, request: requestCameraPermission } = phonePermission(
+  async () => (await camera()).getCameraPermissionsAsync(),
+  async () => (await camera()).requestCameraPermissionsAsync(),
+);

@@ -1,9 +1,12 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
+import { AppState } from 'react-native';
 import type { Fix } from '@/domain/road/fix';
 import { i18n } from '@/i18n';
-import { permissionFrom, type Permission } from '@/lib/permission';
+import type { Permission } from '@/lib/permission';
 import { fixFrom } from './gps';
+import { phonePermission } from './phonePermission';
+import { openPhoneSettings } from './phoneSettings';
 
 const TASK = 'speed-alerts';
 
@@ -14,13 +17,22 @@ export function defineDrivingTask(onFixes: (fixes: Fix[]) => Promise<void>): voi
   });
 }
 
-/** The "always" permission. Undefined where the platform has no background location. */
-export async function readAlwaysPermission(): Promise<Permission | undefined> {
-  return permissionFrom(await Location.getBackgroundPermissionsAsync());
-}
+const always = phonePermission(
+  Location.getBackgroundPermissionsAsync,
+  Location.requestBackgroundPermissionsAsync,
+);
 
+/** The "always" permission. Undefined where the platform has no background location. */
+export const readAlwaysPermission = (): Promise<Permission | undefined> => always.read();
+
+/** Opens the phone's settings where it will no longer prompt. iOS prompts once, and does not say when it has. */
 export async function requestAlwaysPermission(): Promise<Permission | undefined> {
-  return permissionFrom(await Location.requestBackgroundPermissionsAsync());
+  const wasDenied = (await always.read()) === 'denied';
+  let didPrompt = false;
+  const prompting = AppState.addEventListener('change', () => (didPrompt = true));
+  const answer = await always.request().finally(() => prompting.remove());
+  if (answer !== 'granted' && (wasDenied || !didPrompt)) openPhoneSettings?.();
+  return answer;
 }
 
 /** Android allows this only while the app is in front. */

@@ -1,7 +1,7 @@
 import * as Location from 'expo-location';
 import type { Fix } from '@/domain/road/fix';
-import { permissionFrom, type Permission } from '@/lib/permission';
 import type { Stop } from '@/lib/stops';
+import { phonePermission } from './phonePermission';
 
 export function fixFrom({ coords, timestamp }: Location.LocationObject): Fix {
   return {
@@ -13,13 +13,10 @@ export function fixFrom({ coords, timestamp }: Location.LocationObject): Fix {
   };
 }
 
-export async function readGpsPermission(): Promise<Permission> {
-  return permissionFrom(await Location.getForegroundPermissionsAsync());
-}
-
-export async function requestGpsPermission(): Promise<Permission> {
-  return permissionFrom(await Location.requestForegroundPermissionsAsync());
-}
+export const { read: readGpsPermission, request: requestGpsPermission } = phonePermission(
+  Location.getForegroundPermissionsAsync,
+  Location.requestForegroundPermissionsAsync,
+);
 
 /** After `onBroken` the watch gives nothing more, and has to be started again. */
 export function watchGps(onFix: (fix: Fix) => void, onBroken: () => void): Stop {

@@ -1,8 +1,9 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 import { i18n } from '@/i18n';
-import { permissionFrom, type Permission } from '@/lib/permission';
 import type { LocalNotificationOptions } from '@/lib/PushChannel';
 import type { Stop } from '@/lib/stops';
+import { phonePermission } from './phonePermission';
 
 const SPEED_SOUND = 'speed_alert.wav';
 
@@ -16,6 +17,7 @@ Notifications.setNotificationHandler({
 
 /** Android 13 asks for permission only once a channel exists. Repeating this renames them after a change of language. */
 async function ensureChannels(): Promise<void> {
+  if (Platform.OS !== 'android') return;
   await Notifications.setNotificationChannelAsync('report', {
     name: i18n.t('history.channel'),
     importance: Notifications.AndroidImportance.HIGH,
@@ -28,24 +30,22 @@ async function ensureChannels(): Promise<void> {
   });
 }
 
-export async function readNotificationPermission(): Promise<Permission> {
-  return permissionFrom(await Notifications.getPermissionsAsync());
-}
-
-export async function requestNotificationPermission(): Promise<Permission> {
-  await ensureChannels();
-  return permissionFrom(await Notifications.requestPermissionsAsync());
-}
+export const { read: readNotificationPermission, request: requestNotificationPermission } = phonePermission(
+  Notifications.getPermissionsAsync,
+  () => ensureChannels().then(() => Notifications.requestPermissionsAsync()),
+);
 
 export async function showNotification(
   title: string,
   body: string,
   options: LocalNotificationOptions,
 ): Promise<void> {
-  const { topic = 'report', reportKey, isQuiet } = options;
+  const { topic = 'report', reportKey, isQuiet = false } = options;
+  // iOS keeps this as a property list, which has no place for an absent value.
+  const data = reportKey === undefined ? { isQuiet } : { isQuiet, reportKey };
   await ensureChannels();
   await Notifications.scheduleNotificationAsync({
-    content: { title, body, sound: topic === 'speed' ? SPEED_SOUND : true, data: { reportKey, isQuiet } },
+    content: { title, body, sound: topic === 'speed' ? SPEED_SOUND : true, data },
     trigger: { channelId: topic },
   });
 }

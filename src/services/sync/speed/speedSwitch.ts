@@ -8,7 +8,6 @@ import {
   stopDrivingTask,
 } from '@/services/device/drivingTask';
 import { isInFront, onFrontChange } from '@/services/device/foreground';
-import { openPhoneSettings } from '@/services/device/phoneSettings';
 import { usePosition } from '@/stores/position';
 import { changeSettings, useSettings } from '@/stores/settings';
 import { useSpeedAlerts } from '@/stores/speedAlerts';
@@ -41,10 +40,7 @@ export async function switchSpeedAlerts(speedAlertsOn: boolean): Promise<void> {
 }
 
 export async function allowAlertsInBackground(): Promise<void> {
-  const wasDenied = useSpeedAlerts.getState().always === 'denied';
-  const answer = await requestAlwaysPermission().catch(() => undefined);
-  // A phone that has been told no does not prompt again.
-  if (wasDenied && answer !== 'granted') openPhoneSettings?.();
+  await succeeds(requestAlwaysPermission());
   reconcileTask();
 }
 
