@@ -1,16 +1,24 @@
-import { defineDrivingTask, stopDrivingTask } from '@/services/device/drivingTask';
+import type { Fix } from '@/domain/road/fix';
+import { defineDrivingTask, readAlwaysPermission, stopDrivingTask } from '@/services/device/drivingTask';
 import { isInFront } from '@/services/device/foreground';
 import { acceptFixes } from '@/services/sync/position/readings';
-import { listenForSpeeding } from '@/services/sync/speed/speedAlarm';
+import { alertRaised, listenForSpeeding } from '@/services/sync/speed/speedAlarm';
 import { useSettings } from '@/stores/settings';
 import { loadBasics } from './loadBasics';
 
-// The phone may start this with no screen and nothing loaded.
-defineDrivingTask(async (fixes) => {
-  await loadBasics();
-  if (!useSettings.getState().speedAlertsOn) return stopDrivingTask();
+/** The phone may start this with no screen and nothing loaded, and suspend the app as soon as it ends. */
+async function judgeInBackground(fixes: Fix[]): Promise<void> {
   // In front, the screen's own watch has given these already.
-  if (isInFront()) return undefined;
+  if (isInFront()) return;
+  await loadBasics();
+  // The phone keeps a running task going after "always" is taken back.
+  if (!useSettings.getState().speedAlertsOn || (await readAlwaysPermission()) !== 'granted') {
+    await stopDrivingTask();
+    return;
+  }
   listenForSpeeding();
-  return acceptFixes(fixes);
-});
+  acceptFixes(fixes);
+  await alertRaised();
+}
+
+defineDrivingTask(judgeInBackground);

@@ -14,6 +14,7 @@ import { pushChannel } from '../push/pushChannel';
 // Outlives the switch, so that turning it off and on cannot shorten the 60 s.
 let watch: SpeedWatch = {};
 let isListening = false;
+let sounding: Promise<unknown> = Promise.resolve();
 
 function limitFor({ snap }: Reading): number | undefined {
   const segments = useReference.getState().reference?.segments;
@@ -23,11 +24,12 @@ function limitFor({ snap }: Reading): number | undefined {
 async function sound(speedKmh: number, limitKmh: number): Promise<void> {
   const { t, speed } = currentFormat();
   const body = t('alerts.notification.body', { speed: speed(speedKmh), limit: speed(limitKmh) });
-  void succeeds(
+  const notifying = succeeds(
     pushChannel.showLocal(t('alerts.notification.title'), body, { topic: 'speed', isQuiet: true }),
   );
   // Behind other apps the notification carries the tone, if it is allowed to show.
-  if (isInFront() || (await readNotificationPermission()) !== 'granted') await playAlertTone();
+  if (isInFront() || (await readNotificationPermission()) !== 'granted') await succeeds(playAlertTone());
+  await notifying;
 }
 
 function judge(reading: Reading): void {
@@ -39,8 +41,11 @@ function judge(reading: Reading): void {
   const limitKmh = limitFor(reading);
   const verdict = judgeSpeed(watch, { ...reading, limitKmh });
   watch = verdict.watch;
-  if (verdict.alerts) void succeeds(sound(usableSpeedKmh(reading.fix)!, limitKmh!));
+  if (verdict.alerts) sounding = succeeds(sound(usableSpeedKmh(reading.fix)!, limitKmh!));
 }
+
+/** Settles once the latest alert has been handed to the phone. */
+export const alertRaised = (): Promise<unknown> => sounding;
 
 /** Judges every reading from now on. The app and the background task both call it. */
 export function listenForSpeeding(): void {
