@@ -52,6 +52,8 @@ export function Viewfinder({ onPhoto, onClose }: CameraCaptureProps): ReactEleme
         ref={camera}
         style={StyleSheet.absoluteFill}
         enableTorch={isTorchOn}
+        // With rotation lock on, iOS would save a photo on its side when the phone is turned.
+        responsiveOrientationWhenOrientationLocked
         onCameraReady={() => setState('ready')}
         onMountError={() => setHasFailed(true)}
       />

@@ -1,6 +1,12 @@
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import MapView, { Marker, Polyline, PROVIDER_GOOGLE, type LatLng as Coordinate } from 'react-native-maps';
+import MapView, {
+  Marker,
+  Polyline,
+  PROVIDER_GOOGLE,
+  type LatLng as Coordinate,
+  type Region,
+} from 'react-native-maps';
 import type { LatLng } from '@contract/fields';
 import { useRoad } from '@/hooks/useRoad';
 import { lineOf } from '@/stores/reference';
@@ -10,6 +16,11 @@ import type { RoadMapProps } from './mapProps';
 const METRES_PER_DEGREE = 111_000;
 
 const toCoordinate = ({ lat, lng }: LatLng): Coordinate => ({ latitude: lat, longitude: lng });
+
+function regionAround(centre: LatLng, spanM: number): Region {
+  const degrees = spanM / METRES_PER_DEGREE;
+  return { ...toCoordinate(centre), latitudeDelta: degrees, longitudeDelta: degrees };
+}
 
 export function GoogleMap({
   label,
@@ -24,9 +35,16 @@ export function GoogleMap({
   const line = useMemo(() => lineOf(road).points.map(toCoordinate), [road]);
   const map = useRef<MapView>(null);
   const { lat, lng } = centre;
-  useEffect(() => map.current?.setCamera({ center: toCoordinate({ lat, lng }) }), [lat, lng]);
+  const shown = useRef({ lat, lng, spanM });
+  // Only on a change: a move made before the first layout takes the place of initialRegion, at the world's zoom.
+  useEffect(() => {
+    const before = shown.current;
+    shown.current = { lat, lng, spanM };
+    if (spanM !== before.spanM) map.current?.animateToRegion(regionAround({ lat, lng }, spanM));
+    else if (lat !== before.lat || lng !== before.lng)
+      map.current?.setCamera({ center: toCoordinate({ lat, lng }) });
+  }, [lat, lng, spanM]);
 
-  const spanDegrees = spanM / METRES_PER_DEGREE;
   const movePin = ({ nativeEvent: { coordinate } }: { nativeEvent: { coordinate: Coordinate } }): void =>
     onMovePin?.({ lat: coordinate.latitude, lng: coordinate.longitude });
 
@@ -37,9 +55,11 @@ export function GoogleMap({
       style={StyleSheet.absoluteFill}
       accessibilityLabel={label}
       userInterfaceStyle={isNight ? 'dark' : 'light'}
-      initialRegion={{ ...toCoordinate(centre), latitudeDelta: spanDegrees, longitudeDelta: spanDegrees }}
+      initialRegion={regionAround(centre, spanM)}
       toolbarEnabled={false}
       onPress={movePin}
+      // A tap that lands on a place's label comes here instead.
+      onPoiClick={movePin}
     >
       <Polyline coordinates={line} strokeColor={colors.accent} strokeWidth={space.xs} />
       {markers.map(({ id, point, label: name, onPress }) => (
