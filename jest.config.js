@@ -25,13 +25,11 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/{src,__integration__}/**/*.test.{ts,tsx}'],
   testPathIgnorePatterns: ['<rootDir>/src/domain/', '<rootDir>/__integration__/queue/'],
+  runtime: '<rootDir>/testing/phone/runtime.js',
   resolver: 'react-native-worklets/jest/resolver.js',
   moduleNameMapper: { ...ALIASES, '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/testing/phone/setup.ts'],
 });
-
-// The phone presets stub fetch; this flag leaves Node's in place, so tests speak real HTTP.
-process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
 module.exports = {
   testTimeout: 60_000,

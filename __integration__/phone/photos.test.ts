@@ -1,0 +1,169 @@
+import { Buffer } from 'node:buffer';
+import { randomBytes, randomUUID } from 'node:crypto';
+import sharp from 'sharp';
+import { postIncident, putPhoto } from '@/services/api/incidents';
+import { encodePhoto } from '@/services/device/photoEncoder';
+import {
+  deletePhoto,
+  discardWorkFile,
+  erasePhotos,
+  keepPhoto,
+  listPhotos,
+  photoUri,
+  readPhoto,
+} from '@/services/device/photoFiles';
+import { emptyCache, File, filesIn, writeWorkFile } from '../../testing/phone/fakes/fileSystem';
+import { phone, resetPhone } from '../../testing/phone/phone';
+import { drawnPhoto } from '../../testing/photos';
+import { startStandIn } from '../../testing/standIn';
+
+const picked = (contents) => writeWorkFile('ImagePicker', contents);
+const keep = (name, size = 'full', contents = Buffer.from(name)) => keepPhoto(picked(contents), name, size);
+const factsOf = (uri) => sharp(Buffer.from(new File(uri).bytesSync())).metadata();
+
+beforeEach(resetPhone);
+
+describe('the photo store', () => {
+  test('a kept photo has left the cache by the time that it is called kept', async () => {
+    await keep('a.jpg');
+    await keep('b.jpg');
+    expect(filesIn('cache')).toEqual([]);
+    expect(await listPhotos('full')).toEqual(['a.jpg', 'b.jpg']);
+  });
+
+  test('Q10: an emptied cache costs only the small copy, and a moved folder nothing', async () => {
+    await keep('a.jpg');
+    await keep('a.jpg', 'small');
+    emptyCache();
+    phone.container = 'after-update';
+    expect(Buffer.from(await (await readPhoto('a.jpg')).arrayBuffer()).toString()).toBe('a.jpg');
+    expect(await photoUri('a.jpg', 'small')).toBeUndefined();
+    expect(await listPhotos('small')).toEqual([]);
+
+    await keep('b.jpg', 'small');
+    expect(await photoUri('b.jpg', 'small')).toMatch(/after-update/);
+  });
+
+  test('a photo that is gone reads as missing, and can be deleted again', async () => {
+    await keep('a.jpg');
+    await deletePhoto('a.jpg', 'full');
+    await deletePhoto('a.jpg', 'full');
+    expect(await readPhoto('a.jpg')).toBeUndefined();
+  });
+
+  test('a full disk is a refusal', async () => {
+    phone.isDiskFull = true;
+    await expect(keep('a.jpg')).rejects.toThrow();
+    expect(await listPhotos('full')).toEqual([]);
+  });
+
+  test('discarding a work file never touches a kept photo', async () => {
+    await keep('a.jpg');
+    await discardWorkFile(await photoUri('a.jpg', 'full'));
+    await discardWorkFile(writeWorkFile('Camera', Buffer.from('shot')));
+    expect([filesIn('documents').length, filesIn('cache').length]).toEqual([1, 0]);
+  });
+
+  test('erasing takes every copy, and works on an empty phone', async () => {
+    await erasePhotos();
+    await keep('a.jpg');
+    await keep('a.jpg', 'small');
+    ['ImagePicker', 'Camera', 'ImageManipulator'].forEach((folder) =>
+      writeWorkFile(folder, Buffer.from('x')),
+    );
+    await erasePhotos();
+    expect([...filesIn('documents'), ...filesIn('cache')]).toEqual([]);
+  });
+});
+
+describe('the encoder', () => {
+  afterEach(() => expect(phone.imagesInMemory).toBe(0));
+
+  test.each([
+    ['a wide photo', { width: 2000, height: 1500 }, 1, [1600, 1200], [640, 480]],
+    ['one stored on its side', { width: 2000, height: 1500 }, 8, [1200, 1600], [480, 640]],
+    ['a small one', { width: 640, height: 480 }, 1, [640, 480], [640, 480]],
+  ])(
+    'Q15: %s comes out upright, never enlarged, with no EXIF',
+    async (_name, size, orientation, full, small) => {
+      const original = await drawnPhoto(size)
+        .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '12/1 35/1 0/1' } })
+        .withMetadata({ orientation })
+        .toBuffer();
+      const { fullUri, smallUri } = await encodePhoto(picked(original));
+      for (const [uri, [width, height]] of [
+        [fullUri, full],
+        [smallUri, small],
+      ]) {
+        const facts = await factsOf(uri);
+        expect(facts).toMatchObject({ format: 'jpeg', width, height });
+        expect(facts.exif).toBeUndefined();
+      }
+    },
+  );
+
+  test('a photo over 2 MB at 70% is saved at a lower quality, and the first try is deleted', async () => {
+    const sizes = jest.spyOn(File.prototype, 'size', 'get').mockReturnValueOnce(2_000_001);
+    const noise = sharp(randomBytes(64 * 64 * 3), { raw: { width: 64, height: 64, channels: 3 } });
+    const original = await noise.png().toBuffer();
+    const lowered = await encodePhoto(picked(original));
+    sizes.mockRestore();
+    expect(filesIn('cache/ImageManipulator')).toHaveLength(2);
+    const usual = await encodePhoto(picked(original));
+    expect(new File(lowered.fullUri).size).toBeLessThan(new File(usual.fullUri).size);
+  });
+
+  test('Q16: a PDF renamed .jpg is refused', async () => {
+    await expect(encodePhoto(picked(Buffer.from('%PDF-1.7')))).rejects.toThrow();
+  });
+});
+
+describe("an upload through Expo's FormData, encoder and fetch", () => {
+  const PLACE = { type: 'FIRE', lat: 12.5867, lng: 77.0453 };
+  const newSender = () => ({ key: randomUUID(), installId: randomUUID() });
+  let standIn;
+
+  beforeAll(async () => {
+    standIn = await startStandIn();
+    process.env.EXPO_PUBLIC_API_URL = standIn.apiUrl;
+  });
+  afterAll(() => standIn.stop());
+
+  async function storedPhoto(name) {
+    await keep(name, 'full', await drawnPhoto({ width: 160, height: 120 }).toBuffer());
+    return readPhoto(name);
+  }
+
+  test('the form arrives with its photos as JPEG files, km 0 as 0, and no absent field', async () => {
+    const photos = [await storedPhoto('a.jpg'), await storedPhoto('b.jpg')];
+    const content = {
+      ...PLACE,
+      chainageKm: 0,
+      direction: undefined,
+      callbackPhone: undefined,
+      description: 'आग 🔥',
+    };
+    const { ref } = await postIncident(content, photos, newSender());
+
+    const [incident] = await standIn.incidents();
+    expect(incident).toMatchObject({ ...PLACE, ref, chainageKm: 0, description: 'आग 🔥' });
+    expect(incident.photoUrls).toHaveLength(2);
+    const body = Buffer.from(phone.requests[0].body);
+    expect(body.includes(Buffer.from(photos[0].bytesSync()))).toBe(true);
+    expect(body.toString()).toMatch(/name="photos"; filename="a\.jpg"\r\ncontent-type: image\/jpeg/);
+    expect(body.toString()).not.toMatch(/name="(direction|callbackPhone)"/);
+  });
+
+  test('a photo follows its text by itself', async () => {
+    const sender = newSender();
+    const { id } = await postIncident(PLACE, [], sender);
+    await putPhoto(id, 0, await storedPhoto('a.jpg'), sender);
+    expect((await standIn.incidents())[0].photoUrls).toHaveLength(1);
+  });
+
+  test("React Native's usual {uri, name, type} part never leaves the phone", async () => {
+    const part = { uri: picked(Buffer.from('x')), name: 'a.jpg', type: 'image/jpeg', size: 1 };
+    await expect(postIncident(PLACE, [part], newSender())).rejects.toThrow();
+    expect(phone.requests).toEqual([]);
+  });
+});

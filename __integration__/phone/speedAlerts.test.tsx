@@ -1,0 +1,168 @@
+import { fireEvent } from '@testing-library/react-native/pure';
+import { Platform, Switch } from 'react-native';
+import {
+  drive,
+  find,
+  findText,
+  isGpsOn,
+  launch,
+  leaveApp,
+  returnToApp,
+  screen,
+  settle,
+  shows,
+  startWithoutScreen,
+  tap,
+  until,
+} from '../../testing/phone/app';
+import { freshPhoneEachTest } from '../../testing/phone/freshPhoneEachTest';
+import { phone } from '../../testing/phone/phone';
+import { shippedRoad } from '../../testing/roads';
+
+const standIn = freshPhoneEachTest();
+const ALERT = { title: 'Slow down', body: 'You are at 130 km/h. The limit here is 120 km/h.' };
+
+beforeEach(async () => {
+  const road = shippedRoad();
+  road.segments.forEach((segment) => (segment.speedLimitKmh.CAR = 120));
+  await standIn.setRoad(road);
+});
+
+const setSwitch = async (isOn) => fireEvent(await find('alerts-switch'), 'valueChange', isOn);
+const isSwitchOn = () => screen.UNSAFE_getByType(Switch).props.value;
+const speed = (seconds, fromKm = 84) => drive({ fromKm, speedKmh: 130, seconds });
+
+async function switchOn() {
+  await launch();
+  await tap('tab-alerts');
+  await setSwitch(true);
+  await until(() => expect(phone.prompts).toContain('notifications'));
+  await until(() => expect(isGpsOn()).toBe(true));
+  await settle();
+}
+
+async function switchOnWithAlways() {
+  await switchOn();
+  await tap('alerts-background', 'confirm');
+  await findText(/Alerts also work behind other apps/);
+}
+
+describe('in front', () => {
+  test('check 11: 130 on a 120 stretch alerts once, by tone and a notification with no banner, then waits 60 s', async () => {
+    await switchOnWithAlways();
+    let km = await speed(4);
+    await shows('alerts-speed', '130 km/h');
+    await shows('alerts-limit', '120 km/h');
+    await tap('tab-plan');
+    await settle();
+    expect(phone.tones).toBe(0);
+
+    km = await speed(2, km);
+    await settle();
+    expect(phone.tones).toBe(1);
+    km = await speed(59, km);
+    await settle();
+    expect(phone.tones).toBe(1);
+    expect(phone.notified).toMatchObject([{ ...ALERT, hasBanner: false, sound: false }]);
+    expect(Object.values(phone.notified[0].data)).not.toContain(undefined);
+
+    await speed(2, km);
+    await settle();
+    expect([phone.tones, phone.notified.length]).toEqual([2, 2]);
+    // Android turns the loudspeaker on at each setting of the mode.
+    expect(phone.audioModes).toEqual([expect.objectContaining({ interruptionMode: 'duckOthers' })]);
+  });
+
+  test('with location refused the switch stays off, and says why', async () => {
+    phone.answers.location = 'denied';
+    await launch();
+    await tap('tab-alerts');
+    await setSwitch(true);
+    await findText(/they need your location/);
+    expect(isSwitchOn()).toBe(false);
+  });
+
+  test.each([
+    ['on return', returnToApp],
+    ['at the next launch', () => launch().then(() => tap('tab-alerts'))],
+  ])('location revoked turns the switch, GPS and the task off %s', async (_when, comeBack) => {
+    await switchOnWithAlways();
+    leaveApp();
+    Object.assign(phone.permissions, { location: 'denied', always: 'denied' });
+    await comeBack();
+    await findText(/they need your location/);
+    await until(() => expect(phone.drivingTask).toBeUndefined());
+    expect(isSwitchOn()).toBe(false);
+    expect(isGpsOn()).toBe(false);
+  });
+});
+
+describe('behind other apps', () => {
+  test('check 11: the task alerts once with no screen loaded, before it ends', async () => {
+    await switchOnWithAlways();
+    expect(phone.drivingTask.options).toMatchObject({ pausesUpdatesAutomatically: false });
+    leaveApp();
+    await startWithoutScreen();
+
+    const km = await speed(6);
+    expect(phone.notified).toMatchObject([{ ...ALERT, sound: 'speed_alert.wav' }]);
+    await speed(59, km);
+    expect([phone.tones, phone.notified.length]).toEqual([0, 1]);
+    expect([...phone.channels.keys()]).toEqual(Platform.OS === 'android' ? ['report', 'speed'] : []);
+  });
+
+  test('with notifications refused the alert is the tone alone, in front and behind', async () => {
+    phone.answers.notifications = 'denied';
+    await switchOnWithAlways();
+    const km = await speed(6);
+    await settle();
+    expect(phone.tones).toBe(1);
+
+    leaveApp();
+    await startWithoutScreen();
+    await speed(6, km);
+    expect([phone.tones, phone.notified.length]).toEqual([2, 0]);
+  });
+
+  test('without "always" no task starts, and nothing alerts', async () => {
+    phone.answers.always = 'denied';
+    await switchOn();
+    await tap('alerts-background', 'confirm');
+    await until(() => expect(phone.prompts).toContain('always'));
+    await settle();
+    await findText(/only while this app is on screen/);
+    expect(phone.settingsVisits).toBe(0);
+    leaveApp();
+    await speed(6);
+    await settle();
+    expect([phone.drivingTask, isGpsOn(), phone.tones, phone.notified]).toEqual([undefined, false, 0, []]);
+  });
+
+  test('a phone that will not prompt for "always" again opens its settings, and the task starts on return', async () => {
+    phone.permissions.always = 'denied';
+    await switchOn();
+    await tap('alerts-background', 'confirm');
+    await until(() => expect(phone.settingsVisits).toBe(1));
+    leaveApp();
+    phone.permissions.always = 'granted';
+    returnToApp();
+    await until(() => expect(phone.drivingTask).toBeDefined());
+  });
+
+  test('"always" taken back ends a running task before it alerts', async () => {
+    await switchOnWithAlways();
+    leaveApp();
+    phone.permissions.always = 'denied';
+    await speed(6);
+    expect([phone.drivingTask, phone.tones, phone.notified]).toEqual([undefined, 0, []]);
+  });
+
+  test.each([
+    ['switching off', () => setSwitch(false).then(() => tap('tab-plan'))],
+    ['Delete my local data', () => tap('settings-open', 'settings-delete', 'confirm')],
+  ])('%s ends the task and GPS', async (_how, act) => {
+    await switchOnWithAlways();
+    await act();
+    await until(() => expect([phone.drivingTask, isGpsOn()]).toEqual([undefined, false]));
+  });
+});

@@ -1,0 +1,90 @@
+import { EventEmitter } from 'node:events';
+
+/** What outlives the app's process: the phone's disk, settings and shade. The fakes read it and tests set it. */
+const freshPhone = () => ({
+  language: 'en',
+  hasMapsKey: false,
+  isMapBroken: false,
+  isConnected: true,
+  appState: 'active',
+
+  /** Each is `unasked`, `granted`, `denied`, or `lapsed` for an "Only this time" that has run out. */
+  permissions: { location: 'unasked', always: 'unasked', camera: 'unasked', notifications: 'unasked' },
+  /** What the user will tap at each prompt. */
+  answers: { location: 'granted', always: 'granted', camera: 'granted', notifications: 'granted' },
+  prompts: [],
+
+  storage: new Map(),
+  /** Given each storage call before it runs, to stop the app at a chosen step. */
+  beforeStorage: undefined,
+  container: 'first',
+  /** Contents by path within the container, such as `documents/report-photos/a.jpg`. A folder holds null. */
+  files: new Map([
+    ['documents', null],
+    ['cache', null],
+  ]),
+  isDiskFull: false,
+  imagesInMemory: 0,
+
+  /** The pictures that the user will choose, and that the camera will take. */
+  galleryPicks: [],
+  cameraShots: [],
+  galleryVisits: [],
+  pendingPick: null,
+
+  drivingTask: undefined,
+  channels: new Map(),
+  /** Everything that was presented, and what is still in the shade. */
+  notified: [],
+  shade: [],
+  lastTap: null,
+  tones: 0,
+  audioModes: [],
+
+  requests: [],
+  /** Given each request once the backend has answered it, to hold the reply back. */
+  beforeReply: undefined,
+  openedUrls: [],
+  settingsVisits: 0,
+  mapMoves: [],
+});
+
+/** What a kill takes away. */
+const freshProcess = () => ({
+  events: new EventEmitter().setMaxListeners(0),
+  tasks: new Map(),
+  asked: new Set(),
+});
+
+export const phone = { ...freshPhone(), process: freshProcess() };
+
+export function resetPhone() {
+  Object.assign(phone, freshPhone());
+}
+
+export function endProcess() {
+  phone.process = freshProcess();
+}
+
+export function listen(event, listener) {
+  const { events } = phone.process;
+  events.on(event, listener);
+  return { remove: () => void events.off(event, listener) };
+}
+
+/** A native call: it answers in a later turn, and never once the app that made it has been killed. */
+export const nativeCall =
+  (work) =>
+  (...args) => {
+    const caller = phone.process;
+    return new Promise((resolve, reject) => {
+      const ifAlive = (step) => (value) => void (phone.process === caller && step(value));
+      const run = async () => work(...args);
+      setImmediate(ifAlive(() => run().then(ifAlive(resolve), ifAlive(reject))));
+    });
+  };
+
+export function setAppState(appState) {
+  phone.appState = appState;
+  phone.process.events.emit('appState', appState);
+}
