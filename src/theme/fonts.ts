@@ -2,14 +2,20 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { NotoSansDevanagari_400Regular } from '@expo-google-fonts/noto-sans-devanagari/400Regular';
 import { NotoSansDevanagari_500Medium } from '@expo-google-fonts/noto-sans-devanagari/500Medium';
+import ionicons from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf';
 
-export const FONT_FILES = {
+const TEXT_FONTS = {
   latin: { Inter_400Regular, Inter_500Medium },
   devanagari: { NotoSansDevanagari_400Regular, NotoSansDevanagari_500Medium },
 };
 
-export type Script = keyof typeof FONT_FILES;
+export const ICON_FONT = 'ionicons';
+
+/** Every font that the app ships, by family name. */
+export const FONT_FILES = { ...TEXT_FONTS.latin, ...TEXT_FONTS.devanagari, [ICON_FONT]: ionicons };
+
+export type Script = keyof typeof TEXT_FONTS;
 
 export function fontName(script: Script, isMedium: boolean): string {
-  return Object.keys(FONT_FILES[script])[isMedium ? 1 : 0]!;
+  return Object.keys(TEXT_FONTS[script])[isMedium ? 1 : 0]!;
 }

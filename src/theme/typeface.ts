@@ -1,4 +1,3 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { loadAsync } from 'expo-font';
 import { useWindowDimensions, type TextStyle } from 'react-native';
 import { FONT_FILES, fontName, type Script } from './fonts';
@@ -20,5 +19,5 @@ export const useFontScale = (): number => useWindowDimensions().fontScale;
 
 /** Text drawn before its font has loaded stays in the system font, so the first screen waits for this. */
 export async function loadFonts(): Promise<void> {
-  await loadAsync({ ...FONT_FILES.latin, ...FONT_FILES.devanagari, ...Ionicons.font });
+  await loadAsync(FONT_FILES);
 }

@@ -1,8 +1,7 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { Asset } from 'expo-asset';
 import { useMemo } from 'react';
 import type { TextStyle } from 'react-native';
-import { FONT_FILES, fontName } from './fonts';
+import { FONT_FILES, fontName, ICON_FONT } from './fonts';
 import type { Typeface } from './typeface';
 
 const ROOT_PX = 16;
@@ -24,8 +23,9 @@ export function useFontScale(): number {
 
 /** A browser swaps a font in when it arrives, and fetches only those in use, so nothing waits for this. */
 export async function loadFonts(): Promise<void> {
-  for (const [name, file] of Object.entries({ ...FONT_FILES.latin, ...FONT_FILES.devanagari })) {
-    document.fonts.add(new FontFace(name, `url("${Asset.fromModule(file).uri}")`, { display: 'swap' }));
+  for (const [name, file] of Object.entries(FONT_FILES)) {
+    // An icon has no stand-in to swap from.
+    const display = name === ICON_FONT ? 'block' : 'swap';
+    document.fonts.add(new FontFace(name, `url("${Asset.fromModule(file).uri}")`, { display }));
   }
-  Ionicons.loadFont().catch(() => undefined);
 }

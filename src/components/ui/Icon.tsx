@@ -1,9 +1,10 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 import { iconSize, makeStyles, radius, size, tones, useTheme, type ColorName, type Tone } from '@/theme';
+import { ICON_FONT } from '@/theme/fonts';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = keyof typeof glyphs;
 
 interface Props {
   name: IconName;
@@ -11,9 +12,17 @@ interface Props {
   size?: keyof typeof iconSize;
 }
 
-/** Decoration only: the words beside it, or its button's label, carry the meaning. */
+/**
+ * Decoration only: the words beside it, or its button's label, carry the meaning. The glyph is drawn directly,
+ * since the library's component brings a button and a font watcher that slow the first screen.
+ */
 export function Icon({ name, color = 'text', size = 'medium' }: Props): ReactElement {
-  return <Ionicons name={name} size={iconSize[size]} color={useTheme().colors[color]} aria-hidden />;
+  const style = { fontFamily: ICON_FONT, fontSize: iconSize[size], color: useTheme().colors[color] };
+  return (
+    <Text style={style} allowFontScaling={false} selectable={false} aria-hidden>
+      {String.fromCodePoint(glyphs[name])}
+    </Text>
+  );
 }
 
 export function IconSquare({ name, tone = 'accent' }: { name: IconName; tone?: Tone }): ReactElement {

@@ -55,7 +55,7 @@ export const history: Strings['history'] = {
   showHidden: 'छिपी रिपोर्ट दिखाएँ ({{number}})',
   leaveOutHidden: 'छिपी रिपोर्ट न दिखाएँ',
   noneMine: 'अभी कोई रिपोर्ट नहीं',
-  noneMineDetail: 'इस फ़ोन से भेजी रिपोर्ट और पेट्रोल टीम की कार्रवाई यहाँ दिखेगी।',
+  noneMineDetail: 'इस फ़ोन से भेजी रिपोर्ट और गश्ती टीम की कार्रवाई यहाँ दिखेगी।',
   makeReport: 'घटना की रिपोर्ट करें',
   noneAll: 'पिछले 7 दिनों में कोई घटना नहीं',
   noMatch: 'इस फ़िल्टर में कोई घटना नहीं',
