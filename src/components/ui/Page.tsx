@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { makeStyles, space } from '@/theme';
+import { revealFocusedField } from './revealFocusedField';
 
 interface Props extends ScrollViewProps {
   /** Runs edge to edge above the content. */
@@ -9,10 +10,19 @@ interface Props extends ScrollViewProps {
 }
 
 /** A screen's scrolling body. With the keyboard open, the first tap reaches its button. */
-export function Page({ top, children, ...rest }: Props): ReactElement {
+export function Page({ top, children, ref, ...rest }: Props): ReactElement {
   const styles = useStyles();
+  const page = useRef<ScrollView>(null);
+  useImperativeHandle(ref, () => page.current!, []);
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" {...rest}>
+    <ScrollView
+      ref={page}
+      onLayout={({ nativeEvent }) =>
+        page.current && revealFocusedField(page.current, nativeEvent.layout.height)
+      }
+      keyboardShouldPersistTaps="handled"
+      {...rest}
+    >
       {top}
       <View style={[styles.content, !!top && styles.underTop]}>{children}</View>
     </ScrollView>
