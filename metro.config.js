@@ -11,7 +11,7 @@ config.transformer.getTransformOptions = async () => ({
 
 // The backend's URL and the bundled road are written into modules, and Metro's cache does not notice a change.
 config.cacheVersion = createHash('sha256')
-  .update(JSON.stringify([process.env.EXPO_PUBLIC_API_URL, getConfig(__dirname).exp.extra]))
+  .update(JSON.stringify([process.env.EXPO_PUBLIC_API_URL, getConfig(__dirname).exp]))
   .digest('hex');
 
 module.exports = config;

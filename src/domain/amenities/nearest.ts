@@ -17,11 +17,12 @@ export function nearestFirst(
   category?: AmenityCategory,
 ): Amenity[] {
   const matches = category ? amenities.filter((amenity) => amenity.category === category) : amenities;
-  const distances = Float64Array.from(matches, (amenity) => metresTo(amenity, origin));
-  return matches
-    .map((_, index) => index)
-    .sort((a, b) => distances[a]! - distances[b]!)
-    .map((index) => matches[index]!);
+  // Each key holds a distance in centimetres above its index, so that a typed array sorts them with no comparer.
+  const count = matches.length;
+  const keys = new Float64Array(
+    matches.map((amenity, index) => Math.round(metresTo(amenity, origin) * 100) * count + index),
+  );
+  return Array.from(keys.sort(), (key) => matches[key % count]!);
 }
 
 /** The direction of the traffic that passes its door; undefined when both do. */

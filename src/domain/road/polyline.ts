@@ -29,6 +29,8 @@ interface Edge {
 }
 
 const INDEX_NODE_SIZE = 8;
+/** The index holds runs of edges about this long, so that its size follows the road's length and not its detail. */
+const RUN_M = 50;
 
 const rulerBetween = (a: LatLng, b: LatLng): CheapRuler => new CheapRuler((a.lat + b.lat) / 2, 'meters');
 
@@ -58,6 +60,24 @@ function projectOnEdge({ from, to, kx, ky, startM, lengthM }: Edge, point: LatLn
   return { alongM: startM + share * lengthM, offsetM, edgeLengthM: lengthM };
 }
 
+function runsOf(edges: readonly Edge[]): Edge[][] {
+  const runs: Edge[][] = [];
+  for (const edge of edges) {
+    const run = runs[runs.length - 1];
+    if (run && edge.startM + edge.lengthM - run[0]!.startM <= RUN_M) run.push(edge);
+    else runs.push([edge]);
+  }
+  return runs;
+}
+
+function nearestIn(run: readonly Edge[], point: LatLng, best?: Projection): Projection {
+  for (const edge of run) {
+    const projection = projectOnEdge(edge, point);
+    if (!best || projection.offsetM < best.offsetM) best = projection;
+  }
+  return best!;
+}
+
 /** Measures and indexes a line of at least two points. */
 export function createPolyline(points: readonly LatLng[]): Polyline {
   const edges = edgesOf(points);
@@ -66,14 +86,13 @@ export function createPolyline(points: readonly LatLng[]): Polyline {
   // At the smallest scale the index never overstates a distance, so it cannot prune the true nearest edge.
   const kx = edges.reduce((least, edge) => Math.min(least, edge.kx), Infinity);
   const ky = edges.reduce((least, edge) => Math.min(least, edge.ky), Infinity);
-  const index = new Flatbush(edges.length, INDEX_NODE_SIZE);
-  for (const { from, to } of edges) {
-    index.add(
-      Math.min(from.lng, to.lng) * kx,
-      Math.min(from.lat, to.lat) * ky,
-      Math.max(from.lng, to.lng) * kx,
-      Math.max(from.lat, to.lat) * ky,
-    );
+  const runs = runsOf(edges);
+  const index = new Flatbush(runs.length, INDEX_NODE_SIZE);
+  for (const run of runs) {
+    const corners = [run[0]!.from, ...run.map((edge) => edge.to)];
+    const xs = corners.map(({ lng }) => lng * kx);
+    const ys = corners.map(({ lat }) => lat * ky);
+    index.add(Math.min(...xs), Math.min(...ys), Math.max(...xs), Math.max(...ys));
   }
   index.finish();
 
@@ -85,12 +104,13 @@ export function createPolyline(points: readonly LatLng[]): Polyline {
       const y = point.lat * ky;
       const [nearestBox] = index.neighbors(x, y, 1, withinM);
       if (nearestBox === undefined) return undefined;
-      // The nearest box need not hold the nearest edge, but its edge bounds the search for it.
-      let best = projectOnEdge(edges[nearestBox]!, point);
-      for (const candidate of index.neighbors(x, y, Infinity, best.offsetM)) {
-        const projection = projectOnEdge(edges[candidate]!, point);
-        if (projection.offsetM < best.offsetM) best = projection;
-      }
+      // The nearest box need not hold the nearest edge, but its edges bound the search for it.
+      let best = nearestIn(runs[nearestBox]!, point);
+      // Each candidate is weighed as it is found and then turned down, which spares the index sorting them.
+      index.neighbors(x, y, Infinity, best.offsetM, (candidate) => {
+        if (candidate !== nearestBox) best = nearestIn(runs[candidate]!, point, best);
+        return false;
+      });
       return best.offsetM <= withinM ? best : undefined;
     },
 

@@ -9,7 +9,7 @@ import {
 import { toMetres } from '../road/chainage';
 import { liesOn, type Journey } from '../road/journey';
 import { dateInIndia, DAY_MS, HOUR_MS, INDIA_OFFSET_MS } from '../time';
-import { isFinal, latestNoteOf, progressOf, rankOf } from './progress';
+import { isFinal, currentNoteOf, progressOf, rankOf } from './progress';
 
 export const MAX_FEED_ROWS = 2_000;
 const NOTE_PREVIEW_LENGTH = 80;
@@ -40,7 +40,7 @@ function preview(note: string | undefined): string | undefined {
 
 export function feedRowOf(incident: Incident): FeedRow {
   const { id, ref, type, chainageKm, direction, status } = incident;
-  const latest = latestNoteOf(progressOf(incident));
+  const latest = currentNoteOf(progressOf(incident));
   return {
     id,
     ref,

@@ -75,6 +75,12 @@ export const receiptActionOf = ({ actions }: Progress): IncidentAction | undefin
 export const latestNoteOf = ({ actions }: Progress): IncidentAction | undefined =>
   actions.filter((action) => action.note).pop();
 
+/** The latest note, unless it is an earlier step's: "On the way" would misdescribe a report that was then closed. */
+export function currentNoteOf(progress: Progress | undefined): IncidentAction | undefined {
+  const latest = progress && latestNoteOf(progress);
+  return latest && latest.status === statusOf(progress) ? latest : undefined;
+}
+
 /** Whether the reporter would want to be told: a new status, or a new latest note from the operator. */
 export function isNews(before: Progress, after: Progress): boolean {
   const note = latestNoteOf(after);

@@ -4,10 +4,9 @@ import type { PhotoSource } from '@/components/photos/Photo';
 import { shownStatusOf, type OwnReport, type ShownStatus } from '@/domain/outbox/ownReport';
 import type { IncidentDetail } from '@/domain/timeline/detail';
 import type { FeedRow } from '@/domain/timeline/feed';
-import { mergeProgress, progressAt, statusOf } from '@/domain/timeline/progress';
+import { currentNoteOf, mergeProgress, progressAt, statusOf } from '@/domain/timeline/progress';
 import type { TimelineFacts } from '@/domain/timeline/timeline';
 import { absolutePhotoUrl } from '@/services/api/incidents';
-import { currentNoteOf } from '@/services/sync/history/currentNote';
 
 /** One incident as its screen shows it, whether it is an own report or somebody else's. */
 export interface IncidentView extends TimelineFacts {

@@ -23,8 +23,13 @@ test('H1: a row does not step back, and stays the same object until it changes',
   expect(after({ status: 'RESOLVED', updatedAt: minutesPastNoon(9) }).status).toBe('RESOLVED');
 });
 
+test('a row does not carry an earlier step’s note', () => {
+  const actions = [{ status: 'TEAM_DISPATCHED', at: minutesPastNoon(1), note: 'On the way' }];
+  expect(row({ status: 'REJECTED', actions }).note).toBeUndefined();
+});
+
 test('a row carries the latest note, cut only when long and never inside a character', () => {
-  const noted = (note) => row({ actions: [{ status: 'ACKNOWLEDGED', at: minutesPastNoon(1), note }] }).note;
+  const noted = (note) => row({ status: 'ACKNOWLEDGED', actions: [{ status: 'ACKNOWLEDGED', at: minutesPastNoon(1), note }] }).note;
   expect(noted('🚒'.repeat(50))).toBe('🚒'.repeat(50));
   expect(noted('🚒'.repeat(500))).toBe(`${'🚒'.repeat(79)}…`);
 });

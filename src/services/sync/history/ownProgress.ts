@@ -1,9 +1,8 @@
 import type { Incident } from '@contract/incidents';
-import { isNews, mergeProgress, progressOf, statusOf } from '@/domain/timeline/progress';
+import { currentNoteOf, isNews, mergeProgress, progressOf, statusOf } from '@/domain/timeline/progress';
 import type { StatusChange } from '@/lib/PushChannel';
 import type { Stop } from '@/lib/stops';
 import { allReports, reportWithKey, updateReport } from '@/stores/myReports';
-import { currentNoteOf } from './currentNote';
 
 const listeners = new Set<(change: StatusChange) => void>();
 
