@@ -11,7 +11,12 @@ async function seed({ standIn }: App) {
     ...at(52.4),
     description: 'Cattle on the road',
   });
-  await standIn.setStatus(animal.id, 'ACKNOWLEDGED', 'Patrol 2 has been told', 'गश्ती टीम 2 को बता दिया गया है');
+  await standIn.setStatus(
+    animal.id,
+    'ACKNOWLEDGED',
+    'Patrol 2 has been told',
+    'गश्ती टीम 2 को बता दिया गया है',
+  );
   const load = await standIn.addIncident({ type: 'OBSTRUCTION', direction: 'DOWN', ...at(101.2) });
   await standIn.setStatus(load.id, 'RESOLVED', 'Lane cleared', 'लेन खुल गई है');
   await standIn.setNotices([

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Trip } from '@/domain/road/trip';
-import { makeStyles, space } from '@/theme';
+import { makeStyles } from '@/theme';
 import { IconButton } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Inline, Stack } from '../ui/layout';

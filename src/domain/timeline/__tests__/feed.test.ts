@@ -29,7 +29,8 @@ test('a row does not carry an earlier step’s note', () => {
 });
 
 test('a row carries the latest note, cut only when long and never inside a character', () => {
-  const noted = (note) => row({ status: 'ACKNOWLEDGED', actions: [{ status: 'ACKNOWLEDGED', at: minutesPastNoon(1), note }] }).note;
+  const noted = (note) =>
+    row({ status: 'ACKNOWLEDGED', actions: [{ status: 'ACKNOWLEDGED', at: minutesPastNoon(1), note }] }).note;
   expect(noted('🚒'.repeat(50))).toBe('🚒'.repeat(50));
   expect(noted('🚒'.repeat(500))).toBe(`${'🚒'.repeat(79)}…`);
 });
