@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { chromiumLaunchOptions } from './testing/chromium';
 
@@ -5,7 +6,7 @@ export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: true,
-  workers: '100%',
+  workers: availableParallelism(),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

@@ -1,20 +1,29 @@
-// Everything that `npm test` checks, quickest first. It stops at the first step that fails.
-const { spawnSync } = require('node:child_process');
+// Everything that `npm test` checks, quickest first. It stops at the first stage that fails.
+const { spawn } = require('node:child_process');
+const { once } = require('node:events');
 
-const STEPS = [
-  'prettier --check --log-level warn .',
-  'npm run -s lint',
-  'npm run -s typecheck',
-  'jest --maxWorkers=100%',
-  'tsx scripts/checkBundles.ts',
-  'tsx scripts/buildWeb.ts',
-  'playwright test',
+// The commands of one stage run side by side.
+const STAGES = [
+  ['prettier --check --log-level warn .', 'npm run -s lint', 'npm run -s typecheck'],
+  ['jest --maxWorkers=100%'],
+  ['tsx scripts/checkBundles.ts', 'tsx scripts/buildWeb.ts'],
+  ['playwright test'],
 ];
 
-for (const step of STEPS) {
-  console.log(`\n> ${step}`);
+async function passes(command) {
+  console.log(`> ${command}`);
   const startedAt = Date.now();
-  const { status } = spawnSync(step, { shell: true, stdio: 'inherit' });
-  if (status !== 0) process.exit(status ?? 1);
-  console.log(`Passed in ${Math.round((Date.now() - startedAt) / 1000)} s`);
+  const [status] = await once(spawn(command, { shell: true, stdio: 'inherit' }), 'exit');
+  console.log(
+    `${status === 0 ? 'Done' : 'FAILED'} in ${Math.round((Date.now() - startedAt) / 1000)} s: ${command}`,
+  );
+  return status === 0;
 }
+
+async function main() {
+  for (const stage of STAGES) {
+    if (!(await Promise.all(stage.map(passes))).every(Boolean)) process.exit(1);
+  }
+}
+
+main();

@@ -14,3 +14,11 @@ export function drawnPhoto({ width = 1200, height = 900, tint = '#D33F3A' } = {}
 export async function photoFile(name: string, options?: Parameters<typeof drawnPhoto>[0]) {
   return { name, mimeType: 'image/jpeg', buffer: await drawnPhoto(options).toBuffer() };
 }
+
+/** Grain that compresses about as a photo does. */
+export function grainyPhoto() {
+  const noise = { type: 'gaussian', mean: 128, sigma: 14 } as const;
+  return sharp({ create: { width: 1600, height: 1200, channels: 3, background: 'grey', noise } })
+    .jpeg({ quality: 70 })
+    .toBuffer();
+}

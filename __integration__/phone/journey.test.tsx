@@ -86,6 +86,20 @@ describe('SOS', () => {
   });
 });
 
+describe('location switched off on the phone', () => {
+  test('SOS says so, and offers to switch it on', async () => {
+    phone.permissions.location = 'granted';
+    phone.isLocationSwitchedOn = false;
+    await launch();
+    await tap('sos-open');
+    await shows('sos-place', /location is switched off/);
+    await tap('allow-location');
+    await until(() => expect(phone.isLocationSwitchedOn).toBe(true));
+    await standAt(84);
+    await shows('sos-place', /km 84\.0/);
+  });
+});
+
 describe('amenities', () => {
   const ROUTE_TO_HOSPITAL_4 = {
     ios: 'https://maps.apple.com/?daddr=12.548321,76.921063&dirflg=d',

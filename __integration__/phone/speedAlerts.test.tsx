@@ -68,7 +68,7 @@ describe('in front', () => {
 
     await speed(2, km);
     await settle();
-    expect([phone.tones, phone.notified.length]).toEqual([2, 2]);
+    expect([phone.tones, phone.notified.length, phone.shade.length]).toEqual([2, 2, 1]);
     // Android turns the loudspeaker on at each setting of the mode.
     expect(phone.audioModes).toEqual([expect.objectContaining({ interruptionMode: 'duckOthers' })]);
   });

@@ -13,6 +13,7 @@ const CONFIG_INPUTS = [
   'config',
   'contract',
   'roads',
+  'src/theme/tokens.ts',
 ];
 
 /** A copy of what the config reads, so that prebuild never writes to the checkout or sees its .env. */

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
-import { photoFile } from '../../testing/photos';
 import { pointAtKm } from '../../testing/roads';
 import type { App } from './App';
+import { pickPhotos, smallPhotos } from './reportSteps';
 
 async function seed({ standIn }: App) {
   const at = (chainageKm) => ({ chainageKm, ...pointAtKm(chainageKm) });
@@ -74,9 +74,7 @@ export async function tour(app: App, visit: (name: string) => Promise<void>) {
   await app.tap('tab-history');
   await stop('history-empty', 'history-refresh');
   await app.tap('tab-report', 'report-type-BREAKDOWN');
-  const chooser = app.page.waitForEvent('filechooser');
-  await app.tap('report-gallery');
-  await (await chooser).setFiles([await photoFile('a.jpg'), await photoFile('b.jpg', { tint: '#3562E5' })]);
+  await pickPhotos(app, await smallPhotos(2));
   await expect(app.id('report-photo')).toHaveCount(2);
   await app.id('report-phrase').first().click();
   await stop('report', 'report-submit');

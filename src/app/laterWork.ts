@@ -7,7 +7,7 @@ import { addPhotos } from '@/services/sync/drafting/draftPhotos';
 import { followFirstFix } from '@/services/sync/drafting/editDraft';
 import { finishErasing } from '@/services/sync/eraseLocalData';
 import { startQueryPersistence } from '@/services/sync/history/persistence';
-import { startFollowingReports } from '@/services/sync/history/refresh';
+import { startFollowingReports, startRefreshOnReturn } from '@/services/sync/history/refresh';
 import { openOutbox } from '@/services/sync/outbox/openOutbox';
 import { startStatusNotifications } from '@/services/sync/push/statusNotifications';
 import { startSpeedAlerts } from '@/services/sync/speed/speedSwitch';
@@ -24,6 +24,7 @@ export async function startLaterWork(): Promise<Stop> {
     followFirstFix(),
     startStatusNotifications(),
     startFollowingReports(),
+    startRefreshOnReturn(),
     onNotificationTap((reportKey) => navigationRef.navigate('Incident', { reportKey })),
   );
 }

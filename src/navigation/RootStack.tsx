@@ -45,9 +45,12 @@ function Frame({
   return (
     <Stack fills>
       <Header screen={screen as ScreenName} isPushed={state.index > 0} />
-      <SheetHost>{children}</SheetHost>
+      <SheetHost>
+        {children}
+        {/* Under the sheets, where a toast cannot cover a call button. */}
+        <Toasts />
+      </SheetHost>
       <Sos />
-      <Toasts />
     </Stack>
   );
 }

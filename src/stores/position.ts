@@ -19,6 +19,8 @@ export interface Reading {
 export interface PositionState {
   /** Absent until the phone has been asked. */
   permission?: Permission;
+  /** The phone's own Location switch, which Android keeps apart from the permission. */
+  isSwitchedOff?: boolean;
   /** `silent`: GPS is on, and has given nothing current in good time. */
   signal: 'off' | 'searching' | 'live' | 'silent';
   reading?: Reading;
@@ -27,11 +29,18 @@ export interface PositionState {
 /** In memory only. Read it by selector, so that a fix redraws only what shows it. */
 export const usePosition = create<PositionState>(() => ({ signal: 'off' }));
 
-export type PositionStatus = 'unasked' | 'denied' | 'searching' | 'noFix' | 'coarse' | 'offRoad' | 'onRoad';
+export type PositionStatus =
+  'unasked' | 'denied' | 'switchedOff' | 'searching' | 'noFix' | 'coarse' | 'offRoad' | 'onRoad';
 
-export function selectPositionStatus({ permission, signal, reading }: PositionState): PositionStatus {
+export function selectPositionStatus({
+  permission,
+  isSwitchedOff,
+  signal,
+  reading,
+}: PositionState): PositionStatus {
   if (permission === 'denied') return 'denied';
   if (permission === 'unasked' && signal !== 'searching') return 'unasked';
+  if (isSwitchedOff) return 'switchedOff';
   if (signal === 'off' || signal === 'searching') return 'searching';
   if (signal === 'silent' || !reading) return 'noFix';
   if (isCoarse(reading.fix)) return 'coarse';

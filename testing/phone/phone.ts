@@ -6,6 +6,7 @@ const freshPhone = () => ({
   hasMapsKey: false,
   isMapBroken: false,
   isConnected: true,
+  isLocationSwitchedOn: true,
   appState: 'active',
 
   /** Each is `unasked`, `granted`, `denied`, or `lapsed` for an "Only this time" that has run out. */

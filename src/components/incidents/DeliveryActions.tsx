@@ -49,6 +49,8 @@ export function DeliveryActions({ report, onDeleted }: Props): ReactElement | nu
     report.unanswered > 0 &&
     waitingPhotos(report).length > 0;
   const canDelete = isUnsent(report) && !job;
+  // Left open, the question would come back by itself, over anything, when the attempt ends.
+  if (question && !canDelete) setQuestion(undefined);
   if (!isHeldUp && !isSlowedByPhotos && !canDelete) return null;
 
   return (

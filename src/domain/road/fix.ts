@@ -15,9 +15,13 @@ export const GPS_PATIENCE_MS = 8 * SECOND_MS;
 
 // An "approximate location" grant or a cell-tower fix is kilometres out, and would name the wrong km stone.
 const COARSE_ACCURACY_M = 200;
+// Two fixes that are each further out than this can lie 100 m apart while the vehicle stands still.
+const MOVEMENT_ACCURACY_M = 50;
 const PACE_TOLERANCE_MS = 400;
 
 export const isCoarse = ({ accuracyM }: Fix): boolean => accuracyM !== null && accuracyM > COARSE_ACCURACY_M;
+
+export const showsMovement = ({ accuracyM }: Fix): boolean => (accuracyM ?? 0) < MOVEMENT_ACCURACY_M;
 
 export const isCurrent = (takenAt: number, now: number): boolean =>
   Math.abs(now - takenAt) <= FIX_CURRENT_FOR_MS;

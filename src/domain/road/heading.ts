@@ -47,7 +47,7 @@ export function followHeading(heading: Heading | undefined, sighting: Sighting):
   return { direction: confirmed, confirmed, mark: moved || isMarkStale ? median : mark, recent };
 }
 
-/** Whether the first of three sightings is the wild one: the next two stay together, or turn back towards it. */
+/** Whether the first of three sightings is the wild one: the third turns back from the second towards it. */
 function isOutlier([first, second, third]: Sighting[]): boolean {
   return Math.sign(second!.chainageM - first!.chainageM) === -Math.sign(third!.chainageM - second!.chainageM);
 }

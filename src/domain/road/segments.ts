@@ -15,7 +15,7 @@ export const stretchOf = (segment: Segment): Stretch =>
   stretchBetween(toMetres(segment.fromChainage), toMetres(segment.toChainage));
 
 /** The parts of the segments that lie on a stretch, in road order. */
-export function segmentsOn(segments: readonly Segment[], on: Stretch): (Stretch & { segment: Segment })[] {
+function segmentsOn(segments: readonly Segment[], on: Stretch): (Stretch & { segment: Segment })[] {
   return segments
     .map((segment) => {
       const { lowM, highM } = stretchOf(segment);

@@ -11,7 +11,7 @@ import { liesOn, type Journey } from '../road/journey';
 import { dateInIndia, DAY_MS, HOUR_MS, INDIA_OFFSET_MS } from '../time';
 import { isFinal, currentNoteOf, progressOf, rankOf } from './progress';
 
-export const MAX_FEED_ROWS = 2_000;
+const MAX_FEED_ROWS = 2_000;
 const NOTE_PREVIEW_LENGTH = 80;
 const SAME_INCIDENT_WITHIN_M = 1_000;
 const SAME_INCIDENT_WITHIN_MS = 2 * HOUR_MS;
@@ -77,7 +77,7 @@ export function replaceFeed(known: readonly FeedRow[], reply: readonly Incident[
 /** An unknown direction could be either. */
 const mayShareDirection = (a?: Direction, b?: Direction): boolean => !a || !b || a === b;
 
-export function isOnJourney(row: FeedRow, journey: Journey): boolean {
+function isOnJourney(row: FeedRow, journey: Journey): boolean {
   if (row.chainageKm === undefined) return false;
   return liesOn(journey, toMetres(row.chainageKm)) && mayShareDirection(row.direction, journey.direction);
 }

@@ -33,7 +33,10 @@ export function AmenityFinder({ reference }: { reference: Reference }): ReactEle
   const [opened, setOpened] = useState<Amenity>();
   useGpsOnShow({ asks: true });
 
-  const hasGps = status === 'onRoad' || status === 'offRoad' || status === 'searching';
+  // A new search, as on return from a call, leaves the list as it was until it has an answer.
+  const [hasGps, setHasGps] = useState(true);
+  const isLocated = status === 'onRoad' || status === 'offRoad';
+  if (status !== 'searching' && hasGps !== isLocated) setHasGps(isLocated);
   const from = [fromId, entryId, interchanges[0]?.id]
     .map((id) => reference.interchanges.find((place) => place.id === id))
     .find(Boolean)!;

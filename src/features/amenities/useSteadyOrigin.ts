@@ -8,6 +8,8 @@ import { selectUsableReading, usePosition } from '@/stores/position';
 
 const RESORT_AFTER_M = 250;
 const HANDS_OFF_FOR_MS = 4 * SECOND_MS;
+/** Someone who has scrolled down is still reading. */
+const READING_FOR_MS = 30 * SECOND_MS;
 
 export interface ListTouches {
   /** The moment that a finger lands, which a press reports only after a delay. */
@@ -29,7 +31,8 @@ export function useSteadyOrigin(): { point?: LatLng; touches: ListTouches } {
       function follow(): void {
         const fix = selectUsableReading(usePosition.getState())?.fix;
         const { isPressing, isScrolledDown, touchedAt } = hand.current;
-        const isInHand = isPressing || isScrolledDown || performance.now() - touchedAt < HANDS_OFF_FOR_MS;
+        const handsOffMs = isScrolledDown ? READING_FOR_MS : HANDS_OFF_FOR_MS;
+        const isInHand = isPressing || performance.now() - touchedAt < handsOffMs;
         if (!fix || (sortedFrom && (isInHand || metresBetween(sortedFrom, fix) < RESORT_AFTER_M))) return;
         sortedFrom = fix;
         setPoint(fix);

@@ -90,7 +90,7 @@ export function MyReports(): ReactElement {
       ListHeaderComponent={
         <Stack>
           <UnopenedReports />
-          <LastChecked at={checkedAt} {...refresh} />
+          <LastChecked at={all.some((report) => report.receipt) ? checkedAt : 0} {...refresh} />
         </Stack>
       }
       ListEmptyComponent={

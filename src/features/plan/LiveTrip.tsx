@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { MissingRates } from '@/components/road/MissingRates';
-import { PositionTrouble } from '@/components/road/PositionTrouble';
 import { StripDot } from '@/components/road/StripMap';
 import { Banner } from '@/components/ui/Banner';
 import { Row } from '@/components/ui/Row';
@@ -14,6 +13,7 @@ import { useGpsOnShow } from '@/hooks/useGpsOnShow';
 import { selectPositionStatus, selectUsableReading, usePosition } from '@/stores/position';
 import { EstimateFigures } from './EstimateFigures';
 import type { PlannedJourney } from './PlannedJourney';
+import { PositionTrouble } from './PositionTrouble';
 
 const useChainage = (): number | undefined =>
   usePosition((state) => selectUsableReading(state)?.snap?.chainageM);

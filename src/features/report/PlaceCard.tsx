@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { DIRECTIONS } from '@contract/fields';
+import { AllowLocationButton } from '@/components/road/AllowLocationButton';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/FieldError';
@@ -50,6 +51,7 @@ export function PlaceCard(): ReactElement {
         </Stack>
       </Inline>
       {!point && status === 'noFix' && <LastKnownPlace />}
+      <AllowLocationButton status={status} />
       <FieldError message={useFault('place')} />
       {isCorrecting && <PlaceCorrection {...place} />}
       {!isOffRoad && (

@@ -20,7 +20,7 @@ import type { DraftPlace } from './useDraftPlace';
 const STEPS_BACK_M = [500, 1000, 2000, 3000];
 const PIN_SPAN_M = 3_000;
 
-/** Every way to move the place by hand. All but the map work with no GPS and no signal. */
+/** Every way to move the place by hand. None needs a signal; the map needs a place to start from. */
 export function PlaceCorrection({ point, chainageM, direction }: DraftPlace): ReactElement {
   const { t } = useFormat();
   const styles = useStyles();

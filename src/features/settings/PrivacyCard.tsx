@@ -5,7 +5,7 @@ import { showToast } from '@/components/toasts';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { isUnsent } from '@/domain/outbox/ownReport';
+import { isUnsent, needsSending } from '@/domain/outbox/ownReport';
 import { eraseLocalData } from '@/services/sync/eraseLocalData';
 import { useMyReports } from '@/stores/myReports';
 
@@ -13,7 +13,11 @@ const FACTS = ['noAccount', 'report', 'public', 'map'] as const;
 
 export function PrivacyCard(): ReactElement {
   const { t } = useTranslation();
-  const unsent = useMyReports((state) => Object.values(state.byKey).filter(isUnsent).length);
+  const unsent = useMyReports(
+    ({ byKey, unopenedKeys }) =>
+      unopenedKeys.length +
+      Object.values(byKey).filter((report) => isUnsent(report) || needsSending(report)).length,
+  );
   const [step, setStep] = useState<'asking' | 'erasing'>();
 
   async function erase(): Promise<void> {

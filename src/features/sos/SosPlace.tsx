@@ -1,12 +1,13 @@
-import { useEffect, type ReactElement } from 'react';
-import { Button } from '@/components/ui/Button';
+import { useEffect, useState, type ReactElement } from 'react';
+import { AllowLocationButton } from '@/components/road/AllowLocationButton';
 import { Stack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { placeSentence } from '@/helpers/placeWords';
 import { useNow } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useRoad } from '@/hooks/useRoad';
-import { askForLocation, holdGps } from '@/services/sync/position/gpsDemand';
+import { holdGps } from '@/services/sync/position/gpsDemand';
 import { selectPositionStatus, usePosition } from '@/stores/position';
 import { makeStyles, radius, space } from '@/theme';
 
@@ -25,6 +26,11 @@ export function SosPlace(): ReactElement {
 
   const sentence =
     reading?.snap && placeSentence(road, { ...reading.snap, direction: reading.direction }, format);
+  // Said once, when it arrives. In a moving vehicle it changes every few seconds.
+  const [firstSentence, setFirstSentence] = useState<string>();
+  if (status === 'onRoad' && sentence && !firstSentence) setFirstSentence(sentence);
+  useAnnouncement(firstSentence);
+
   let advice = t(status === 'onRoad' ? 'sos.readOut' : 'sos.lookForStone');
   if (status === 'offRoad' && reading) {
     advice = t('sos.coordinates', { lat: reading.fix.lat.toFixed(5), lng: reading.fix.lng.toFixed(5) });
@@ -42,9 +48,7 @@ export function SosPlace(): ReactElement {
           {advice}
         </Text>
       </Stack>
-      {status === 'unasked' && (
-        <Button kind="raised" icon="locate-outline" label={t('sos.findMe')} onPress={askForLocation} />
-      )}
+      <AllowLocationButton status={status} />
     </Stack>
   );
 }

@@ -35,7 +35,7 @@ export const history = {
   whatWasReported: 'What was reported',
   reference: 'Reference number',
   chase: {
-    title: 'No answer for 15 minutes',
+    title: 'No answer for over 15 minutes',
     detail: 'Call the control centre and quote {{ref}}.',
   },
   refresh: 'Refresh',

@@ -8,7 +8,7 @@ export const road = {
     LCV: 'LCV',
     BUS_TRUCK: 'Bus/Truck',
     THREE_AXLE: '3-axle vehicle',
-    HCM_EME: 'HCM/EME, 4 to 6 axles',
+    HCM_EME: '4 to 6 axles, HCM/EME',
     OVERSIZED: 'Oversized',
   },
   vehicleExamples: {
@@ -40,12 +40,14 @@ export const road = {
   position: {
     unasked: 'Location is not on yet',
     denied: 'Location is off for this app',
+    switchedOff: "The phone's location is switched off",
     searching: 'Finding your position…',
     noFix: "GPS can't find you right now",
     coarse: 'Your location is only approximate',
     offRoad: 'You appear to be off the expressway',
   },
   allowLocation: 'Allow location',
+  switchOnLocation: 'Switch location on',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
 };

@@ -16,7 +16,7 @@ export const history: Strings['history'] = {
   },
   headline: {
     QUEUED: 'सिग्नल आने पर भेजी जाएगी',
-    NOT_SENT: 'यह रिपोर्ट नहीं ली गई',
+    NOT_SENT: 'यह रिपोर्ट स्वीकार नहीं हुई',
     SUBMITTED: 'कंट्रोल रूम के जवाब का इंतज़ार है',
     ACKNOWLEDGED: 'कंट्रोल रूम ने इसे देख लिया है',
     TEAM_DISPATCHED: 'टीम रास्ते में है',
@@ -37,7 +37,7 @@ export const history: Strings['history'] = {
   whatWasReported: 'रिपोर्ट में क्या था',
   reference: 'रेफ़रेंस नंबर',
   chase: {
-    title: '15 मिनट से कोई जवाब नहीं',
+    title: '15 मिनट से ज़्यादा हो गए, कोई जवाब नहीं',
     detail: 'कंट्रोल रूम को कॉल करें और {{ref}} बताएँ।',
   },
   refresh: 'ताज़ा करें',

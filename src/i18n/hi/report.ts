@@ -139,8 +139,8 @@ export const report: Strings['report'] = {
       waiting_other: '{{count}} फ़ोटो भेजनी बाकी हैं',
       lost_one: '{{count}} फ़ोटो फ़ोन में नहीं मिली, इसलिए नहीं गई',
       lost_other: '{{count}} फ़ोटो फ़ोन में नहीं मिलीं, इसलिए नहीं गईं',
-      refused_one: '{{count}} फ़ोटो नहीं ली गई',
-      refused_other: '{{count}} फ़ोटो नहीं ली गईं',
+      refused_one: '{{count}} फ़ोटो स्वीकार नहीं हुई',
+      refused_other: '{{count}} फ़ोटो स्वीकार नहीं हुईं',
       skipped_one: 'आपने {{count}} फ़ोटो छोड़ दी',
       skipped_other: 'आपने {{count}} फ़ोटो छोड़ दीं',
     },
@@ -159,9 +159,9 @@ export const report: Strings['report'] = {
       'पिछली कोशिश का जवाब नहीं आया था, इसलिए हो सकता है यह पहुँच गई हो। यहाँ मिटाने से गश्ती टीम नहीं रुकेगी।',
     deleteFailed: 'अभी नहीं मिट सकी। शायद यह भेजी जा रही है।',
     replaceDraft: {
-      question: 'जो रिपोर्ट आप लिख रहे हैं, उसे बदल दें?',
+      question: 'जो रिपोर्ट आप लिख रहे हैं, उसे हटा दें?',
       consequence: 'फ़ॉर्म में एक बार में एक ही रिपोर्ट रहती है, इसलिए वह हट जाएगी।',
-      confirm: 'बदल दें',
+      confirm: 'हटाएँ',
     },
   },
 };

@@ -15,5 +15,4 @@ export const sos: Strings['sos'] = {
   lookForStone: 'सबसे पास के किलोमीटर पत्थर का नंबर बताएँ।',
   coordinates: 'आपकी GPS लोकेशन: {{lat}}, {{lng}}',
   lastKnown: 'पिछली जगह, {{age}}: {{place}}',
-  findMe: 'मेरा किलोमीटर पता करें',
 };

@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import type { Fix } from '@/domain/road/fix';
 import { i18n } from '@/i18n';
 import type { Permission } from '@/lib/permission';
-import { fixFrom } from './gps';
+import { fixFrom, isGpsSwitchedOn } from './gps';
 import { phonePermission } from './phonePermission';
 import { openPhoneSettings } from './phoneSettings';
 
@@ -37,7 +37,7 @@ export async function requestAlwaysPermission(): Promise<Permission | undefined>
 
 /** Android allows this only while the app is in front. */
 export async function startDrivingTask(): Promise<void> {
-  if (!(await Location.hasServicesEnabledAsync())) throw new Error('Location services are off');
+  if (!(await isGpsSwitchedOn())) throw new Error('Location services are off');
   await Location.startLocationUpdatesAsync(TASK, {
     accuracy: Location.Accuracy.BestForNavigation,
     activityType: Location.ActivityType.AutomotiveNavigation,

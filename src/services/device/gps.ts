@@ -18,6 +18,11 @@ export const { read: readGpsPermission, request: requestGpsPermission } = phoneP
   Location.requestForegroundPermissionsAsync,
 );
 
+export const isGpsSwitchedOn = (): Promise<boolean> => Location.hasServicesEnabledAsync();
+
+/** Shows Android's own dialog, which rejects when the user says no. */
+export const switchOnGps = (): Promise<void> => Location.enableNetworkProviderAsync().catch(() => undefined);
+
 /** After `onBroken` the watch gives nothing more, and has to be started again. */
 export function watchGps(onFix: (fix: Fix) => void, onBroken: () => void): Stop {
   let isStopped = false;

@@ -28,6 +28,10 @@ export async function requestGpsPermission(): Promise<Permission> {
   return lastAnswer;
 }
 
+// A browser has no switch apart from its permission.
+export const isGpsSwitchedOn = async (): Promise<boolean> => true;
+export const switchOnGps = async (): Promise<void> => undefined;
+
 export function watchGps(onFix: (fix: Fix) => void, onBroken: () => void): Stop {
   let isStopped = false;
   let quietTimer: ReturnType<typeof setTimeout>;

@@ -45,6 +45,8 @@ export async function showNotification(
   const data = reportKey === undefined ? { isQuiet } : { isQuiet, reportKey };
   await ensureChannels();
   await Notifications.scheduleNotificationAsync({
+    // Each speed alert replaces the last. Piled up, they would reach Android's cap and shut out the rest.
+    identifier: topic === 'speed' ? topic : undefined,
     content: { title, body, sound: topic === 'speed' ? SPEED_SOUND : true, data },
     trigger: { channelId: topic },
   });

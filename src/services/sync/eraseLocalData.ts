@@ -23,6 +23,7 @@ export async function eraseLocalData(): Promise<boolean> {
   // Storage that is too full for the marker can still be emptied.
   await succeeds(marker.write(UNDER_WAY, true));
   forgetReadings();
+  const switchingOff = changeSettings({ speedAlertsOn: false });
   const steps = [
     eraseMyReports(),
     eraseDraft(),
@@ -32,9 +33,8 @@ export async function eraseLocalData(): Promise<boolean> {
     erasePhotos(),
     clearImageCaches(),
     clearNotifications(),
-    changeSettings({ speedAlertsOn: false }),
   ];
-  const isComplete = (await Promise.all(steps.map(succeeds))).every(Boolean);
+  const isComplete = (await Promise.all([switchingOff, ...steps.map(succeeds)])).every(Boolean);
   // The marker goes even after a failure, which the user is told of: left, it would erase their next report.
   return (await succeeds(removeStored([UNDER_WAY]))) && isComplete;
 }

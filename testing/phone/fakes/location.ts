@@ -9,7 +9,8 @@ export const getForegroundPermissionsAsync = readPermission('location');
 export const requestForegroundPermissionsAsync = requestPermission('location');
 export const getBackgroundPermissionsAsync = readPermission('always');
 export const requestBackgroundPermissionsAsync = requestPermission('always');
-export const hasServicesEnabledAsync = nativeCall(() => true);
+export const hasServicesEnabledAsync = nativeCall(() => phone.isLocationSwitchedOn);
+export const enableNetworkProviderAsync = nativeCall(() => void (phone.isLocationSwitchedOn = true));
 
 function requirePermission() {
   if (phone.permissions.location !== 'granted') throw new Error('Not authorized to use location services');

@@ -19,7 +19,7 @@ export const setNotificationChannelAsync = nativeCall((id, channel) => {
 const BEHIND_OTHER_APPS = { shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true };
 
 /** As on a phone, nothing shows without permission, nor in front without a handler, and no error says so. */
-export const scheduleNotificationAsync = nativeCall(async ({ content, trigger }) => {
+export const scheduleNotificationAsync = nativeCall(async ({ identifier, content, trigger }) => {
   const behaviour =
     phone.appState === 'background'
       ? BEHIND_OTHER_APPS
@@ -31,11 +31,15 @@ export const scheduleNotificationAsync = nativeCall(async ({ content, trigger })
   const sound = Platform.OS === 'android' ? (channel?.sound ?? true) : content.sound;
   const notification = {
     ...content,
+    identifier,
     hasBanner: behaviour.shouldShowBanner,
     sound: behaviour.shouldPlaySound && sound,
   };
   phone.notified.push(notification);
-  phone.shade.push(notification);
+  phone.shade = [
+    ...phone.shade.filter((shown) => !identifier || shown.identifier !== identifier),
+    notification,
+  ];
 });
 
 export const dismissAllNotificationsAsync = nativeCall(() => void (phone.shade = []));

@@ -92,4 +92,6 @@ export const ownReportsQuery = queryOptions({
 export const noticesQuery = queryOptions({
   queryKey: queryKeys.notices,
   queryFn: ({ signal }) => getNotices(signal),
+  // Alerts stays on show for a whole drive.
+  refetchInterval: 5 * MINUTE_MS,
 });

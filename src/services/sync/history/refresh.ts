@@ -60,3 +60,12 @@ export function startFollowingReports(): Stop {
   resume();
   return stopAll(useMyReports.subscribe(reconcile), onFrontChange(resume), onReconnect(check), stopTimer);
 }
+
+/** Brings the incidents or notices that are on show up to date, on return to the app and on reconnecting. */
+export function startRefreshOnReturn(): Stop {
+  const refreshShown = (): void => void queryClient.refetchQueries({ type: 'active', stale: true });
+  return stopAll(
+    onFrontChange((inFront) => inFront && refreshShown()),
+    onReconnect(refreshShown),
+  );
+}

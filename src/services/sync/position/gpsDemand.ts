@@ -2,7 +2,7 @@ import { GPS_PATIENCE_MS } from '@/domain/road/fix';
 import { SECOND_MS } from '@/domain/time';
 import type { Stop } from '@/lib/stops';
 import { isInFront, onFrontChange } from '@/services/device/foreground';
-import { readGpsPermission, requestGpsPermission, watchGps } from '@/services/device/gps';
+import { isGpsSwitchedOn, readGpsPermission, requestGpsPermission, watchGps } from '@/services/device/gps';
 import { usePosition } from '@/stores/position';
 import { acceptFixes, forgetReadings, setSignal } from './readings';
 
@@ -61,7 +61,8 @@ function reconcile(): void {
 
 async function settlePermission(read: PositionSource['readPermission']): Promise<boolean> {
   const permission = await read().catch(() => 'denied' as const);
-  usePosition.setState({ permission });
+  const isSwitchedOff = source === GPS && !(await isGpsSwitchedOn().catch(() => true));
+  usePosition.setState({ permission, isSwitchedOff });
   if (permission === 'denied') forgetReadings();
   reconcile();
   return permission === 'granted';

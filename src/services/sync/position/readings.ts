@@ -1,4 +1,11 @@
-import { FIX_CURRENT_FOR_MS, isCoarse, isCurrent, takenAtByPhone, type Fix } from '@/domain/road/fix';
+import {
+  FIX_CURRENT_FOR_MS,
+  isCoarse,
+  isCurrent,
+  showsMovement,
+  takenAtByPhone,
+  type Fix,
+} from '@/domain/road/fix';
 import { followHeading, type Heading } from '@/domain/road/heading';
 import { usePosition, type PositionState, type Reading } from '@/stores/position';
 import { currentRoad, lineOf } from '@/stores/reference';
@@ -30,7 +37,9 @@ function readingOf(fix: Fix, steadyMs: number): Reading {
   const takenAt = takenAtByPhone(fix, receivedAt, usePosition.getState().reading);
   if (isCoarse(fix)) return { fix, takenAt, receivedAt, steadyMs };
   const snap = lineOf(currentRoad()).snap(fix);
-  heading = snap && followHeading(heading, { chainageM: snap.chainageM, at: fix.timestamp });
+  if (!snap) heading = undefined;
+  else if (showsMovement(fix))
+    heading = followHeading(heading, { chainageM: snap.chainageM, at: fix.timestamp });
   return { fix, takenAt, receivedAt, steadyMs, snap, direction: heading?.direction };
 }
 
@@ -39,12 +48,16 @@ export function acceptFixes(batch: readonly Fix[]): void {
   const fixes = [...batch].sort((a, b) => a.timestamp - b.timestamp);
   const steadyOffsetMs = performance.now() - (fixes[fixes.length - 1]?.timestamp ?? 0);
   for (const fix of fixes) {
-    const reading = isRepeat(fix)
-      ? usePosition.getState().reading
-      : readingOf(fix, fix.timestamp + steadyOffsetMs);
+    const held = usePosition.getState().reading;
+    // A precise reading says more than a coarse one, even when all it can give is the last known km.
+    const addsNothing = isRepeat(fix) || (isCoarse(fix) && held && !isCoarse(held.fix));
+    const reading = addsNothing ? held : readingOf(fix, fix.timestamp + steadyOffsetMs);
     const now = Date.now();
     if (reading && isCurrent(reading.takenAt, now)) {
-      setSignal({ reading, signal: 'live' }, FIX_CURRENT_FOR_MS - (now - reading.takenAt));
+      setSignal(
+        { reading, signal: 'live', isSwitchedOff: false },
+        FIX_CURRENT_FOR_MS - (now - reading.takenAt),
+      );
     } else {
       usePosition.setState(({ signal }) => ({ reading, signal: signal === 'live' ? 'silent' : signal }));
     }

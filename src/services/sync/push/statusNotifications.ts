@@ -1,5 +1,6 @@
 import { shownStatusOf } from '@/domain/outbox/ownReport';
 import { DRIVING_ABOVE_KMH, usableSpeedKmh } from '@/domain/speed/speedRule';
+import { currentNoteOf } from '@/domain/timeline/progress';
 import type { StatusChange } from '@/lib/PushChannel';
 import type { Stop } from '@/lib/stops';
 import { succeeds } from '@/lib/succeeds';
@@ -18,7 +19,8 @@ function notify({ incidentId, status, note, noteHi }: StatusChange): void {
   const report = selectReportWithId(incidentId)(useMyReports.getState());
   if (!report?.receipt || report.isHidden) return;
   // A real channel hears of a change before the app does.
-  if (shownStatusOf(report) !== status) void refreshOwnReports();
+  if (shownStatusOf(report) !== status || currentNoteOf(report.progress)?.note !== note)
+    void refreshOwnReports();
 
   const { t, inLanguage } = currentFormat();
   const summary = `${t(`report.type.${report.content.type}`)} · ${report.receipt.ref}`;
