@@ -59,6 +59,11 @@ test('the place is corrected by steps back, a marker, an interchange, GPS and th
   // The road runs west here, so a tap to the left of the pin is further along it.
   await expect(app.id('map-surface')).toBeVisible();
   const { height } = await app.id('map-surface').boundingBox();
+  // The scroll that brings the map into view must be over, or it cancels the tap as it would a finger's.
+  await app.id('map-surface').hover();
+  await app.page.evaluate(
+    () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+  );
   await app.id('map-surface').click({ position: { x: 40, y: height / 2 } });
   await expect(place).toContainText(/km 8(4\.[5-9]|[56]\.\d)/);
   const shownKm = Number(/km ([\d.]+)/.exec(await place.textContent())[1]);

@@ -1,7 +1,6 @@
 import { PortalProvider } from '@gorhom/portal';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { RootStack } from '@/navigation/RootStack';
 import { selectLanguage, useSettings } from '@/stores/settings';
 import { palettes, ThemeContext, type Theme } from '@/theme';
@@ -29,13 +28,11 @@ export function App(): ReactElement | null {
 
   return (
     <ThemeContext value={theme}>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <PortalProvider shouldAddRootHost={false}>
-          <Shell>
-            <RootStack onReady={onFirstScreen} />
-          </Shell>
-        </PortalProvider>
-      </SafeAreaProvider>
+      <PortalProvider shouldAddRootHost={false}>
+        <Shell>
+          <RootStack onReady={onFirstScreen} />
+        </Shell>
+      </PortalProvider>
     </ThemeContext>
   );
 }

@@ -1,11 +1,14 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
 import { useLaterParts } from '@/navigation/LaterScreen';
 import { selectLanguage, useSettings } from '@/stores/settings';
 import { makeStyles, size, space } from '@/theme';
 
 const ASIDE_WIDTH = 260;
+// The browser keeps the page clear of notches itself, so nothing has to be measured before the first render.
+const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
 // Without this, tabs that are not on show stay in the page behind the one that is, and take keyboard focus.
 enableScreens();
@@ -19,14 +22,17 @@ export function Shell({ children }: { children: ReactNode }): ReactElement {
   useEffect(() => void (document.documentElement.lang = language), [language]);
 
   return (
-    <View style={styles.desk}>
-      <View style={styles.column}>{children}</View>
-      {hasRoomBeside && parts && (
-        <View role="complementary" style={styles.aside}>
-          <parts.TryPosition />
-        </View>
-      )}
-    </View>
+    <SafeAreaInsetsContext value={NO_INSETS}>
+      {' '}
+      <View style={styles.desk}>
+        <View style={styles.column}>{children}</View>
+        {hasRoomBeside && parts && (
+          <View role="complementary" style={styles.aside}>
+            <parts.TryPosition />
+          </View>
+        )}
+      </View>
+    </SafeAreaInsetsContext>
   );
 }
 

@@ -4,11 +4,20 @@ import { useLaterParts } from '@/navigation/LaterScreen';
 import { followFrontForGps } from '@/services/sync/position/gpsDemand';
 import { startReferenceRefresh } from '@/services/sync/referenceRefresh';
 import { followConnection, onReconnect } from '@/stores/connection';
-import { loadFonts } from '@/theme/typeface';
+import { loadFonts, loadLaterFonts } from '@/theme/typeface';
 import { loadBasics } from './loadBasics';
 
 /** SOS never waits for storage longer than this. */
 const STORAGE_PATIENCE_MS = 500;
+
+const PAINT_PATIENCE_MS = 500;
+
+/** With a time limit, since a page in a hidden tab paints nothing and must still send its queue. */
+const nextPaint = (): Promise<void> =>
+  new Promise((resolve) => {
+    requestAnimationFrame(() => setTimeout(resolve));
+    setTimeout(resolve, PAINT_PATIENCE_MS);
+  });
 
 /**
  * Start-up, in order: stored basics and fonts; then `show`, which is given what to call once the first screen
@@ -43,8 +52,11 @@ export function launch(show: (onFirstScreen: () => void) => void): Stop {
   });
   void basics.then(() => keep(startReferenceRefresh()));
   void Promise.all([succeeds(loadFonts()), Promise.race([basics, patience])]).then(() =>
-    // A timer, since a page in a hidden tab gets no animation frames and must still send its queue.
-    show(() => setTimeout(startTheRest)),
+    show(async () => {
+      await nextPaint();
+      loadLaterFonts();
+      await startTheRest();
+    }),
   );
 
   return () => {

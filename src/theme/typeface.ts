@@ -21,3 +21,6 @@ export const useFontScale = (): number => useWindowDimensions().fontScale;
 export async function loadFonts(): Promise<void> {
   await loadAsync(FONT_FILES);
 }
+
+/** A phone has them all by then. */
+export const loadLaterFonts = (): void => undefined;

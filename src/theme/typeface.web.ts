@@ -21,11 +21,17 @@ export function useFontScale(): number {
   return useMemo(() => parseFloat(getComputedStyle(document.documentElement).fontSize) / ROOT_PX, []);
 }
 
-/** A browser swaps a font in when it arrives, and fetches only those in use, so nothing waits for this. */
+function offerFont(name: keyof typeof FONT_FILES, display: FontDisplay): void {
+  document.fonts.add(new FontFace(name, `url("${Asset.fromModule(FONT_FILES[name]).uri}")`, { display }));
+}
+
+/** Only the icons, which have no stand-in. Nothing waits for them: a browser swaps a font in when it arrives. */
 export async function loadFonts(): Promise<void> {
-  for (const [name, file] of Object.entries(FONT_FILES)) {
-    // An icon has no stand-in to swap from.
-    const display = name === ICON_FONT ? 'block' : 'swap';
-    document.fonts.add(new FontFace(name, `url("${Asset.fromModule(file).uri}")`, { display }));
-  }
+  offerFont(ICON_FONT, 'block');
+}
+
+/** The first frame is drawn in the system's font in any case, and decoding these would hold it up. */
+export function loadLaterFonts(): void {
+  for (const name of Object.keys(FONT_FILES) as (keyof typeof FONT_FILES)[])
+    if (name !== ICON_FONT) offerFont(name, 'swap');
 }

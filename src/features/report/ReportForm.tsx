@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, type ScrollView } from 'react-native';
 import { Stack } from '@/components/ui/layout';
 import { Page } from '@/components/ui/Page';
@@ -19,10 +19,19 @@ import { SubmitBar } from './SubmitBar';
 import { TypeTiles } from './TypeTiles';
 import { selectFaults } from './useFault';
 
+/** Takes its children ready made, so that Submit does not redraw the whole form. */
+function LockedWhileSubmitting({ children }: { children: ReactNode }): ReactElement {
+  const isSubmitting = useDraft((state) => state.isSubmitting);
+  return (
+    <Stack fills style={isSubmitting && { pointerEvents: 'none' }}>
+      {children}
+    </Stack>
+  );
+}
+
 export function ReportForm({ onSaved }: { onSaved: (reportKey: string) => void }): ReactElement {
   // Pinned, Submit is always the second tap. Large text needs the room more.
   const isPinned = !useTheme().isLargeText;
-  const isSubmitting = useDraft((state) => state.isSubmitting);
   const page = useRef<ScrollView>(null);
   const placeTop = useRef(0);
   useGpsOnShow({ asks: true });
@@ -46,18 +55,20 @@ export function ReportForm({ onSaved }: { onSaved: (reportKey: string) => void }
   const submitBar = <SubmitBar isPinned={isPinned} onSubmit={submit} />;
   return (
     <Stack fills>
-      <Page ref={page} style={isSubmitting && { pointerEvents: 'none' }}>
-        <Stack gap="lg" onLayout={({ nativeEvent }) => (placeTop.current = nativeEvent.layout.height)}>
-          <OldDraftQuestion />
-          <TypeTiles />
-          <EmergencyOffer />
-        </Stack>
-        <PlaceCard />
-        <PhotosCard />
-        <DetailsCard />
-        {!isPinned && submitBar}
-        <DiscardDraft />
-      </Page>
+      <LockedWhileSubmitting>
+        <Page ref={page}>
+          <Stack gap="lg" onLayout={({ nativeEvent }) => (placeTop.current = nativeEvent.layout.height)}>
+            <OldDraftQuestion />
+            <TypeTiles />
+            <EmergencyOffer />
+          </Stack>
+          <PlaceCard />
+          <PhotosCard />
+          <DetailsCard />
+          {!isPinned && submitBar}
+          <DiscardDraft />
+        </Page>
+      </LockedWhileSubmitting>
       {isPinned && submitBar}
     </Stack>
   );
