@@ -1,19 +1,19 @@
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
+import { sampleData, shippedRoad } from '../../../testing/roads';
 import { importRoad } from '../importRoad';
-import { DEFAULT_ROAD_PATH } from '../roadFile';
 
 export const NOW = Date.parse('2026-10-01T06:00:00Z');
 export const RATES_HEADER = 'Plaza,Vehicle class,Single,Return,Monthly,Effective from';
 export const FIXTURES = path.join(__dirname, '../../../testing/fixtures/road');
 export const sampleSheets = (...names) =>
   (names.length > 0 ? names : fs.readdirSync(FIXTURES)).map((name) => path.join(FIXTURES, name));
-export const shippedRoad = () => JSON.parse(fs.readFileSync(DEFAULT_ROAD_PATH, 'utf8'));
+export { shippedRoad };
 
-export const REAL_ROAD_PATH = path.join(__dirname, '../../../../shared/data/bengaluru-mysuru.json');
+export const REAL_ROAD_PATH = sampleData('bengaluru-mysuru.json');
 export const testOnRealRoad = (name, body) =>
-  fs.existsSync(REAL_ROAD_PATH) ? test(name, body) : test.skip(`${name} (skipped: its data is absent)`, body);
+  REAL_ROAD_PATH ? test(name, body) : test.skip(`${name} (skipped: its data is absent)`, body);
 
 const root = fs.mkdtempSync(path.join(os.tmpdir(), 'road-'));
 afterAll(() => fs.rmSync(root, { recursive: true }));
