@@ -38,6 +38,11 @@ export function placeSentence(road: RoadOutline, spot: Spot, format: Format): st
   return `${spotWords(road, spot, format)}, ${near}`;
 }
 
+/** A place that is no longer current, with its age. */
+export function lastKnownWords(sentence: string, takenAt: number, now: number, format: Format): string {
+  return format.t('sos.lastKnown', { age: format.ago(takenAt, now), place: sentence });
+}
+
 /** Where an incident is, for a row. */
 export function incidentPlace(
   road: RoadOutline,

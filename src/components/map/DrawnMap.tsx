@@ -42,12 +42,14 @@ export function DrawnMap({ label, centre, spanM, pin, onMovePin, markers = [] }:
   const view = createViewport(centre, shownSpanM, width, height);
   const line = lineOf(road);
   const track = line.points.map(view.pixelOf).map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`);
-  const stones = Array.from({ length: Math.floor((line.endM - line.startM) / 1000) }, (_, index) => {
+  // Km stones help only someone who is placing the pin.
+  const stoneCount = onMovePin ? Math.floor((line.endM - line.startM) / 1000) : 0;
+  const stones = Array.from({ length: stoneCount }, (_, index) => {
     const chainageM = (Math.ceil(line.startM / 1000) + index) * 1000;
     return { ...view.pixelOf(line.pointAt(chainageM)), text: marker(chainageM) };
   });
   const interchanges = road.interchanges.map((place) => ({ ...view.pixelOf(place), text: name(place) }));
-  const names = spacedOut([...interchanges, ...(onMovePin ? stones : [])].filter(view.shows), NAMES_APART);
+  const names = spacedOut([...interchanges, ...stones].filter(view.shows), NAMES_APART);
   const placed = markers.map((each) => ({ ...each, ...view.pixelOf(each.point) })).filter(view.shows);
 
   return (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text } from '@/components/ui/Text';
-import { placeSentence } from '@/helpers/placeWords';
+import { lastKnownWords, placeSentence } from '@/helpers/placeWords';
 import { useNow } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useRoad } from '@/hooks/useRoad';
@@ -13,12 +13,10 @@ export function LastKnownPlace(): ReactElement | null {
   const now = useNow();
   const reading = usePosition((state) => state.reading);
   if (!reading?.snap) return null;
+  const sentence = placeSentence(road, { ...reading.snap, direction: reading.direction }, format);
   return (
     <Text variant="label" color="secondary" testID="report-last-known">
-      {format.t('sos.lastKnown', {
-        age: format.ago(reading.takenAt, now),
-        place: placeSentence(road, { ...reading.snap, direction: reading.direction }, format),
-      })}
+      {lastKnownWords(sentence, reading.takenAt, now, format)}
     </Text>
   );
 }

@@ -3,7 +3,7 @@ import { AllowLocationButton } from '@/components/road/AllowLocationButton';
 import { Stack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
-import { placeSentence } from '@/helpers/placeWords';
+import { lastKnownWords, placeSentence } from '@/helpers/placeWords';
 import { useNow } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useRoad } from '@/hooks/useRoad';
@@ -35,7 +35,7 @@ export function SosPlace(): ReactElement {
   if (status === 'offRoad' && reading) {
     advice = t('sos.coordinates', { lat: reading.fix.lat.toFixed(5), lng: reading.fix.lng.toFixed(5) });
   } else if (status !== 'onRoad' && sentence) {
-    advice = t('sos.lastKnown', { age: format.ago(reading.takenAt, now), place: sentence });
+    advice = lastKnownWords(sentence, reading.takenAt, now, format);
   }
 
   return (
