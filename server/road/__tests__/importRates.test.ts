@@ -126,6 +126,7 @@ test.each([
     ['Effective from,Monthly,Return,Single,Vehicle class,Plaza', '1/4/27,6200,280,190,Car,Kaniminike'],
   ],
   ['spaces round cells', [RATES_HEADER, ' Kaniminike , Car , 190 , 280 , "6,200" , 01/04/2027 ']],
+  ['every column of a spreadsheet', [RATES_HEADER, APRIL_CAR].map((row) => row + ','.repeat(16_378))],
   ['the header again on a second page', [RATES_HEADER, APRIL_CAR, RATES_HEADER]],
   [
     "NHAI's headings",
@@ -177,6 +178,12 @@ test.each([
   ['no rows', [RATES_HEADER], /a header but no rates/],
   ['no content', '', /No header row/],
   ['another encoding', Buffer.from(`${RATES_HEADER}\nCafé`, 'latin1'), /save it as "CSV UTF-8"/],
+  ['a runaway row', [RATES_HEADER, APRIL_CAR + ','.repeat(120_000)], /row 2: The row is over 1,00,000/],
+  [
+    'more rows than a road can hold',
+    `${RATES_HEADER}\n${'a,,,,,\n'.repeat(30_001)}`,
+    /row 30001: The sheet has over 30,000 rows/,
+  ],
   ['over 5 MB', Buffer.alloc(5_000_001, 'x'), /over the limit of 5 MB/],
 ])('a sheet with %s is refused for that cause', (_, sheet, cause) => {
   const place = workspace();

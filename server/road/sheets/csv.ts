@@ -2,12 +2,19 @@ import { CsvError, parse, type Options } from 'csv-parse/sync';
 import { stringify } from 'csv-stringify/sync';
 import { oneLine, type CellValue } from '../cells/cell';
 import { InputError } from '../importLog';
+import { grouped } from '../words';
 
 export interface GridRow {
   /** As the spreadsheet numbers it: blank rows count, and a cell of several lines counts once. */
   number: number;
   cells: string[];
 }
+
+/** More than fit in a road of the app's largest size. */
+const MAX_ROWS = 30_000;
+const MAX_ROW_LENGTH = 100_000;
+/** A spreadsheet's widest row. Separators past it count as text, and so towards the row's length. */
+const MAX_COLUMNS = 16_384;
 
 /** What a spreadsheet would run as a formula, and the apostrophe that prevents it. */
 const FORMULA = /^([\s\p{Cc}\u200B]*[=+\-@＝＋－＠']|[\t\r])/u;
@@ -17,7 +24,16 @@ const FRAGILE_FIGURE = /^(0\d+|\d{12,}|\d\d?[-/:]\d\d?|\d+e\d+)$/i;
 const keepAsText = (text: string): string =>
   FORMULA.test(text) || FRAGILE_FIGURE.test(text) ? `'${text}` : text;
 
-const tidy = (cell: string): string => oneLine(cell).replace(/^' ?/, '');
+const tidy = (cell: string): string => cell && oneLine(cell).replace(/^' ?/, '');
+
+function explain({ code, records, empty_lines }: CsvError): InputError {
+  // With rows of any width allowed, length and quotation marks are all that the parser can object to.
+  const message =
+    code === 'CSV_MAX_RECORD_SIZE'
+      ? `The row is over ${grouped(MAX_ROW_LENGTH)} characters long. Look for a quotation mark that opens a cell and does not close it.`
+      : 'A quotation mark opens a cell, and does not close it at its end.';
+  return new InputError(message, Number(records) + Number(empty_lines));
+}
 
 function parseRows(text: string, delimiter: string, width: number, options?: Options): GridRow[] {
   // The parser builds a costly error for each row whose width differs from the first's, even when it allows them.
@@ -33,17 +49,24 @@ function parseRows(text: string, delimiter: string, width: number, options?: Opt
       relax_quotes: true,
       skip_empty_lines: true,
       trim: true,
-      on_record(record: string[], { records, empty_lines }) {
+      ignore_last_delimiters: MAX_COLUMNS,
+      max_record_size: MAX_ROW_LENGTH,
+      on_record(record: string[], { records, empty_lines, invalid_field_length }) {
+        const number = records + empty_lines - 1;
         const cells = record.map(tidy);
-        if (cells.some(Boolean)) rows.push({ number: records + empty_lines - 1, cells });
+        if (cells.some(Boolean)) rows.push({ number, cells });
+        // The blank rows that a spreadsheet saves are as wide as the table, and cheap. Others count.
+        if (Math.max(rows.length, invalid_field_length) > MAX_ROWS) {
+          throw new InputError(
+            `The sheet has over ${grouped(MAX_ROWS)} rows, more than a road can hold.`,
+            number,
+          );
+        }
         return null;
       },
     });
   } catch (error) {
-    if (!(error instanceof CsvError)) throw error;
-    // With rows of any length allowed, quotation marks are all that the parser can object to.
-    const row = Number(error.records) + Number(error.empty_lines);
-    throw new InputError('A quotation mark opens a cell, and does not close it at its end.', row);
+    throw error instanceof CsvError ? explain(error) : error;
   }
   return rows;
 }
