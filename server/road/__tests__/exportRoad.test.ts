@@ -111,6 +111,20 @@ test('sheets have the mark and line ends that Excel needs, and numbers keep a le
   expect(sheet('contacts.csv')).toContain(",'09000000000");
 });
 
+test('text that a spreadsheet would read as a figure gets an apostrophe, and other text does not', () => {
+  const fragile = ['1.10', '1,200', '1-2-3', '(1033)', '50%', '१२३', 'May 5', '12 AM', '12E3', 'false'];
+  const stable = ['1033', '9000000000', 'Exit 5', '24x7', 'Mayur 2 Dhaba', 'May'];
+  const road = shippedRoad();
+  road.amenities = [...fragile, ...stable].map((name, index) => ({
+    ...road.amenities[0],
+    id: `a${index}`,
+    name,
+  }));
+  const rows = parse(exported(road).sheet('amenities.csv'), { bom: true, columns: true });
+  expect(rows.map((row) => row.Amenity)).toEqual([...fragile.map((text) => `'${text}`), ...stable]);
+  expectNoChange(road);
+});
+
 testOnRealRoad('the full real road survives export and import', () => {
   const road = JSON.parse(fs.readFileSync(REAL_ROAD_PATH, 'utf8'));
   expectNoChange(road);

@@ -18,11 +18,18 @@ const MAX_COLUMNS = 16_384;
 
 /** What a spreadsheet would run as a formula, and the apostrophe that prevents it. */
 const FORMULA = /^([\s\p{Cc}\u200B]*[=+\-@＝＋－＠']|[\t\r])/u;
-/** Figures that a spreadsheet would alter: it drops a leading 0, shortens long numbers, and turns 1-2 into a date. */
-const FRAGILE_FIGURE = /^(0\d+|\d{12,}|\d\d?[-/:]\d\d?|\d+e\d+)$/i;
+/** The only letters that a spreadsheet reads as part of a date, a time or a number. */
+const FIGURE_WORDS =
+  /(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6}|(?<=\d) ?[ap]m?\b|(?<=\d)e(?=[+-]?\d)/gi;
+/** A short whole number, or a rate's date. */
+const STABLE_FIGURE = /^(0|[1-9]\d{0,10}|\d{4}-\d\d-\d\d)$/;
 
-const keepAsText = (text: string): string =>
-  FORMULA.test(text) || FRAGILE_FIGURE.test(text) ? `'${text}` : text;
+/** A spreadsheet saves 007 as 7, 1.10 as 1.1, (12) as -12, false as FALSE, and 1-2 or May 5 as a date. */
+const wouldBeAltered = (text: string): boolean =>
+  /^(true|false)$/i.test(text) ||
+  (/\p{Nd}/u.test(text) && !/\p{L}/u.test(text.replace(FIGURE_WORDS, '')) && !STABLE_FIGURE.test(text));
+
+const keepAsText = (text: string): string => (FORMULA.test(text) || wouldBeAltered(text) ? `'${text}` : text);
 
 const tidy = (cell: string): string => cell && oneLine(cell).replace(/^' ?/, '');
 
