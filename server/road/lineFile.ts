@@ -8,31 +8,34 @@ const JOIN_M = 50;
 
 const Positions = v.pipe(v.array(v.array(v.number())), v.minLength(2));
 
-const GeoJsonSchema: v.GenericSchema<unknown, number[][][]> = v.lazy(() =>
-  v.union([
-    v.pipe(
-      v.object({ type: v.literal('LineString'), coordinates: Positions }),
-      v.transform(({ coordinates }) => [coordinates]),
-    ),
-    v.pipe(
-      v.object({ type: v.literal('MultiLineString'), coordinates: v.array(Positions) }),
-      v.transform(({ coordinates }) => coordinates),
-    ),
-    v.pipe(
-      v.object({ type: v.literal('Feature'), geometry: v.nullable(GeoJsonSchema) }),
-      v.transform(({ geometry }) => geometry ?? []),
-    ),
-    v.pipe(
-      v.object({ type: v.literal('FeatureCollection'), features: v.array(GeoJsonSchema) }),
-      v.transform(({ features }) => features.flat()),
-    ),
-    // Markers and areas drawn beside the line.
-    v.pipe(
-      v.object({ type: v.picklist(['Point', 'MultiPoint', 'Polygon', 'MultiPolygon']) }),
-      v.transform(() => []),
-    ),
-  ]),
+// Each of these gives the pieces of line that it holds.
+const GeometrySchema = v.union([
+  v.pipe(
+    v.object({ type: v.literal('LineString'), coordinates: Positions }),
+    v.transform(({ coordinates }) => [coordinates]),
+  ),
+  v.pipe(
+    v.object({ type: v.literal('MultiLineString'), coordinates: v.array(Positions) }),
+    v.transform(({ coordinates }) => coordinates),
+  ),
+  // Markers and areas drawn beside the line.
+  v.pipe(
+    v.object({ type: v.picklist(['Point', 'MultiPoint', 'Polygon', 'MultiPolygon']) }),
+    v.transform((): number[][][] => []),
+  ),
+]);
+const FeatureSchema = v.pipe(
+  v.object({ type: v.literal('Feature'), geometry: v.nullable(GeometrySchema) }),
+  v.transform(({ geometry }) => geometry ?? []),
 );
+const CollectionSchema = v.pipe(
+  v.object({
+    type: v.literal('FeatureCollection'),
+    features: v.array(v.union([FeatureSchema, GeometrySchema])),
+  }),
+  v.transform(({ features }) => features.flat()),
+);
+const GeoJsonSchema = v.union([GeometrySchema, FeatureSchema, CollectionSchema]);
 
 function toPoint([lng, lat]: number[]): LatLng {
   const point = { lat, lng };

@@ -10,6 +10,8 @@ const MAX_SHEET_BYTES = 5_000_000;
 
 export interface Inputs {
   sheets: Sheet[];
+  /** A sheet that cannot be read could be of any kind. */
+  hasUnreadSheet: boolean;
   line?: { file: string; points: LatLng[] };
 }
 
@@ -33,16 +35,18 @@ function readText(file: string): string {
 
 /** Reads every file that it can, and logs why it cannot read the others. */
 export function readInputs(files: string[], log: ImportLog): Inputs {
-  const inputs: Inputs = { sheets: [] };
+  const inputs: Inputs = { sheets: [], hasUnreadSheet: false };
   for (const file of files) {
+    const isSheet = !/\.(geo)?json$/i.test(file);
     try {
       const text = readText(file);
-      if (!/\.(geo)?json$/i.test(file)) inputs.sheets.push(readSheet(file, text, log));
+      if (isSheet) inputs.sheets.push(readSheet(file, text, log));
       else if (inputs.line)
         throw new InputError(`A road has one line, and ${inputs.line.file} already gives it.`);
       else inputs.line = { file, points: parseLine(text) };
     } catch (error) {
       if (!(error instanceof InputError)) throw error;
+      inputs.hasUnreadSheet ||= isSheet;
       log.errors.push({ source: { file, row: error.row }, message: error.message });
     }
   }

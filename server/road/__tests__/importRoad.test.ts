@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { checkRoad } from '../checkRoad';
 import { readRoadFile } from '../roadFile';
-import { NOW, sampleSheets, shippedRoad, workspace } from './workspace';
+import { NOW, RATES_HEADER, sampleSheets, shippedRoad, workspace } from './workspace';
 
 const PLACE_HEADINGS = 'Km,Latitude,Longitude';
 const lineString = (coordinates) => ({ type: 'LineString', coordinates });
@@ -199,6 +199,13 @@ describe('a GeoJSON line', () => {
     });
   });
 
+  test('is refused, with no stack, when features nest without end', () => {
+    const nested = `${'{"type":"Feature","geometry":'.repeat(20_000)}null${'}'.repeat(20_000)}`;
+    expect(workspace().importSheets({ 'l.geojson': nested }).errors).toEqual([
+      expect.stringMatching(/^l.geojson: This is not GeoJSON/),
+    ]);
+  });
+
   test.each([
     ['latitude first', lineString([west, middle, east].map(([lng, lat]) => [lat, lng])), /swapped/],
     [
@@ -316,4 +323,20 @@ test('errors in several files come at once, and a good sheet beside them is not 
     expect.stringMatching(/^bad.csv, row 2, column To km/),
   ]);
   expect(place.text()).toBe(before);
+});
+
+test.each([
+  ['a blank name', `Id,Plaza,${PLACE_HEADINGS}\ncanal,,32,12.8,77.4`, /^p.csv, row 2, column Plaza: .*blank/],
+  [
+    'a stray cell',
+    `Plaza,${PLACE_HEADINGS}\nCanal,32,12.8,77.4,new`,
+    /^p.csv, row 2: .*past the last heading/,
+  ],
+  ['a missing column', 'Plaza,Km,Latitude\nCanal,32,12.8', /^p.csv, row 1: .*no Longitude column/],
+])('a plazas sheet with %s is not blamed on the rates, whose own faults still show', (_, plazas, cause) => {
+  const rates = [RATES_HEADER, 'Canal,Car,NA,90,2000,01/04/2026'];
+  expect(workspace().importSheets({ 'p.csv': plazas, 'r.csv': rates }).errors).toEqual([
+    expect.stringMatching(cause),
+    expect.stringMatching(/^r.csv, row 2, column Single/),
+  ]);
 });

@@ -61,9 +61,17 @@ function replaceLine(
   return { ...road, line };
 }
 
+function arePlazasKnown({ sheets, hasUnreadSheet }: Inputs): boolean {
+  const rows = sheets.filter(({ kind }) => kind.name === 'plazas').flatMap((sheet) => sheet.rows);
+  return rows.length > 0 ? rows.every(({ values }) => values.name !== undefined) : !hasUnreadSheet;
+}
+
 /** The road with everything laid over it. If the log holds errors afterwards, the result is partial and useless. */
-export function applyInputs(stored: Reference, { sheets, line }: Inputs, log: ImportLog): Reference {
-  const road = SHEET_KINDS.reduce(
+export function applyInputs(stored: Reference, inputs: Inputs, log: ImportLog): Reference {
+  const { sheets, line } = inputs;
+  // Rates name plazas, so a fault that hides a plaza would be blamed on each of its rates too.
+  const kinds = SHEET_KINDS.filter(({ name }) => name !== 'rates' || arePlazasKnown(inputs));
+  const road = kinds.reduce(
     (soFar, kind) =>
       applySheets(
         soFar,
