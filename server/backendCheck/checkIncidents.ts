@@ -10,7 +10,7 @@ import { FEED_DAYS } from '../../contract/limits';
 import { DAY_MS, MINUTE_MS } from '../../src/domain/time';
 import type { Backend, Reply } from './Backend';
 import type { Say } from './Findings';
-import { expectSuccess, jsonOf, misfit, readAs, sayHowItArrived } from './replies';
+import { expectSuccess, jsonOf, misfit, readAs, sayHowItArrived, shortened } from './replies';
 
 const PRIVATE_FIELD = /^(install_?id|callback_?phone)$/i;
 
@@ -101,7 +101,12 @@ export async function checkUnknownIncident(say: Say, backend: Backend): Promise<
 
 export async function checkPhotoUrl(say: Say, backend: Backend, photoUrl: string): Promise<void> {
   const url = URL.parse(photoUrl, backend.urlOf('/').href);
-  if (!url) return say('FAIL', `"${photoUrl}" is not a URL.`);
+  if (!url || !/^https?:$/.test(url.protocol)) {
+    return say('FAIL', `"${shortened(photoUrl)}" is not a web address, so the app shows no photo.`);
+  }
+  if (url.protocol === 'http:' && backend.url.protocol === 'https:') {
+    return say('FAIL', `Photos are on ${url.origin}, and a release build loads nothing over plain http.`);
+  }
   if (url.origin !== backend.url.origin) {
     return say('note', `Photos are on ${url.origin}, which was not contacted. Phones will contact it.`);
   }

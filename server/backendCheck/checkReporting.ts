@@ -11,7 +11,7 @@ import type { Backend } from './Backend';
 import { checkIncident, incidentPath } from './checkIncidents';
 import { takesPhotosSingly } from './checkReference';
 import type { Findings, Say } from './Findings';
-import { expectSuccess, jsonOf, readAs, shortened } from './replies';
+import { expectEmptyOrJson, jsonOf, readAs, shortened } from './replies';
 
 const TEST_DESCRIPTION = 'TEST from expressway check-backend. Do not send a patrol. यह केवल परीक्षण है।';
 
@@ -84,8 +84,8 @@ export async function checkReporting(findings: Findings, backend: Backend, road:
   if (takesPhotosSingly(road)) {
     await findings.about('PUT …/photos/{n}', async (say) => {
       const put = { method: 'PUT', headers: asReporter, body: photo };
-      expectSuccess(await backend.call(`${incidentPath(first.id)}/photos/0`, put));
-      expectSuccess(await backend.call(`${incidentPath(first.id)}/photos/0`, put));
+      expectEmptyOrJson(await backend.call(`${incidentPath(first.id)}/photos/0`, put));
+      expectEmptyOrJson(await backend.call(`${incidentPath(first.id)}/photos/0`, put));
       say('ok', 'Takes a photo, and takes it again.');
     });
   }

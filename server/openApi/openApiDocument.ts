@@ -124,7 +124,10 @@ const paths = {
         installId(true),
       ],
       requestBody: { required: true, content: { 'image/jpeg': { schema: JPEG } } },
-      responses: { 204: { description: 'Stored.' }, ...sendFailures },
+      responses: {
+        204: { description: 'Stored. Any 2xx will do, if its body is empty or JSON.' },
+        ...sendFailures,
+      },
     },
   },
   '/notices': {

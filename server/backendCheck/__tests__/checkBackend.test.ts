@@ -6,7 +6,9 @@ import { startStandIn } from '../../../testing/standIn';
 import { expressway } from '../../demo/__tests__/expressway';
 import { DEFAULT_ROAD_PATH, readRoadFile } from '../../road/roadFile';
 import { jpeg } from '../../standIn/__tests__/asPhone';
+import { Backend } from '../Backend';
 import { checkBackend } from '../checkBackend';
+import { checkPhotoUrl } from '../checkIncidents';
 
 const road = readRoadFile(DEFAULT_ROAD_PATH);
 const textsOf = (findings, wanted) =>
@@ -114,6 +116,7 @@ describe('a server that is wrong on purpose', () => {
         const incident = incidents.get(c.req.param('id'));
         return incident ? c.json(detail(publish(incident))) : c.notFound();
       })
+      .put('/incidents/:id/photos/:n', (c) => c.text('OK'))
       .post('/incidents', async (c) => {
         const id = c.req.header('Idempotency-Key');
         incidents.set(id, { ...old, id, photoUrls: ['/photo.jpg'], ...store(await c.req.parseBody()) });
@@ -160,6 +163,8 @@ describe('a server that is wrong on purpose', () => {
     ['"since" hides R1', { feed: (incidents, since) => SOUND.feed(incidents, since.replace('Z', '-05:30')) }],
     ['but got other', { detail: (incident) => ({ ...incident, id: 'other' }) }],
     ['Answered 404', publishing({ photoUrls: ['/gone.jpg'] })],
+    ['is not a web address', publishing({ photoUrls: ['s3://reports/1.jpg'] })],
+    ['not JSON. It starts: "OK"', serving({ features: ['photoUpload'] })],
     ['ref is missing', { receipt: ({ id, status }) => ({ id, status }) }],
     ['blank chainage came back as 0', { store: (form) => ({ ...SOUND.store(form), chainageKm: 0 }) }],
     [
@@ -194,4 +199,10 @@ describe('a server that is wrong on purpose', () => {
     const findings = await findingsWith(publishing({ ref: 'R1\n\u001b[2Jok' }));
     expect(textsOf(findings, 'ok')).toContain('The app reads R1 [2Jok.');
   });
+});
+
+it('fails an https backend whose photos are on plain http', async () => {
+  const say = jest.fn();
+  await checkPhotoUrl(say, new Backend(new URL('https://127.0.0.1:1/api'), 50), 'http://127.0.0.1:1/1.jpg');
+  expect(say.mock.calls).toEqual([['FAIL', expect.stringContaining('plain http')]]);
 });
