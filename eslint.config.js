@@ -1,3 +1,5 @@
+const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
 const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 const globals = require('globals');
@@ -17,7 +19,7 @@ const LAYERS = [
   ['src/domain'],
   ['contract'],
 ];
-const FEATURES = ['plan', 'tolls', 'report', 'history', 'amenities', 'alerts', 'sos', 'settings'];
+const FEATURES = readdirSync(join(__dirname, 'src/features'));
 const TESTS = ['**/__tests__/**', '__integration__/**', 'e2e/**', 'testing/**', 'bench/**'];
 
 const zones = [
@@ -34,22 +36,27 @@ const zones = [
   })),
   {
     target: 'src/components/ui',
-    from: 'src',
-    except: ['./components/ui', './theme'],
+    from: '.',
+    except: ['./src/components/ui', './src/theme', './node_modules'],
     message: 'components/ui knows only the theme.',
   },
   {
     target: 'server',
-    from: 'src',
-    except: ['./domain'],
+    from: '.',
+    except: ['./server', './contract', './src/domain', './package.json', './node_modules'],
     message: 'The server uses only contract and domain.',
   },
-  { target: ['src', 'contract'], from: 'server', message: 'Nothing from the server goes into the app.' },
+  {
+    target: ['src', 'contract'],
+    from: '.',
+    except: ['./src', './contract', './assets', './node_modules'],
+    message: 'Only src, contract and assets go into the app.',
+  },
 ];
 
 const noDeviceModules = {
   regex:
-    '^(expo-(audio|camera|clipboard|crypto|file-system|image-manipulator|image-picker|location|notifications|task-manager)|@react-native-async-storage/.*|@react-native-community/netinfo|react-native-maps)$',
+    '^(expo-(audio|camera|clipboard|crypto|file-system|image-manipulator|image-picker|location|notifications|task-manager)|@react-native-async-storage/.*|@react-native-community/netinfo|react-native-maps|idb-keyval)(/|$)',
   message: 'Device modules belong in services/device, or in the map and camera components.',
 };
 const noReact = { regex: '^react(-native|-dom|-i18next)?$', message: 'This layer holds no React.' };
