@@ -7,7 +7,7 @@ export const SMALL_COPY_LONG_SIDE_PX = 640;
 const MAX_PICKED_BYTES = 50_000_000;
 const MAX_PICKED_PIXELS = 210_000_000;
 
-interface Size {
+export interface Size {
   width: number;
   height: number;
 }
