@@ -61,6 +61,19 @@ test('Q8: Edit keeps the time, place and photos, and sends them under a new key'
   expect(allReports()).toMatchObject([{ key: newKey }]);
 });
 
+test.each([0, 1])('a second Edit %d ms after the first loses neither the text nor the photos', async (ms) => {
+  const key = await reportMeeting({ status: 422 });
+  const first = editRefusedReport(key);
+  await pass(ms);
+  const answers = await finish(Promise.all([first, editRefusedReport(key)]));
+  await launch('singlePost');
+  await finish(submitDraft());
+  await pass(5 * SECOND_MS);
+
+  expect(incidents()).toMatchObject([{ description: 'crash', photos: photosOf('crash', 2) }]);
+  expect(answers).toEqual([true, true]);
+});
+
 test('Edit on a report that is not refused leaves the draft in the form', async () => {
   const key = await reportMeeting({ status: 500 });
   await fillForm('another');

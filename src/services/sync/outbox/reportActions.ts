@@ -32,15 +32,24 @@ export async function deleteReport(key: string): Promise<boolean> {
   return true;
 }
 
+async function moveIntoForm(report: OwnReport): Promise<boolean> {
+  await discardDraft();
+  const draft = draftFrom(report.content, waitingPhotos(report), randomId(), Date.now());
+  if ((await saveDraft(draft)) && (await deleteReport(report.key))) return true;
+  await clearDraft();
+  return false;
+}
+
+// A double tap joins the move under way. A second move would find the report gone, and empty the form too.
+const moves = new WeakMap<OwnReport, Promise<boolean>>();
+
 /** Moves a refused report back into the form, in place of any draft. It is on disk throughout. */
 export async function editRefusedReport(key: string): Promise<boolean> {
   const report = idleUnsentReport(key);
   if (!report?.refusal) return false;
-  await discardDraft();
-  const draft = draftFrom(report.content, waitingPhotos(report), randomId(), Date.now());
-  if ((await saveDraft(draft)) && (await deleteReport(key))) return true;
-  await clearDraft();
-  return false;
+  const move = moves.get(report) ?? moveIntoForm(report).finally(() => moves.delete(report));
+  moves.set(report, move);
+  return move;
 }
 
 export const setHidden = (key: string, isHidden: boolean): void =>
