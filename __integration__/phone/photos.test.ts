@@ -64,6 +64,12 @@ describe('the photo store', () => {
     expect([filesIn('documents').length, filesIn('cache').length]).toEqual([1, 0]);
   });
 
+  test("discarding never touches the user's own picture in a folder named Camera", async () => {
+    phone.files.set('DCIM/Camera/own.jpg', Buffer.from('own'));
+    await discardWorkFile(`file:///${phone.container}/DCIM/Camera/own.jpg`);
+    expect(filesIn('DCIM')).toEqual(['DCIM/Camera/own.jpg']);
+  });
+
   test('erasing takes every copy, and works on an empty phone', async () => {
     await erasePhotos();
     await keep('a.jpg');
@@ -159,6 +165,13 @@ describe("an upload through Expo's FormData, encoder and fetch", () => {
     const { id } = await postIncident(PLACE, [], sender);
     await putPhoto(id, 0, await storedPhoto('a.jpg'), sender);
     expect((await standIn.incidents())[0].photoUrls).toHaveLength(1);
+  });
+
+  test('an upload that is broken off just as its reply lands still ends', async () => {
+    const controller = new AbortController();
+    phone.beforeReply = () => controller.abort();
+    const upload = postIncident(PLACE, [], { ...newSender(), signal: controller.signal });
+    await expect(upload).rejects.toMatchObject({ kind: 'cancelled' });
   });
 
   test("React Native's usual {uri, name, type} part never leaves the phone", async () => {

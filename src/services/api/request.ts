@@ -54,6 +54,8 @@ async function exchange(
       abort();
       throw new RequestFailure('unreadable');
     }
+    // On Android, text() never settles if the abort came after the whole reply.
+    if (controller.signal.aborted) throw new Error('Aborted');
     const text = await response.text();
     // On Android an abort after the headers resolves with the part read so far.
     if (controller.signal.aborted) throw new Error('Aborted');

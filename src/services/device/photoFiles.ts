@@ -52,5 +52,6 @@ export const workFileBytes = async (workUri: string): Promise<number> => new Fil
 
 /** Deletes a copy that the picker, camera or resizer made. Anything outside the cache is the user's own. */
 export async function discardWorkFile(workUri: string): Promise<void> {
-  if (WORK_FOLDERS.some((name) => workUri.includes(`/${name}/`))) remove(new File(workUri));
+  // Android's picker hands over the original, perhaps in DCIM/Camera, when it cannot tell the type.
+  for (const folder of WORK_FOLDERS) remove(new File(Paths.cache, folder, Paths.basename(workUri)));
 }

@@ -1,8 +1,10 @@
 import { Buffer } from 'node:buffer';
 import { request } from 'node:http';
+import { Platform } from 'react-native';
 import { nativeCall, phone } from '../phone';
 
 const replies = new WeakMap();
+const cancelled = new WeakSet();
 
 function exchange(url, { method, headers }, body) {
   return new Promise((resolve, reject) => {
@@ -33,7 +35,12 @@ class NativeResponse {
     return Object.entries(replies.get(this).headers);
   }
 
+  /** After NativeResponse.kt and .swift: a cancel that comes after the whole reply leaves Android waiting for good. */
   async text() {
+    if (cancelled.has(this)) {
+      if (Platform.OS === 'android') await new Promise(() => {});
+      throw new Error('Fetch request has been canceled');
+    }
     return replies.get(this).text;
   }
 }
@@ -54,8 +61,10 @@ class NativeRequest {
     await phone.beforeReply?.(sent);
   });
 
-  /** Too late, always: the reply still comes, which is the harder case for the app. */
-  cancel() {}
+  /** Too late, always: the headers still come, which is the harder case for the app. */
+  cancel() {
+    cancelled.add(this.response);
+  }
 }
 
 /** The native half of Expo's fetch, over real HTTP. */

@@ -78,6 +78,7 @@ export class Directory extends Entry {
 }
 
 export const Paths = {
+  basename: posix.basename,
   get document() {
     return new Directory(root(), 'documents');
   },
