@@ -29,7 +29,7 @@ describe.each(['hang', 'drop'])('a link that is connected but makes requests %s'
     },
   );
 
-  test.each([16, 40, 300, 1000])(
+  test.each([1, 10, 16, 40, 300, 1000])(
     'Q6: back after %d s, has a 1.2 MB POST SUBMITTED within 30 s',
     async (seconds) => {
       const key = await reportOver(treatment, 'singlePost', 4);
@@ -54,6 +54,17 @@ describe.each(['hang', 'drop'])('a link that is connected but makes requests %s'
       expect(reportWithKey(key).receipt.ref).toBe('R1');
     },
   );
+});
+
+test('a slow POST whose first probe times out is restarted once, at 15 s, and then gets through', async () => {
+  backend.kbitPerSecond = 50;
+  await launch('singlePost');
+  backend.treats = ({ kind }) => (kind === 'probe' && requestsOf('probe').length === 1 ? 'hang' : 'answer');
+  await report('crash', 4);
+  await pass(210 * SECOND_MS);
+
+  expect(postGapsInSeconds()).toEqual([15]);
+  expect(incidents()[0].photos).toEqual(photosOf('crash', 4));
 });
 
 test.each(BACKEND_KINDS)('1.2 MB at 50 kbit/s gets through with no request repeated (%s)', async (kind) => {

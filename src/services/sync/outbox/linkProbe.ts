@@ -10,6 +10,8 @@ import { getIncidentsSince } from '@/services/api/incidents';
 
 export interface LinkProbe {
   setRunning(isRunning: boolean): void;
+  /** Probes beside it: if the link is dead now and back before the next probe, nothing else would show it. */
+  longUploadStarted(): void;
   uploadSucceeded(): void;
   /** After a long silence the link is probed at once, as it may be back already. */
   uploadFailed(afterMs: number): void;
@@ -51,6 +53,9 @@ export function createLinkProbe(
         // Old trouble would restart the next upload, however well it was going.
         link = WORKING_LINK;
       }
+    },
+    longUploadStarted() {
+      void probe();
     },
     uploadSucceeded() {
       link = WORKING_LINK;

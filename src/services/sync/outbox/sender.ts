@@ -56,6 +56,7 @@ export function startSender(): Stop {
     // A text may go alone only once the disk says so. A later launch could otherwise repeat the key with the
     // photos, and take the first receipt to cover them.
     const request: Job = job.part === 'text' && !isRecorded ? { key: job.key, part: 'whole' } : job;
+    if (job.part === 'whole') probe.longUploadStarted();
     const outcome = await attempt(report, request, controller.signal);
     if (isStopped) return;
     if (outcome.result === 'received' || outcome.result === 'photoStored') probe.uploadSucceeded();
