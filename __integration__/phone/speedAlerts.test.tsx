@@ -15,6 +15,7 @@ import {
   tap,
   until,
 } from '../../testing/phone/app';
+import { AndroidImportance, resetUserSettings, userSettings } from '../../testing/phone/fakes/notifications';
 import { freshPhoneEachTest } from '../../testing/phone/freshPhoneEachTest';
 import { phone } from '../../testing/phone/phone';
 import { shippedRoad } from '../../testing/roads';
@@ -27,6 +28,8 @@ beforeEach(async () => {
   road.segments.forEach((segment) => (segment.speedLimitKmh.CAR = 120));
   await standIn.setRoad(road);
 });
+
+afterEach(resetUserSettings);
 
 const setSwitch = async (isOn) => fireEvent(await find('alerts-switch'), 'valueChange', isOn);
 const isSwitchOn = () => screen.UNSAFE_getByType(Switch).props.value;
@@ -122,6 +125,36 @@ describe('behind other apps', () => {
     await startWithoutScreen();
     await speed(6, km);
     expect([phone.tones, phone.notified.length]).toEqual([2, 0]);
+  });
+
+  test('with the notification muted in the settings, the app plays the tone itself', async () => {
+    const tonesBySetting =
+      Platform.OS === 'ios'
+        ? [
+            [{ ios: { allowsSound: false } }, 1],
+            [{ ios: { allowsSound: true } }, 0],
+          ]
+        : [
+            [{ channel: { sound: null } }, 1],
+            [{ channel: { importance: AndroidImportance.LOW } }, 1],
+            [{ channel: { importance: AndroidImportance.NONE } }, 1],
+            // Do Not Disturb: priority only, then the same with this channel let through, then alarms only.
+            [{ android: { interruptionFilter: 2 } }, 1],
+            [{ android: { interruptionFilter: 2 }, channel: { bypassDnd: true } }, 0],
+            [{ android: { interruptionFilter: 4 }, channel: { bypassDnd: true } }, 1],
+          ];
+    await switchOnWithAlways();
+    leaveApp();
+    await startWithoutScreen();
+    let km = await speed(6, 20);
+
+    for (const [settings, tones] of tonesBySetting) {
+      resetUserSettings();
+      Object.assign(userSettings, settings);
+      Object.assign(phone, { tones: 0, notified: [] });
+      km = await speed(60, km);
+      expect([settings, phone.tones, phone.notified.length]).toEqual([settings, tones, 1]);
+    }
   });
 
   test('without "always" no task starts, and nothing alerts', async () => {

@@ -6,6 +6,8 @@ import type { Stop } from '@/lib/stops';
 import { phonePermission } from './phonePermission';
 
 const SPEED_SOUND = 'speed_alert.wav';
+/** Android's interruption filters while Do Not Disturb is on. */
+const DO_NOT_DISTURB = { priorityOnly: 2, nothing: 3, alarmsOnly: 4 };
 
 // Without a handler, nothing is shown while the app is in front. On Android, no sound also means no banner.
 Notifications.setNotificationHandler({
@@ -34,6 +36,21 @@ export const { read: readNotificationPermission, request: requestNotificationPer
   Notifications.getPermissionsAsync,
   () => ensureChannels().then(() => Notifications.requestPermissionsAsync()),
 );
+
+/** As far as the phone will say: it does not tell of the mute switch, the ringer or an iOS Focus. */
+export async function willSpeedNotificationSound(): Promise<boolean> {
+  const { status, ios, android } = await Notifications.getPermissionsAsync();
+  if (status !== 'granted') return false;
+  if (Platform.OS === 'ios') return Boolean(ios?.allowsSound);
+
+  // Null before Android 8, and until the channel is first made.
+  const channel = await Notifications.getNotificationChannelAsync('speed');
+  if (channel && (!channel.sound || channel.importance < Notifications.AndroidImportance.DEFAULT))
+    return false;
+  const filter = android?.interruptionFilter;
+  if (filter === DO_NOT_DISTURB.priorityOnly) return Boolean(channel?.bypassDnd);
+  return filter !== DO_NOT_DISTURB.nothing && filter !== DO_NOT_DISTURB.alarmsOnly;
+}
 
 export async function showNotification(
   title: string,

@@ -2,9 +2,20 @@ import { Platform } from 'react-native';
 import { listen, nativeCall, phone } from '../phone';
 import { readPermission, requestPermission } from './permissions';
 
-export const AndroidImportance = { DEFAULT: 5, HIGH: 6 };
+export const AndroidImportance = { NONE: 2, LOW: 4, DEFAULT: 5, HIGH: 6 };
 
-export const getPermissionsAsync = readPermission('notifications');
+/** What the user has changed in the phone's settings, named as the library reports it. */
+export const userSettings = { ios: {}, android: {}, channel: {} };
+
+export const resetUserSettings = () =>
+  void Object.assign(userSettings, { ios: {}, android: {}, channel: {} });
+
+export const getPermissionsAsync = async () => ({
+  ...(await readPermission('notifications')()),
+  ...(Platform.OS === 'ios'
+    ? { ios: { allowsSound: true, ...userSettings.ios } }
+    : { android: { interruptionFilter: 1, ...userSettings.android } }),
+});
 export const requestPermissionsAsync = requestPermission('notifications');
 
 export function setNotificationHandler(handler) {
@@ -14,6 +25,18 @@ export function setNotificationHandler(handler) {
 export const setNotificationChannelAsync = nativeCall((id, channel) => {
   if (Platform.OS === 'android') phone.channels.set(id, channel);
   else console.debug('Notification channels feature is only supported on Android.');
+});
+
+export const getNotificationChannelAsync = nativeCall((id) => {
+  if (Platform.OS !== 'android') console.debug('Notification channels feature is only supported on Android.');
+  const channel = phone.channels.get(id);
+  if (!channel) return null;
+  return {
+    ...channel,
+    sound: channel.sound ? 'custom' : 'default',
+    bypassDnd: false,
+    ...userSettings.channel,
+  };
 });
 
 const BEHIND_OTHER_APPS = { shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true };

@@ -4,7 +4,7 @@ import { judgeSpeed, usableSpeedKmh, type SpeedWatch } from '@/domain/speed/spee
 import { succeeds } from '@/lib/succeeds';
 import { playAlertTone } from '@/services/device/alertTone';
 import { isInFront } from '@/services/device/foreground';
-import { readNotificationPermission } from '@/services/device/notifications';
+import { willSpeedNotificationSound } from '@/services/device/notifications';
 import { currentFormat } from '@/stores/currentFormat';
 import { usePosition, type Reading } from '@/stores/position';
 import { useReference } from '@/stores/reference';
@@ -27,8 +27,9 @@ async function sound(speedKmh: number, limitKmh: number): Promise<void> {
   const notifying = succeeds(
     pushChannel.showLocal(t('alerts.notification.title'), body, { topic: 'speed', isQuiet: true }),
   );
-  // Behind other apps the notification carries the tone, if it is allowed to show.
-  if (isInFront() || (await readNotificationPermission()) !== 'granted') await succeeds(playAlertTone());
+  // Behind other apps the notification carries the tone, unless it is refused or muted.
+  const isCarried = !isInFront() && (await willSpeedNotificationSound().catch(() => false));
+  if (!isCarried) await succeeds(playAlertTone());
   await notifying;
 }
 
