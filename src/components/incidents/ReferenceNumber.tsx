@@ -18,10 +18,10 @@ export function ReferenceNumber({ reference, summary, isLarge, testID }: Props):
   return (
     <Stack gap="sm">
       <Stack>
-        <Text variant="label" color="secondary" isCentred={isLarge}>
+        <Text variant="label" color="secondary">
           {t('history.reference')}
         </Text>
-        <Text variant={isLarge ? 'display' : 'heading'} isCentred={isLarge} selectable testID={testID}>
+        <Text variant={isLarge ? 'display' : 'heading'} selectable testID={testID}>
           {reference}
         </Text>
       </Stack>

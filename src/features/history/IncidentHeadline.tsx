@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { CallButton } from '@/components/CallButton';
 import { DeliveryActions } from '@/components/incidents/DeliveryActions';
 import { DeliveryStatus } from '@/components/incidents/DeliveryStatus';
+import { NotReceivedBanner } from '@/components/incidents/NotReceivedBanner';
 import { StatusBadge } from '@/components/incidents/StatusBadge';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Stack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
@@ -17,7 +17,6 @@ import { incidentSummary } from '@/helpers/placeWords';
 import { useClock } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useRoad } from '@/hooks/useRoad';
-import { openSos } from '@/stores/sos';
 import type { IncidentView } from './incidentView';
 
 /** Answers "is help coming?", and says what to do when the answer is "not yet". */
@@ -47,11 +46,7 @@ export function IncidentHeadline({ view }: { view: IncidentView }): ReactElement
       </Text>
       {own && <DeliveryStatus report={own} />}
       {own && <DeliveryActions report={own} onDeleted={navigation.goBack} />}
-      {own && isUnsent(own) && (
-        <Banner tone="warning" title={t(own.refusal ? 'report.done.willNotGo' : 'report.done.notReceived')}>
-          <Button kind="danger" icon="call" label={t('report.done.useSos')} onPress={openSos} />
-        </Banner>
-      )}
+      {own && isUnsent(own) && <NotReceivedBanner report={own} />}
       {needsChasing && (
         <Banner
           tone="warning"

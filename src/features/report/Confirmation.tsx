@@ -1,18 +1,19 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { DeliveryActions } from '@/components/incidents/DeliveryActions';
 import { DeliveryStatus } from '@/components/incidents/DeliveryStatus';
+import { NotReceivedBanner } from '@/components/incidents/NotReceivedBanner';
 import { ReferenceNumber } from '@/components/incidents/ReferenceNumber';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Page } from '@/components/ui/Page';
+import { Divider } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import type { OwnReport } from '@/domain/outbox/ownReport';
 import { incidentSummary } from '@/helpers/placeWords';
 import { useDelivery } from '@/hooks/useDelivery';
 import { useFormat } from '@/hooks/useFormat';
 import { useRoad } from '@/hooks/useRoad';
-import { openSos } from '@/stores/sos';
 
 /** On a good link the reference comes within this, and "Will send when online" need not flash by. */
 const FIRST_TRY_MS = 2_000;
@@ -27,23 +28,7 @@ function NotReceived({ report }: { report: OwnReport }): ReactElement {
   }, []);
 
   const state = report.refusal ? 'refused' : job && isFirstTry ? 'sending' : 'queued';
-  return (
-    <Banner
-      tone={report.refusal ? 'danger' : 'warning'}
-      icon={report.refusal ? 'alert-circle-outline' : 'time-outline'}
-      title={t(`report.done.${state}`)}
-      detail={t(report.refusal ? 'report.done.willNotGo' : 'report.done.notReceived')}
-      testID={`report-${state}`}
-    >
-      <Button
-        kind="danger"
-        icon="call"
-        label={t('report.done.useSos')}
-        onPress={openSos}
-        testID="report-sos"
-      />
-    </Banner>
-  );
+  return <NotReceivedBanner report={report} title={t(`report.done.${state}`)} testID={`report-${state}`} />;
 }
 
 /** Follows the report, and turns into its reference by itself when it goes. */
@@ -66,6 +51,7 @@ export function Confirmation({ report, onDone }: { report: OwnReport; onDone: ()
       )}
       <Card>
         {receipt && <ReferenceNumber reference={receipt.ref} summary={summary} isLarge testID="report-ref" />}
+        {receipt && <Divider />}
         <Text isMedium>{summary}</Text>
         <DeliveryStatus report={report} />
         <DeliveryActions report={report} />

@@ -1,18 +1,18 @@
 import { useState, type ReactElement } from 'react';
-import { DIRECTIONS } from '@contract/fields';
 import { AllowLocationButton } from '@/components/road/AllowLocationButton';
+import { DirectionSegments } from '@/components/road/DirectionSegments';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/FieldError';
 import { IconSquare } from '@/components/ui/Icon';
 import { Inline, Stack } from '@/components/ui/layout';
-import { Segments } from '@/components/ui/Segments';
 import { Text } from '@/components/ui/Text';
-import { endName, placeSentence } from '@/helpers/placeWords';
+import { placeSentence } from '@/helpers/placeWords';
 import { useFormat } from '@/hooks/useFormat';
 import { useRoad } from '@/hooks/useRoad';
 import { editDraft } from '@/services/sync/drafting/editDraft';
 import { selectPositionStatus, usePosition } from '@/stores/position';
+import { useTheme } from '@/theme';
 import { AlreadyReported } from './AlreadyReported';
 import { LastKnownPlace } from './LastKnownPlace';
 import { PlaceCorrection } from './PlaceCorrection';
@@ -22,6 +22,7 @@ import { useFault } from './useFault';
 export function PlaceCard(): ReactElement {
   const format = useFormat();
   const { t } = format;
+  const { isLargeText } = useTheme();
   const road = useRoad();
   const place = useDraftPlace();
   const { point, chainageM, direction } = place;
@@ -38,7 +39,9 @@ export function PlaceCard(): ReactElement {
   return (
     <Card title={t('report.place.title')}>
       <Inline gap="md">
-        <IconSquare name="location-outline" tone={chainageM === undefined ? 'warning' : 'accent'} />
+        {!isLargeText && (
+          <IconSquare name="location-outline" tone={chainageM === undefined ? 'warning' : 'accent'} />
+        )}
         <Stack fills>
           <Text isMedium testID="report-place">
             {words}
@@ -59,15 +62,10 @@ export function PlaceCard(): ReactElement {
           <Text variant="label" isMedium aria-hidden>
             {t('report.place.direction')}
           </Text>
-          <Segments
-            label={t('report.place.direction')}
-            options={DIRECTIONS.map((value) => ({
-              value,
-              label: t('report.place.towards', { place: endName(road, value, format) }),
-              testID: `report-towards-${value}`,
-            }))}
+          <DirectionSegments
             value={direction}
             onChange={(value) => editDraft({ direction: value })}
+            testIDPrefix="report"
           />
         </Stack>
       )}

@@ -1,12 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { DIRECTIONS } from '@contract/fields';
+import { DirectionSegments } from '@/components/road/DirectionSegments';
 import { Sheet } from '@/components/sheets/Sheet';
 import { Button } from '@/components/ui/Button';
 import { Segments } from '@/components/ui/Segments';
 import { Text } from '@/components/ui/Text';
-import { endName } from '@/helpers/placeWords';
 import { useFormat } from '@/hooks/useFormat';
-import { useRoad } from '@/hooks/useRoad';
 import { changePositionSource } from '@/services/sync/position/gpsDemand';
 import { pretendDrive, type Drive } from '@/services/sync/position/pretendDrive';
 
@@ -16,7 +14,6 @@ const SPEEDS_KMH = ['0', '80', '130'] as const;
 function DriveChoices({ onClose }: { onClose: () => void }): ReactElement {
   const format = useFormat();
   const { t } = format;
-  const road = useRoad();
   const [start, setStart] = useState<keyof typeof STARTS>('middle');
   const [direction, setDirection] = useState<Drive['direction']>('UP');
   const [speed, setSpeed] = useState<(typeof SPEEDS_KMH)[number]>('80');
@@ -40,15 +37,7 @@ function DriveChoices({ onClose }: { onClose: () => void }): ReactElement {
         value={start}
         onChange={setStart}
       />
-      <Segments
-        label={t('report.place.direction')}
-        options={DIRECTIONS.map((value) => ({
-          value,
-          label: t('report.place.towards', { place: endName(road, value, format) }),
-        }))}
-        value={direction}
-        onChange={setDirection}
-      />
+      <DirectionSegments value={direction} onChange={setDirection} testIDPrefix="try-position" />
       <Segments
         label={t('alerts.speed')}
         options={SPEEDS_KMH.map((value) => ({ value, label: format.speed(Number(value)) }))}

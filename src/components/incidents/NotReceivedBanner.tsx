@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { shownStatusOf, type OwnReport } from '@/domain/outbox/ownReport';
+import { openSos } from '@/stores/sos';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { STATUS_LOOKS } from './looks';
+
+interface Props {
+  report: OwnReport;
+  /** Left out where the screen has already named the report's state. */
+  title?: string;
+  testID?: string;
+}
+
+/** Says that the control centre does not have an unsent report, and offers the call that would reach it. */
+export function NotReceivedBanner({ report, title, testID }: Props): ReactElement {
+  const { t } = useTranslation();
+  const warning = t(report.refusal ? 'report.done.willNotGo' : 'report.done.notReceived');
+  return (
+    <Banner
+      {...STATUS_LOOKS[shownStatusOf(report)]}
+      title={title ?? warning}
+      detail={title && warning}
+      testID={testID}
+    >
+      <Button
+        kind="danger"
+        icon="call"
+        label={t('report.done.useSos')}
+        onPress={openSos}
+        testID="report-sos"
+      />
+    </Banner>
+  );
+}
