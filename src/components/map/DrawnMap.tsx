@@ -27,7 +27,7 @@ const at = ({ x, y }: Pixel, dx: number, dy: number): ViewStyle => ({
 const beside = (dot: Pixel, width: number): ViewStyle =>
   dot.x < width / 2
     ? at(dot, space.sm, space.sm)
-    : { position: 'absolute', right: width - dot.x + space.sm, top: dot.y - space.xl };
+    : { position: 'absolute', right: width - dot.x + space.lg, top: dot.y - space.xl };
 
 /** The road drawn from its own line, which needs neither a key nor a signal. */
 export function DrawnMap({ label, centre, spanM, pin, onMovePin, markers = [] }: RoadMapProps): ReactElement {

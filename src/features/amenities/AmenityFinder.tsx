@@ -15,6 +15,7 @@ import { toMetres } from '@/domain/road/chainage';
 import { useGpsOnShow } from '@/hooks/useGpsOnShow';
 import { usePlannedTrip } from '@/hooks/usePlannedTrip';
 import { selectPositionStatus, usePosition } from '@/stores/position';
+import { useTheme } from '@/theme';
 import { AmenityList } from './AmenityList';
 import { AmenityMap } from './AmenityMap';
 import { AmenitySheet } from './AmenitySheet';
@@ -23,6 +24,7 @@ import { useSteadyOrigin } from './useSteadyOrigin';
 
 export function AmenityFinder({ reference }: { reference: Reference }): ReactElement {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const status = usePosition(selectPositionStatus);
   const interchanges = useInterchangeOptions();
   const { entryId } = usePlannedTrip();
@@ -65,10 +67,20 @@ export function AmenityFinder({ reference }: { reference: Reference }): ReactEle
     );
   }
 
+  // With large text it joins the chips. Beside the picker it would squeeze that into five lines.
+  const viewSwitch = (
+    <Chip
+      icon={isMap ? 'list-outline' : 'map-outline'}
+      label={t(isMap ? 'amenities.list' : 'amenities.map')}
+      onPress={() => setIsMap(!isMap)}
+      testID="amenity-view"
+    />
+  );
   return (
     <Stack fills>
       <ListControls>
         <ChipBar>
+          {isLargeText && viewSwitch}
           {AMENITY_CATEGORIES.map((each) => (
             <Chip
               key={each}
@@ -97,12 +109,7 @@ export function AmenityFinder({ reference }: { reference: Reference }): ReactEle
               />
             )}
           </Stack>
-          <Chip
-            icon={isMap ? 'list-outline' : 'map-outline'}
-            label={t(isMap ? 'amenities.list' : 'amenities.map')}
-            onPress={() => setIsMap(!isMap)}
-            testID="amenity-view"
-          />
+          {!isLargeText && viewSwitch}
         </Inline>
       </ListControls>
       {results()}

@@ -4,7 +4,7 @@ import type { LatLng } from '@contract/fields';
 import { RoadMap } from '@/components/map/RoadMap';
 import { OptionSheet } from '@/components/pickers/OptionSheet';
 import { useInterchangeOptions } from '@/components/pickers/useInterchangeOptions';
-import { Chip } from '@/components/ui/Chip';
+import { Button } from '@/components/ui/Button';
 import { Inline } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { toMetres } from '@/domain/road/chainage';
@@ -51,24 +51,26 @@ export function PlaceCorrection({ point, chainageM, direction }: DraftPlace): Re
     <>
       <MarkerField key={otherMoves} line={line} />
       <Inline wraps>
-        <Chip
+        <Button
           icon="git-merge-outline"
           label={t('report.place.interchange')}
           onPress={() => setIsChoosing(true)}
+          style={styles.move}
           testID="report-interchange"
         />
         {hasFix && (
-          <Chip
+          <Button
             icon="locate-outline"
             label={t('report.place.here')}
             onPress={moveToGps}
+            style={styles.move}
             testID="report-here"
           />
         )}
         {chainageM !== undefined &&
           direction &&
           STEPS_BACK_M.map((metres) => (
-            <Chip
+            <Button
               key={metres}
               label={
                 metres < 1000
@@ -76,6 +78,7 @@ export function PlaceCorrection({ point, chainageM, direction }: DraftPlace): Re
                   : t('report.place.kmBack', { km: metres / 1000 })
               }
               onPress={() => moveTo(line.pointAt(chainageM + (direction === 'UP' ? -metres : metres)))}
+              style={styles.stepBack}
               testID={`report-back-${metres}`}
             />
           ))}
@@ -113,6 +116,8 @@ export function PlaceCorrection({ point, chainageM, direction }: DraftPlace): Re
   );
 }
 
-const useStyles = makeStyles(() => ({
+const useStyles = makeStyles(({ isLargeText }) => ({
+  move: { width: '100%' },
+  stepBack: { flexGrow: 1, flexBasis: isLargeText ? '100%' : '45%' },
   map: { height: size.map, borderRadius: radius.control, overflow: 'hidden' },
 }));

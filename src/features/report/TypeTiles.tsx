@@ -10,12 +10,13 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { editDraft } from '@/services/sync/drafting/editDraft';
 import { useDraft } from '@/stores/draft';
-import { makeStyles, radius, size, space } from '@/theme';
+import { makeStyles, radius, size, space, useTheme } from '@/theme';
 import { useFault } from './useFault';
 
 export function TypeTiles(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   const chosen = useDraft((state) => state.draft?.type);
   return (
     <Card title={t('report.whatHappened')}>
@@ -32,7 +33,13 @@ export function TypeTiles(): ReactElement {
               testID={`report-type-${type}`}
             >
               <Icon name={isOn ? 'checkmark-circle' : TYPE_ICONS[type]} color="accent" size="huge" />
-              <Text variant="label" color={isOn ? 'accent' : 'text'} isMedium isCentred>
+              <Text
+                variant="label"
+                color={isOn ? 'accent' : 'text'}
+                isMedium
+                isCentred={!isLargeText}
+                fills={isLargeText}
+              >
                 {t(`report.type.${type}`)}
               </Text>
             </Touchable>
@@ -48,11 +55,11 @@ const useStyles = makeStyles(({ colors, isLargeText }) => ({
   tiles: { alignItems: 'stretch' },
   tile: {
     flexGrow: 1,
-    flexBasis: isLargeText ? 'auto' : '30%',
-    minWidth: isLargeText ? '45%' : undefined,
-    paddingVertical: space.md,
+    // Large text makes them rows, so that all six still fit on one screen.
+    ...(isLargeText
+      ? { flexBasis: '100%', flexDirection: 'row', gap: space.md, padding: space.sm }
+      : { flexBasis: '30%', gap: space.xs, paddingVertical: space.md }),
     alignItems: 'center',
-    gap: space.xs,
     borderRadius: radius.card,
     borderWidth: size.ring,
     borderColor: colors.field,
