@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Figure } from '@/components/ui/Figure';
-import { Stack } from '@/components/ui/layout';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Inline, Stack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { speedLimitAt } from '@/domain/road/segments';
 import { isOnCarriageway, LONGEST_FIX_GAP_MS, usableSpeedKmh } from '@/domain/speed/speedRule';
@@ -8,6 +9,13 @@ import { useFormat } from '@/hooks/useFormat';
 import { selectPositionStatus, selectUsableReading, usePosition, type Reading } from '@/stores/position';
 import { useReference } from '@/stores/reference';
 import { useSettings } from '@/stores/settings';
+import type { ColorName } from '@/theme';
+
+interface Verdict {
+  words: string;
+  icon: IconName;
+  color: ColorName;
+}
 
 /** A speed goes out of date much sooner than a place does. */
 function useIsRecent(reading: Reading | undefined): boolean {
@@ -32,19 +40,22 @@ export function SpeedReadout(): ReactElement {
   const snap = isOnCarriageway(reading?.snap) ? reading.snap : undefined;
   const limitKmh = snap && speedLimitAt(segments ?? [], snap.chainageM, vehicleClass);
 
-  function verdict(): { words: string; isProblem?: boolean } {
-    if (!speedAlertsOn) return { words: t('alerts.isOff') };
-    if (status !== 'onRoad')
-      return { words: t('alerts.cannotJudge', { why: t(`road.position.${status}`) }), isProblem: true };
-    if (!snap)
-      return { words: t('alerts.cannotJudge', { why: t('road.position.offRoad') }), isProblem: true };
-    if (speedKmh === undefined)
-      return { words: t('alerts.cannotJudge', { why: t('alerts.poorGps') }), isProblem: true };
-    if (limitKmh === undefined)
-      return { words: t('alerts.cannotJudge', { why: t('alerts.noLimit') }), isProblem: true };
-    return speedKmh > limitKmh ? { words: t('alerts.over'), isProblem: true } : { words: t('alerts.within') };
+  const cannotJudge = (why: string): Verdict => ({
+    words: t('alerts.cannotJudge', { why }),
+    icon: 'help-circle-outline',
+    color: 'warning',
+  });
+  function verdict(): Verdict {
+    if (!speedAlertsOn) return { words: t('alerts.isOff'), icon: 'volume-mute-outline', color: 'secondary' };
+    if (status !== 'onRoad') return cannotJudge(t(`road.position.${status}`));
+    if (!snap) return cannotJudge(t('road.position.offRoad'));
+    if (speedKmh === undefined) return cannotJudge(t('alerts.poorGps'));
+    if (limitKmh === undefined) return cannotJudge(t('alerts.noLimit'));
+    return speedKmh > limitKmh
+      ? { words: t('alerts.over'), icon: 'warning', color: 'danger' }
+      : { words: t('alerts.within'), icon: 'checkmark-circle-outline', color: 'success' };
   }
-  const { words, isProblem } = verdict();
+  const { words, icon, color } = verdict();
 
   return (
     <>
@@ -61,9 +72,12 @@ export function SpeedReadout(): ReactElement {
           testID="alerts-limit"
         />
       </Stack>
-      <Text variant="label" color={isProblem ? 'warning' : 'secondary'} isMedium testID="alerts-verdict">
-        {words}
-      </Text>
+      <Inline>
+        <Icon name={icon} color={color} size="large" />
+        <Text color={color} isMedium fills testID="alerts-verdict">
+          {words}
+        </Text>
+      </Inline>
       <Text variant="label" color="secondary">
         {t('alerts.classUsed', { vehicle: t(`road.vehicle.${vehicleClass}`) })}
       </Text>
