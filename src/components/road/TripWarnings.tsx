@@ -28,6 +28,7 @@ export function TripWarnings({ trip }: { trip: Trip }): ReactElement {
         >
           <Button
             kind="raised"
+            icon="refresh"
             label={t('common.retry')}
             isBusy={isChecking}
             onPress={refreshReference}

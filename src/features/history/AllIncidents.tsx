@@ -77,7 +77,13 @@ export function AllIncidents(): ReactElement {
           title={t('history.loadFailed')}
           detail={t('common.checkSignal')}
         >
-          <Button kind="primary" label={t('common.retry')} onPress={refreshing.refresh} testID="retry" />
+          <Button
+            kind="primary"
+            icon="refresh"
+            label={t('common.retry')}
+            onPress={refreshing.refresh}
+            testID="retry"
+          />
         </StateMessage>
       );
     }

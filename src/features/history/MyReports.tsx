@@ -60,7 +60,13 @@ function UnopenedReports(): ReactElement | null {
       detail={t('history.unopenedDetail')}
     >
       {didReadFail && (
-        <Button kind="raised" label={t('common.retry')} onPress={openStoredReports} testID="retry" />
+        <Button
+          kind="raised"
+          icon="refresh"
+          label={t('common.retry')}
+          onPress={openStoredReports}
+          testID="retry"
+        />
       )}
     </Banner>
   );
@@ -96,7 +102,7 @@ export function MyReports(): ReactElement {
       ListEmptyComponent={
         <StateMessage
           icon="document-text-outline"
-          title={t('history.noneMine')}
+          title={t(hiddenCount > 0 ? 'history.allHidden' : 'history.noneMine')}
           detail={t('history.noneMineDetail')}
         >
           <Button

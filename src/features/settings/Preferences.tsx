@@ -4,7 +4,6 @@ import { Picker } from '@/components/pickers/Picker';
 import { VehicleClassPicker } from '@/components/pickers/VehicleClassPicker';
 import { showToast } from '@/components/toasts';
 import { Card } from '@/components/ui/Card';
-import { Stack } from '@/components/ui/layout';
 import { Divider, Row } from '@/components/ui/Row';
 import { UNITS } from '@/helpers/format';
 import { usePermission } from '@/hooks/usePermission';
@@ -13,6 +12,8 @@ import { readNotificationPermission, requestNotificationPermission } from '@/ser
 import { openPhoneSettings } from '@/services/device/phoneSettings';
 import { changeSettings, selectLanguage, useSettings, type Settings } from '@/stores/settings';
 import { changeTrips, useTrips } from '@/stores/trips';
+
+const rowsOnly = { paddingVertical: 0, gap: 0 };
 
 function NotificationsRow(): ReactElement {
   const { t } = useTranslation();
@@ -45,39 +46,37 @@ export function Preferences(): ReactElement {
   }
 
   return (
-    <Card>
-      <Stack>
-        <VehicleClassPicker
-          label={t('settings.vehicleClass')}
-          value={settings.vehicleClass}
-          onChange={(vehicleClass) => {
-            void change({ vehicleClass });
-            // Plan follows the new default, whatever class its last trip had.
-            void changeTrips({ last: { ...useTrips.getState().last, vehicleClass: undefined } });
-          }}
-          testID="settings-class"
-        />
-        <Divider />
-        <Picker
-          icon="speedometer-outline"
-          label={t('settings.units')}
-          options={UNITS.map((id) => ({ id, label: t(`settings.unit.${id}`) }))}
-          value={settings.units}
-          onChange={(units) => change({ units })}
-          testID="settings-units"
-        />
-        <Divider />
-        <Picker
-          icon="language-outline"
-          label={t('settings.language')}
-          options={LANGUAGES.map((id) => ({ id, label: t('settings.languageName', { lng: id }) }))}
-          value={selectLanguage(settings)}
-          onChange={(language) => change({ language })}
-          testID="settings-language"
-        />
-        <Divider />
-        <NotificationsRow />
-      </Stack>
+    <Card style={rowsOnly}>
+      <VehicleClassPicker
+        label={t('settings.vehicleClass')}
+        value={settings.vehicleClass}
+        onChange={(vehicleClass) => {
+          void change({ vehicleClass });
+          // Plan follows the new default, whatever class its last trip had.
+          void changeTrips({ last: { ...useTrips.getState().last, vehicleClass: undefined } });
+        }}
+        testID="settings-class"
+      />
+      <Divider />
+      <Picker
+        icon="speedometer-outline"
+        label={t('settings.units')}
+        options={UNITS.map((id) => ({ id, label: t(`settings.unit.${id}`) }))}
+        value={settings.units}
+        onChange={(units) => change({ units })}
+        testID="settings-units"
+      />
+      <Divider />
+      <Picker
+        icon="language-outline"
+        label={t('settings.language')}
+        options={LANGUAGES.map((id) => ({ id, label: t('settings.languageName', { lng: id }) }))}
+        value={selectLanguage(settings)}
+        onChange={(language) => change({ language })}
+        testID="settings-language"
+      />
+      <Divider />
+      <NotificationsRow />
     </Card>
   );
 }

@@ -45,7 +45,7 @@ export function PrivacyCard(): ReactElement {
       {step === 'asking' && (
         <QuestionSheet
           question={t('settings.erase.question')}
-          consequence={`${unsentWords} ${t('settings.erase.consequence')}`}
+          consequence={`${unsentWords}\n\n${t('settings.erase.consequence')}`}
           confirmLabel={t('settings.erase.confirm')}
           onConfirm={erase}
           onClose={() => setStep(undefined)}

@@ -53,6 +53,7 @@ export const history = {
   showHidden: 'Show hidden reports ({{number}})',
   leaveOutHidden: 'Leave out hidden reports',
   noneMine: 'No reports yet',
+  allHidden: 'Your reports are hidden',
   noneMineDetail: 'Reports from this phone show here, with what the patrol did.',
   makeReport: 'Report an incident',
   noneAll: 'No incidents in the last 7 days',

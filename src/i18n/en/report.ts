@@ -31,7 +31,7 @@ export const report = {
     correct: 'Change the place',
     enter: 'Give the place yourself',
     marker: 'Km marker',
-    markerExample: 'The number on the nearest stone',
+    markerExample: 'On the km stone',
     markerRange: 'Enter a number from {{from}} to {{to}}',
     interchange: 'At an interchange',
     here: 'Where I am now',
@@ -62,7 +62,7 @@ export const report = {
   details: 'Anything to add?',
   description: 'Description (optional)',
   phone: 'Call-back number (optional)',
-  phoneHint: '10-digit mobile number',
+  phoneHint: '10-digit mobile',
   phrases: {
     ACCIDENT: {
       a: 'People are hurt',

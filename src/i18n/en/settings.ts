@@ -26,8 +26,8 @@ export const settings = {
   erase: {
     button: 'Delete my local data',
     question: 'Delete your data from this phone?',
-    unsent_one: '{{count}} report is unsent, in whole or in part, and that will never reach the patrol.',
-    unsent_other: '{{count}} reports are unsent, in whole or in part, and those will never reach the patrol.',
+    unsent_one: '{{count}} report is unsent, or partly so. What is left will never reach the patrol.',
+    unsent_other: '{{count}} reports are unsent, or partly so. What is left will never reach the patrol.',
     noneUnsent: 'No reports are unsent.',
     consequence:
       'Your reports, draft, photos, saved trips and install ID are erased, and speed alerts are switched off. Rates and language stay. The operator keeps reports that it has received.',

@@ -10,7 +10,7 @@ export const amenities: Strings['amenities'] = {
     WORKSHOP: 'मैकेनिक',
     FUEL: 'पेट्रोल पंप',
   },
-  nearestFirst: 'सबसे पास वाली पहले',
+  nearestFirst: 'सबसे नज़दीक पहले',
   list: 'सूची',
   map: 'नक्शा',
   mapLabel: 'पास की सुविधाओं का नक्शा',
@@ -26,5 +26,5 @@ export const amenities: Strings['amenities'] = {
   noPhone: 'फ़ोन नंबर उपलब्ध नहीं',
   none: 'इस सड़क पर कोई दर्ज नहीं',
   noneDetail: 'कोई दूसरी सुविधा चुनें।',
-  from: 'GPS नहीं है। यहाँ से दूरी',
+  from: 'GPS नहीं है। दूरी इस जगह से',
 };

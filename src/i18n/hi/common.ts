@@ -7,7 +7,7 @@ export const common: Strings['common'] = {
     Report: 'रिपोर्ट',
     History: 'इतिहास',
     Alerts: 'अलर्ट',
-    TollInfo: 'टोल की जानकारी',
+    TollInfo: 'टोल का ब्योरा',
     Incident: 'घटना',
     Settings: 'सेटिंग',
   },

@@ -33,7 +33,7 @@ export const report: Strings['report'] = {
     correct: 'जगह बदलें',
     enter: 'जगह खुद बताएँ',
     marker: 'किलोमीटर पत्थर का नंबर',
-    markerExample: 'सबसे पास के पत्थर का नंबर',
+    markerExample: 'सबसे पास वाला',
     markerRange: '{{from}} से {{to}} के बीच का नंबर लिखें',
     interchange: 'इंटरचेंज पर',
     here: 'जहाँ मैं अभी हूँ',
@@ -64,7 +64,7 @@ export const report: Strings['report'] = {
   details: 'कुछ और बताना है?',
   description: 'विवरण (ज़रूरी नहीं)',
   phone: 'आपका मोबाइल नंबर (ज़रूरी नहीं)',
-  phoneHint: '10 अंकों का मोबाइल नंबर',
+  phoneHint: '10 अंक',
   phrases: {
     ACCIDENT: {
       a: 'लोग घायल हैं',
@@ -123,14 +123,14 @@ export const report: Strings['report'] = {
     queued: 'सिग्नल आने पर भेजी जाएगी',
     refused: 'नहीं भेजी गई',
     notReceived: 'यह अभी कंट्रोल रूम तक नहीं पहुँची है। ऐप खुला रहने पर ही जाएगी। इमरजेंसी में SOS दबाएँ।',
-    willNotGo: 'यह कंट्रोल रूम तक नहीं पहुँची है। इसे बदलें या फिर कोशिश करें। इमरजेंसी में SOS दबाएँ।',
+    willNotGo: 'यह कंट्रोल रूम तक नहीं पहुँची है। इसे सुधारें या दोबारा भेजें। इमरजेंसी में SOS दबाएँ।',
     useSos: 'मदद के लिए कॉल करें',
     toHistory: 'इतिहास देखें',
   },
   delivery: {
     sending: 'भेजी जा रही है…',
     sendingWhole: 'फ़ोटो के साथ भेजी जा रही है…',
-    sendingPhoto: '{{total}} में से फ़ोटो {{number}} भेजी जा रही है',
+    sendingPhoto: 'फ़ोटो {{number}} / {{total}} भेजी जा रही है',
     noSignal: 'सिग्नल का इंतज़ार है',
     nextTry: 'अगली कोशिश {{time}} बजे',
     inLine: 'अपनी बारी का इंतज़ार है',
@@ -149,7 +149,7 @@ export const report: Strings['report'] = {
     sendNow: 'अभी भेजें',
     stillOffline: 'अभी सिग्नल नहीं है। आते ही अपने आप चली जाएगी।',
     sendWithoutPhotos: 'बिना फ़ोटो भेजें',
-    edit: 'बदलें',
+    edit: 'सुधारें',
     delete: {
       question: 'यह रिपोर्ट मिटा दें?',
       consequence: 'यह गश्ती टीम तक नहीं पहुँचेगी।',
