@@ -22,8 +22,8 @@ async function photograph(look: Look, save: (name: string, app: App) => Promise<
     const app = new App(await browser.newPage({ ...look.context, deviceScaleFactor: 1.5 }), standIn);
     await wear(app.page, look);
     await tour(app, async (name) => {
-      await app.page.evaluate(() => document.querySelectorAll('div').forEach((each) => (each.scrollTop = 0)));
       await app.page.waitForTimeout(SHEET_SLIDE_MS);
+      await app.page.evaluate(() => document.querySelectorAll('div').forEach((each) => (each.scrollTop = 0)));
       await save(name, app);
     });
   } finally {
