@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { fireEvent } from '@testing-library/react-native/pure';
 import {
   choose,
@@ -214,6 +214,20 @@ describe('the whole app', () => {
     await settle();
     await launch();
     expect(await findText('Amenities')).toHaveStyle({ fontFamily: 'Inter_400Regular' });
+  });
+
+  test('the tab bar says which tab is on, and gives its room to the keyboard', async () => {
+    await launch();
+    await tap('tab-report');
+    await until(() => expect(screen.getByTestId('tab-report')).toBeSelected());
+    expect(screen.getByTestId('tab-plan')).not.toBeSelected();
+
+    const moment = Platform.select({ ios: 'Will', android: 'Did' });
+    const keyboard = { endCoordinates: { screenX: 0, screenY: 500, width: 390, height: 300 } };
+    DeviceEventEmitter.emit(`keyboard${moment}Show`, keyboard);
+    await showsCount('tab-report', 0);
+    DeviceEventEmitter.emit(`keyboard${moment}Hide`, keyboard);
+    await showsCount('tab-report', 1);
   });
 
   test('an error in one screen leaves the tabs and SOS working, and Retry opens it', async () => {

@@ -18,6 +18,7 @@ import { useTheme } from '@/theme';
 import { Header } from './Header';
 import { LaterScreen, useLaterParts } from './LaterScreen';
 import { navigationRef } from './navigationRef';
+import { NO_HEADER } from './noHeader';
 import { Tabs } from './Tabs';
 
 const Root = createNativeStackNavigator<StackRoutes>();
@@ -73,7 +74,7 @@ export function RootStack({ onReady }: { onReady: () => void }): ReactElement {
       onStateChange={closeAllSheets}
     >
       <Root.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={NO_HEADER}
         layout={({ state, children }) => (
           <Frame state={state as StackNavigationState<StackRoutes>}>{children}</Frame>
         )}
