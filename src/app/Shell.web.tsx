@@ -23,7 +23,6 @@ export function Shell({ children }: { children: ReactNode }): ReactElement {
 
   return (
     <SafeAreaInsetsContext value={NO_INSETS}>
-      {' '}
       <View style={styles.desk}>
         <View style={styles.column}>{children}</View>
         {hasRoomBeside && parts && (

@@ -1,4 +1,3 @@
-import { Asset } from 'expo-asset';
 import { useMemo } from 'react';
 import type { TextStyle } from 'react-native';
 import { FONT_FILES, fontName, ICON_FONT } from './fonts';
@@ -22,7 +21,8 @@ export function useFontScale(): number {
 }
 
 function offerFont(name: keyof typeof FONT_FILES, display: FontDisplay): void {
-  document.fonts.add(new FontFace(name, `url("${Asset.fromModule(FONT_FILES[name]).uri}")`, { display }));
+  // In a web build, a font's import is its address.
+  document.fonts.add(new FontFace(name, `url("${FONT_FILES[name]}")`, { display }));
 }
 
 /** Only the icons, which have no stand-in. Nothing waits for them: a browser swaps a font in when it arrives. */

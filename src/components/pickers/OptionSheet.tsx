@@ -7,7 +7,8 @@ import { Row } from '../ui/Row';
 export interface Option<Id extends string> {
   id: Id;
   label: string;
-  detail?: string;
+  /** Worded only when the list opens. */
+  detail?: () => string;
 }
 
 export interface OptionSheetProps<Id extends string> {
@@ -31,7 +32,7 @@ export function OptionSheet<Id extends string>(props: OptionSheetProps<Id>): Rea
             style={styles.option}
             aria-checked={option.id === value}
             title={option.label}
-            detail={option.detail}
+            detail={option.detail?.()}
             endIcon={option.id === value ? 'checkmark-circle' : undefined}
             testID={`option-${option.id}`}
             onPress={() => {

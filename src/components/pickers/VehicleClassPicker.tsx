@@ -10,7 +10,7 @@ export function VehicleClassPicker(props: Props): ReactElement {
   const options = VEHICLE_CLASSES.map((id) => ({
     id,
     label: t(`road.vehicle.${id}`),
-    detail: t(`road.vehicleExamples.${id}`),
+    detail: () => t(`road.vehicleExamples.${id}`),
   }));
   return <Picker icon={props.value === 'CAR' ? 'car-outline' : 'bus-outline'} options={options} {...props} />;
 }

@@ -15,7 +15,7 @@ export function useInterchangeOptions(): Option<string>[] {
         .map((place) => ({
           id: place.id,
           label: format.name(place),
-          detail: format.marker(toMetres(place.chainageKm)),
+          detail: () => format.marker(toMetres(place.chainageKm)),
         })),
     [interchanges, format],
   );
