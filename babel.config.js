@@ -1,5 +1,10 @@
+const { dropUnusedExports } = require('./config/dropUnusedExports');
+
 module.exports = (api) => ({
   presets: ['babel-preset-expo'],
-  // Jest runs CommonJS, so import() has to become require().
-  plugins: api.env('test') ? ['@babel/plugin-transform-dynamic-import'] : [],
+  plugins: [
+    // Jest runs CommonJS, so import() has to become require().
+    api.env('test') && '@babel/plugin-transform-dynamic-import',
+    api.env('production') && dropUnusedExports,
+  ].filter(Boolean),
 });

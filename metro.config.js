@@ -2,6 +2,7 @@ const { createHash } = require('node:crypto');
 const { availableParallelism } = require('node:os');
 const { getConfig } = require('expo/config');
 const { getDefaultConfig } = require('expo/metro-config');
+const { exportsInUse } = require('./config/dropUnusedExports');
 
 const config = getDefaultConfig(__dirname);
 
@@ -13,9 +14,9 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-// The backend's URL and the bundled road are written into modules, and Metro's cache does not notice a change.
+// These three shape what Babel makes of files that have not changed, and Metro's cache does not notice that.
 config.cacheVersion = createHash('sha256')
-  .update(JSON.stringify([process.env.EXPO_PUBLIC_API_URL, getConfig(__dirname).exp]))
+  .update(JSON.stringify([process.env.EXPO_PUBLIC_API_URL, getConfig(__dirname).exp, exportsInUse()]))
   .digest('hex');
 
 module.exports = config;
