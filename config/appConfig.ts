@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 import { version } from '../package.json';
+import { DEFAULT_ROAD_PATH } from '../server/road/roadFile';
 import type { BuildSettings } from '../src/services/device/buildSettings';
 import { BRAND } from './brand';
 import { isReleaseBuild } from './isReleaseBuild';
@@ -11,7 +12,7 @@ import { withoutLocalNetwork } from './plugins/withoutLocalNetwork';
 import { withoutPushEntitlement } from './plugins/withoutPushEntitlement';
 import { withoutScannerDownload } from './plugins/withoutScannerDownload';
 import { withSpeedAlertBackgroundModes } from './plugins/withSpeedAlertBackgroundModes';
-import { DEFAULT_ROAD, readRoadOutline } from './readRoadOutline';
+import { readRoadOutline } from './readRoadOutline';
 import { requireHttpsBackend } from './requireHttpsBackend';
 import { systemText } from './systemText';
 import { UNUSED_PERMISSIONS } from './unusedPermissions';
@@ -26,7 +27,7 @@ export function appConfig(projectRoot: string, env: NodeJS.ProcessEnv, argv: str
   const appId = env.EXPRESSWAY_APP_ID || DEFAULT_APP_ID;
   const mapsKeys = { android: env.GOOGLE_MAPS_ANDROID_KEY?.trim(), ios: env.GOOGLE_MAPS_IOS_KEY?.trim() };
   const buildSettings: BuildSettings = {
-    road: readRoadOutline(resolve(projectRoot, env.EXPRESSWAY_ROAD || DEFAULT_ROAD)),
+    road: readRoadOutline(resolve(projectRoot, env.EXPRESSWAY_ROAD || DEFAULT_ROAD_PATH)),
     hasMapsKey: { android: Boolean(mapsKeys.android), ios: Boolean(mapsKeys.ios) },
   };
 

@@ -4,8 +4,7 @@ import { spawnSync } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
-import { DEFAULT_ROAD } from '../config/readRoadOutline';
-import type { Reference } from '../contract/reference';
+import { DEFAULT_ROAD_PATH, readRoadFile } from '../server/road/roadFile';
 
 const ROOT = join(__dirname, '..');
 const PLATFORMS = ['android', 'ios'] as const;
@@ -26,7 +25,7 @@ interface ExportMetadata {
 }
 
 const megabytes = (bytes: number): string => `${(bytes / 1e6).toFixed(2)} MB`;
-const readJson = <T>(file: string): T => JSON.parse(readFileSync(file, 'utf8').trimStart()) as T;
+const readJson = <T>(file: string): T => JSON.parse(readFileSync(file, 'utf8')) as T;
 
 /** Returns what went wrong, if anything. */
 function exportBundles(folder: string): string[] {
@@ -77,7 +76,7 @@ function serverCodeIn(bundleFile: string): string[] {
 
 /** Source maps leave JSON files out, so this looks for the rates' dates, which bytecode keeps as text. */
 function ratesIn(bundleFile: string): string[] {
-  const { rates } = readJson<Reference>(resolve(ROOT, process.env.EXPRESSWAY_ROAD || DEFAULT_ROAD));
+  const { rates } = readRoadFile(resolve(ROOT, process.env.EXPRESSWAY_ROAD || DEFAULT_ROAD_PATH));
   const bundle = readFileSync(bundleFile);
   const found = [...new Set(rates.map((rate) => rate.effectiveFrom))].find((date) => bundle.includes(date));
   return found ? [`toll rates are bundled: found their date, ${found}`] : [];

@@ -1,12 +1,12 @@
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { DEFAULT_ROAD_PATH } from '../../server/road/roadFile';
 import { appConfig } from '../appConfig';
-import { DEFAULT_ROAD } from '../readRoadOutline';
 import { ROOT } from './tempProject';
 
 const configFor = (env, command = 'start') => appConfig(ROOT, env, ['node', 'expo', command]);
-const road = JSON.parse(readFileSync(join(ROOT, DEFAULT_ROAD), 'utf8'));
+const road = JSON.parse(readFileSync(DEFAULT_ROAD_PATH, 'utf8'));
 
 describe('the bundled road', () => {
   const folder = mkdtempSync(join(tmpdir(), 'expressway-road-'));
@@ -33,8 +33,9 @@ describe('the bundled road', () => {
 
   test('stops the build when it is missing or invalid, and says where', () => {
     expect(() => configFor({ EXPRESSWAY_ROAD: 'roads/absent.json' })).toThrow(
-      /absent\.json.*EXPRESSWAY_ROAD/,
+      /EXPRESSWAY_ROAD.*absent\.json/,
     );
+    expect(() => withRoad(JSON.stringify({ ...road, format: 2 }))).toThrow('Use a newer release');
     expect(() => withRoad('{')).toThrow('Cannot bundle the road');
     expect(() => withRoad(JSON.stringify({ ...road, interchanges: [] }))).toThrow(
       'interchanges: A road needs',

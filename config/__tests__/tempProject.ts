@@ -13,6 +13,7 @@ const CONFIG_INPUTS = [
   'config',
   'contract',
   'roads',
+  'server',
   'src/theme/tokens.ts',
 ];
 

@@ -1,8 +1,8 @@
-import { join } from 'node:path';
-import { DEFAULT_ROAD, readRoadOutline } from '../../../config/readRoadOutline';
+import { readRoadOutline } from '../../../config/readRoadOutline';
+import { DEFAULT_ROAD_PATH } from '../../../server/road/roadFile';
 import { phone } from '../phone';
 
-const road = readRoadOutline(join(__dirname, '../../..', DEFAULT_ROAD));
+const road = readRoadOutline(DEFAULT_ROAD_PATH);
 
 export default {
   get expoConfig() {
