@@ -50,6 +50,8 @@ export function GoogleMap({
 
   return (
     <MapView
+      // Android reads userInterfaceStyle only when the map is made.
+      key={isNight ? 'night' : 'day'}
       ref={map}
       provider={PROVIDER_GOOGLE}
       style={StyleSheet.absoluteFill}
