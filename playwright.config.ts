@@ -4,6 +4,7 @@ import { chromiumLaunchOptions } from './testing/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
+  globalSetup: './e2e/support/setup.ts',
   fullyParallel: true,
   forbidOnly: true,
   workers: availableParallelism(),

@@ -1,13 +1,14 @@
 import { resolve } from 'node:path';
 import { Command } from 'commander';
-import { buildWeb, WEB_ROOT } from '../server/demo/webBuild';
+import { buildWeb, forStandIn, WEB_ROOT } from '../server/demo/webBuild';
 import { runCommand } from '../server/runCommand';
 
 runCommand(
   new Command('npm run build:web --')
     .argument('[folder]', 'where to write the web build', WEB_ROOT)
-    .action((folder: string) => {
-      buildWeb(resolve(folder));
+    .option('--demo', 'talk to the stand-in, whatever EXPO_PUBLIC_API_URL says')
+    .action((folder: string, { demo }: { demo?: boolean }) => {
+      buildWeb(resolve(folder), demo ? forStandIn() : process.env);
       console.error(`The web build is in ${folder}`);
     }),
 );

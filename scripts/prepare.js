@@ -12,7 +12,7 @@ const isPacking = command === 'pack' || command === 'publish';
 const isDependency = realpathSync(installingInto) !== realpathSync(project);
 
 if (isPacking || isDependency) {
-  execSync('npm run --silent --no-global build:web', {
+  execSync('npm run --silent --no-global build:web -- --demo', {
     cwd: project,
     stdio: ['ignore', process.stderr, process.stderr],
   });

@@ -6,7 +6,7 @@ const { once } = require('node:events');
 const STAGES = [
   ['prettier --check --log-level warn .', 'npm run -s lint', 'npm run -s typecheck'],
   ['jest --maxWorkers=100%'],
-  ['tsx scripts/checkBundles.ts', 'tsx scripts/buildWeb.ts'],
+  ['tsx scripts/checkBundles.ts', 'tsx scripts/buildWeb.ts --demo'],
   ['playwright test'],
 ];
 

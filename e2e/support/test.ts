@@ -6,7 +6,7 @@ import { App } from './App';
 export const test = base.extend<{ backend: StandInOptions; standIn: StandIn; app: App }>({
   backend: [{}, { option: true }],
   async standIn({ backend }, provide) {
-    const standIn = await startStandIn({ webRoot: process.env.WEB_ROOT, ...backend });
+    const standIn = await startStandIn(backend);
     await provide(standIn);
     await standIn.stop();
   },

@@ -1,5 +1,5 @@
 import { spawnSync } from 'node:child_process';
-import { cpSync, existsSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { cpSync, existsSync, mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 
@@ -51,9 +51,9 @@ it('installs once, and again only when what is installed differs from the lockfi
   expect(install()).toMatchObject(INSTALLED);
 });
 
-it('builds the web app for a package, and not for a plain install', () => {
+it('builds the demo’s web app for a package, and not for a plain install', () => {
   expect(run('npm ci').status).toBe(0);
   expect(has('built.txt')).toBe(false);
   expect(run('npm pack').status).toBe(0);
-  expect(has('built.txt')).toBe(true);
+  expect(readFileSync(join(project, 'built.txt'), 'utf8')).toContain('--demo');
 });

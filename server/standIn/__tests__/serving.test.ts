@@ -1,7 +1,8 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { startStandIn } from '../../../testing/standIn';
+import { precompress } from '../../demo/precompress';
 import { getJson } from './asPhone';
 
 const SCRIPT = 'index-0123456789abcdef0123456789abcdef.js';
@@ -11,6 +12,7 @@ let standIn;
 beforeAll(async () => {
   writeFileSync(join(webRoot, 'index.html'), '<title>The app</title>');
   writeFileSync(join(webRoot, SCRIPT), 'console.log(1);'.repeat(500));
+  precompress(webRoot);
   standIn = await startStandIn({ webRoot });
 });
 afterAll(async () => {
@@ -24,8 +26,10 @@ it.each(['/api/reference', '/api/incidents'])('compresses %s, and lets no phone 
   expect(await headersOf(path)).toMatchObject({ 'content-encoding': 'gzip', 'cache-control': 'no-store' });
 });
 
-it('compresses a hashed script, and lets it be kept for good', async () => {
+it('sends a hashed script as the build compressed it, and lets it be kept for good', async () => {
+  expect(await (await fetch(`${standIn.url}/${SCRIPT}`)).text()).toBe('console.log(1);'.repeat(500));
   expect(await headersOf(`/${SCRIPT}`)).toMatchObject({
+    'content-length': String(statSync(join(webRoot, `${SCRIPT}.gz`)).size),
     'content-encoding': 'gzip',
     'cache-control': 'public, max-age=31536000, immutable',
   });

@@ -1,0 +1,7 @@
+import { currentWebBuild } from '../../server/demo/webBuild';
+
+export default function setup(): void {
+  // As an operator's .env would. Every test fails if the build takes it for its backend.
+  process.env.EXPO_PUBLIC_API_URL = '/not-the-stand-in';
+  currentWebBuild();
+}
