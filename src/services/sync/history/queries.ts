@@ -15,10 +15,13 @@ import { learnOwnProgress } from './ownProgress';
 export const KEPT_FOR_MS = FEED_DAYS * DAY_MS;
 const CALLS_AT_ONCE = 4;
 
+/** A stale time of 0 is not enough: after the clock is set back, a reply would stay fresh until it caught up. */
+export const ALWAYS_STALE = -Infinity;
+
 export const queryClient = new QueryClient({
   defaultOptions: {
     // "always" lets an offline refresh fail at once and say so, where the default would hang paused.
-    queries: { gcTime: KEPT_FOR_MS, networkMode: 'always', retry: false },
+    queries: { gcTime: KEPT_FOR_MS, networkMode: 'always', retry: false, staleTime: ALWAYS_STALE },
     hydrate: { queries: { gcTime: KEPT_FOR_MS } },
   },
 });
@@ -57,7 +60,7 @@ export const feedQuery = queryOptions({
     await learnOwnProgress(incidents.filter((incident) => incident.actions.length > 0));
     return replaceFeed([...heardMeanwhile.values(), ...(knownFeed() ?? [])], incidents);
   },
-  staleTime: 2 * MINUTE_MS,
+  staleTime: ({ state }) => (state.dataUpdatedAt > Date.now() ? ALWAYS_STALE : 2 * MINUTE_MS),
   // replaceFeed keeps unchanged rows by id. The default compares by index, and one new row shifts them all.
   structuralSharing: false,
 });

@@ -6,7 +6,7 @@ import { stopAll, type Stop } from '@/lib/stops';
 import { isInFront, onFrontChange } from '@/services/device/foreground';
 import { onReconnect } from '@/stores/connection';
 import { allReports, useMyReports } from '@/stores/myReports';
-import { feedQuery, ownReportsQuery, queryClient } from './queries';
+import { ALWAYS_STALE, feedQuery, ownReportsQuery, queryClient } from './queries';
 
 const FOLLOW_EVERY_MS = 30 * SECOND_MS;
 
@@ -16,7 +16,7 @@ export async function refresh<Data, Key extends QueryKey>(
 ): Promise<boolean> {
   await queryClient.cancelQueries({ queryKey: query.queryKey });
   try {
-    await queryClient.fetchQuery({ ...query, staleTime: 0 });
+    await queryClient.fetchQuery({ ...query, staleTime: ALWAYS_STALE });
     return true;
   } catch (error) {
     // Being overtaken by a newer refresh is not a failure.
@@ -39,7 +39,7 @@ const hasReportToFollow = (): boolean => isInFront() && allReports().some(isFoll
 function check(): void {
   if (!hasReportToFollow()) return;
   void queryClient.prefetchQuery(ownReportsQuery);
-  if (feedViewers > 0) void queryClient.prefetchQuery({ ...feedQuery, staleTime: 0 });
+  if (feedViewers > 0) void queryClient.prefetchQuery({ ...feedQuery, staleTime: ALWAYS_STALE });
 }
 
 /** Every 30 s while the app is in front and an own report is open, and not at all otherwise. */
