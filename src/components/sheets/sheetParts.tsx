@@ -21,10 +21,11 @@ export function Scrim({ onClose }: Pick<SheetProps, 'onClose'>): ReactElement {
 
 export function SheetTitle({ title, onClose }: Omit<SheetProps, 'children'>): ReactElement {
   const { t } = useTranslation();
+  const styles = useSheetStyles();
   useAnnouncement(title);
   return (
-    <Inline style={useSheetStyles().title}>
-      <Text variant="heading" role="heading" aria-level={2} fills>
+    <Inline style={styles.title}>
+      <Text variant="heading" role="heading" aria-level={2} fills style={styles.words}>
         {title}
       </Text>
       <IconButton icon="close" label={t('common.close')} onPress={onClose} testID="sheet-close" />
@@ -49,4 +50,5 @@ export const useSheetStyles = makeStyles(({ colors }) => ({
   },
   panel: { marginTop: 'auto', maxHeight: '97%' },
   title: { paddingLeft: space.gutter, paddingRight: space.sm, paddingTop: space.md, paddingBottom: space.sm },
+  words: { paddingVertical: space.sm },
 }));

@@ -26,10 +26,11 @@ export function Banner({
   testID,
 }: Props): ReactElement {
   const { text, tint } = tones[tone];
+  const styles = useStyles();
   useAnnouncement(title);
   return (
-    <View style={[useStyles().banner, { backgroundColor: useTheme().colors[tint] }]} testID={testID}>
-      <Inline gap="md">
+    <View style={[styles.banner, { backgroundColor: useTheme().colors[tint] }]} testID={testID}>
+      <Inline gap="md" style={styles.words}>
         <Icon name={icon} color={text} />
         <Stack fills role="status">
           <Text variant="label" color={text} isMedium>
@@ -47,6 +48,7 @@ export function Banner({
   );
 }
 
-const useStyles = makeStyles(() => ({
+const useStyles = makeStyles(({ isLargeText }) => ({
   banner: { borderRadius: radius.card, padding: space.md, gap: space.sm },
+  words: { alignItems: isLargeText ? 'flex-start' : 'center' },
 }));

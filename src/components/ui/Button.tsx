@@ -30,7 +30,7 @@ export function Button({
   ...rest
 }: ButtonProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const { text, fill } = KINDS[kind];
   return (
     <Touchable
@@ -47,7 +47,7 @@ export function Button({
       {isBusy ? (
         <ActivityIndicator color={colors[text]} aria-hidden />
       ) : (
-        icon && <Icon name={icon} color={text} />
+        icon && !isLargeText && <Icon name={icon} color={text} />
       )}
       <Text color={text} isMedium isCentred style={styles.label}>
         {label}

@@ -1,7 +1,7 @@
 import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { makeStyles, space } from '@/theme';
-import { revealFocusedField } from './revealFocusedField';
+import { useRevealFocusedField } from './useRevealFocusedField';
 
 interface Props extends ScrollViewProps {
   /** Runs edge to edge above the content. */
@@ -14,15 +14,9 @@ export function Page({ top, children, ref, ...rest }: Props): ReactElement {
   const styles = useStyles();
   const page = useRef<ScrollView>(null);
   useImperativeHandle(ref, () => page.current!, []);
+  const onLayout = useRevealFocusedField(page);
   return (
-    <ScrollView
-      ref={page}
-      onLayout={({ nativeEvent }) =>
-        page.current && revealFocusedField(page.current, nativeEvent.layout.height)
-      }
-      keyboardShouldPersistTaps="handled"
-      {...rest}
-    >
+    <ScrollView ref={page} onLayout={onLayout} keyboardShouldPersistTaps="handled" {...rest}>
       {top}
       <View style={[styles.content, !!top && styles.underTop]}>{children}</View>
     </ScrollView>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { makeStyles, radius, size, space } from '@/theme';
+import { makeStyles, radius, size, space, useTheme } from '@/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -19,6 +19,7 @@ export function Segments<Value extends string>({
   onChange,
 }: Props<Value>): ReactElement {
   const styles = useStyles();
+  const isStacked = useTheme().isLargeText && options.length > 2;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -30,7 +31,7 @@ export function Segments<Value extends string>({
             aria-checked={isOn}
             testID={option.testID}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isOn && styles.on]}
+            style={[styles.segment, isStacked && styles.stacked, isOn && styles.on]}
           >
             <Text variant="label" color={isOn ? 'accent' : 'secondary'} isMedium isCentred>
               {option.label}
@@ -59,7 +60,8 @@ const useStyles = makeStyles(({ colors, isLargeText }) => ({
     justifyContent: 'center',
     borderRadius: radius.control,
     borderWidth: size.hairline,
-    borderColor: 'transparent',
+    borderColor: colors.hairline,
   },
+  stacked: { flexBasis: '100%' },
   on: { backgroundColor: colors.card, borderColor: colors.accent },
 }));

@@ -1,16 +1,19 @@
 import type { ReactElement } from 'react';
 import { Chip } from '@/components/ui/Chip';
 import { ChipBar } from '@/components/ui/ChipBar';
+import { Stack } from '@/components/ui/layout';
 import { chooseRoute } from '@/domain/road/journey';
 import { isSameTrip, type Trip } from '@/domain/road/trip';
 import { useFormat } from '@/hooks/useFormat';
 import { useRoad } from '@/hooks/useRoad';
 import { changeTrips, useTrips } from '@/stores/trips';
+import { useTheme } from '@/theme';
 import { shortName } from './planWords';
 
 export function SavedTrips({ current }: { current: Trip }): ReactElement | null {
   const format = useFormat();
   const { interchanges } = useRoad();
+  const { isLargeText } = useTheme();
   const saved = useTrips((state) => state.saved);
 
   const chips = saved.flatMap((trip) => {
@@ -31,5 +34,7 @@ export function SavedTrips({ current }: { current: Trip }): ReactElement | null 
       />
     );
   });
-  return chips.length > 0 ? <ChipBar>{chips}</ChipBar> : null;
+  if (chips.length === 0) return null;
+  // With large text one trip is wider than the screen.
+  return isLargeText ? <Stack gap="sm">{chips}</Stack> : <ChipBar>{chips}</ChipBar>;
 }
