@@ -6,8 +6,8 @@ const { once } = require('node:events');
 const STAGES = [
   ['prettier --check --log-level warn .', 'npm run -s lint', 'npm run -s typecheck'],
   ['jest --maxWorkers=100%'],
-  ['tsx scripts/checkBundles.ts', 'tsx scripts/buildWeb.ts --demo'],
-  ['playwright test'],
+  // Playwright first makes the web build, so its tests share the machine only with the end of the export.
+  ['tsx scripts/checkBundles.ts', 'playwright test'],
 ];
 
 async function passes(command) {
