@@ -84,6 +84,13 @@ test('a report is hidden with undo, even offline, stays quiet, and can be shown 
   await expect(app.id('history-hidden')).toBeHidden();
   await expect(app.id('incident-row')).toHaveCount(2);
   expect(notifications()).toEqual([]);
+
+  for (const row of [0, 1]) {
+    await app.id('incident-row').nth(row).click();
+    await app.tap('incident-hide');
+  }
+  await app.tap('history-hidden');
+  await expect(app.text('Your reports are hidden')).toBeVisible();
 });
 
 test('own photos show with no backend, and 15 minutes of silence bring the advice to call', async ({

@@ -1,6 +1,6 @@
 import { Component, type ReactNode } from 'react';
 import { i18n } from '@/i18n';
-import { Button } from './ui/Button';
+import { RetryButton } from './RetryButton';
 import { Page } from './ui/Page';
 import { StateMessage } from './ui/StateMessage';
 
@@ -29,7 +29,7 @@ export function ScreenFailure({ onRetry }: { onRetry: () => void }): ReactNode {
         title={i18n.t('common.screenFailed')}
         detail={i18n.t('common.screenFailedDetail')}
       >
-        <Button kind="primary" label={i18n.t('common.retry')} onPress={onRetry} testID="retry" />
+        <RetryButton kind="primary" onPress={onRetry} />
       </StateMessage>
     </Page>
   );

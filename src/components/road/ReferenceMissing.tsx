@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { refreshReference } from '@/services/sync/referenceRefresh';
 import { useReference } from '@/stores/reference';
-import { Button } from '../ui/Button';
+import { RetryButton } from '../RetryButton';
 import { Skeleton } from '../ui/Skeleton';
 import { StateMessage } from '../ui/StateMessage';
 
@@ -19,13 +19,7 @@ export function ReferenceMissing({ title }: { title?: string }): ReactElement {
       title={title ?? t('road.missing')}
       detail={t('road.missingDetail')}
     >
-      <Button
-        kind="primary"
-        icon="refresh"
-        label={t('common.retry')}
-        onPress={refreshReference}
-        testID="retry"
-      />
+      <RetryButton kind="primary" onPress={refreshReference} />
     </StateMessage>
   );
 }

@@ -8,7 +8,7 @@ import { useRoad } from '@/hooks/useRoad';
 import { refreshReference } from '@/services/sync/referenceRefresh';
 import { useReference } from '@/stores/reference';
 import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
+import { RetryButton } from '../RetryButton';
 
 /** What stands above the pickers when the road's data is old, or has changed under the user's choice. */
 export function TripWarnings({ trip }: { trip: Trip }): ReactElement {
@@ -26,14 +26,7 @@ export function TripWarnings({ trip }: { trip: Trip }): ReactElement {
           title={t('tolls.outdated')}
           detail={t('tolls.lastChecked', { when: date(dateInIndia(syncedAt!)) })}
         >
-          <Button
-            kind="raised"
-            icon="refresh"
-            label={t('common.retry')}
-            isBusy={isChecking}
-            onPress={refreshReference}
-            testID="retry"
-          />
+          <RetryButton kind="raised" isBusy={isChecking} onPress={refreshReference} />
         </Banner>
       )}
       {hasLostInterchange(trip, interchanges) && <Banner tone="warning" title={t('road.interchangeGone')} />}

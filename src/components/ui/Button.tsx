@@ -14,7 +14,7 @@ const KINDS = {
   link: { text: 'accent', fill: undefined },
 } as const satisfies Record<string, { text: ColorName; fill?: ColorName }>;
 
-interface ButtonProps extends Omit<TouchableProps, 'children'> {
+export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   kind?: keyof typeof KINDS;
   icon?: IconName;

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import type { Notice } from '@contract/notices';
-import { Button } from '@/components/ui/Button';
+import { RetryButton } from '@/components/RetryButton';
 import { Card } from '@/components/ui/Card';
 import { Stack } from '@/components/ui/layout';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -60,13 +60,7 @@ export function Notices(): ReactElement {
             {t('alerts.notices.failed')}{' '}
             {dataUpdatedAt > 0 && t('history.lastChecked', { when: when(dataUpdatedAt, now) })}
           </Text>
-          <Button
-            kind="raised"
-            icon="refresh"
-            label={t('common.retry')}
-            onPress={() => refetch()}
-            testID="retry"
-          />
+          <RetryButton kind="raised" onPress={() => refetch()} />
         </>
       )}
     </Stack>

@@ -2,6 +2,7 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RetryButton } from '@/components/RetryButton';
 import { Button } from '@/components/ui/Button';
 import { CardList, ListControls } from '@/components/ui/CardList';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -77,13 +78,7 @@ export function AllIncidents(): ReactElement {
           title={t('history.loadFailed')}
           detail={t('common.checkSignal')}
         >
-          <Button
-            kind="primary"
-            icon="refresh"
-            label={t('common.retry')}
-            onPress={refreshing.refresh}
-            testID="retry"
-          />
+          <RetryButton kind="primary" onPress={refreshing.refresh} />
         </StateMessage>
       );
     }

@@ -4,6 +4,7 @@ import { memo, useMemo, useState, type ReactElement } from 'react';
 import { DeliveryActions } from '@/components/incidents/DeliveryActions';
 import { DeliveryStatus } from '@/components/incidents/DeliveryStatus';
 import { Banner } from '@/components/ui/Banner';
+import { RetryButton } from '@/components/RetryButton';
 import { Button } from '@/components/ui/Button';
 import { CardList } from '@/components/ui/CardList';
 import { Stack } from '@/components/ui/layout';
@@ -59,15 +60,7 @@ function UnopenedReports(): ReactElement | null {
       title={count > 0 ? t('history.unopened', { count }) : t('history.readFailed')}
       detail={t('history.unopenedDetail')}
     >
-      {didReadFail && (
-        <Button
-          kind="raised"
-          icon="refresh"
-          label={t('common.retry')}
-          onPress={openStoredReports}
-          testID="retry"
-        />
-      )}
+      {didReadFail && <RetryButton kind="raised" onPress={openStoredReports} />}
     </Banner>
   );
 }
