@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import type { Reference } from '@contract/reference';
 import { MissingRates } from '@/components/road/MissingRates';
 import { Banner } from '@/components/ui/Banner';
@@ -39,12 +39,32 @@ function meaningOf(tripType: TripType, cap: number | undefined, { t }: Format): 
   return cap === undefined ? t('tolls.meaning.monthlyUncapped') : t('tolls.meaning.monthly', { cap });
 }
 
+const PlazaLines = memo(function PlazaLines({ lines }: { lines: TollLine[] }): ReactElement {
+  const format = useFormat();
+  const { t, rupees } = format;
+  return (
+    <Stack>
+      {lines.map((line) => (
+        <Row
+          key={line.plaza.id}
+          title={format.name(line.plaza)}
+          detail={lineDetail(line, format)}
+          value={line.fare === undefined ? t('tolls.noRate') : rupees(line.fare)}
+          testID="toll-line"
+        />
+      ))}
+    </Stack>
+  );
+});
+
 export function TollBreakdown({ reference, question, tripType }: Props): ReactElement {
   const format = useFormat();
   const { t, rupees, date } = format;
   const now = useNow();
   const syncedAt = useReference((state) => state.syncedAt);
   const quote = quoteToll(reference, question, tripType);
+  // The new total shows first; a long list of plazas follows it.
+  const lines = useDeferredValue(quote.lines);
   const since = appliesFrom(quote);
   const change = nextTollChange(reference, question, tripType);
   const total = quote.total === undefined ? undefined : rupees(quote.total);
@@ -82,17 +102,7 @@ export function TollBreakdown({ reference, question, tripType }: Props): ReactEl
       )}
       <Divider />
       {quote.lines.length === 0 && <Text color="secondary">{t('tolls.noPlaza')}</Text>}
-      <Stack>
-        {quote.lines.map((line) => (
-          <Row
-            key={line.plaza.id}
-            title={format.name(line.plaza)}
-            detail={lineDetail(line, format)}
-            value={line.fare === undefined ? t('tolls.noRate') : rupees(line.fare)}
-            testID="toll-line"
-          />
-        ))}
-      </Stack>
+      <PlazaLines lines={lines} />
       <Text variant="caption" color="muted">
         {[
           since && t('tolls.appliesFrom', { date: date(since) }),
