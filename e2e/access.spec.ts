@@ -46,6 +46,19 @@ test('axe finds no serious fault on the operator’s page', async ({ page, stand
   expect(await seriousFaults(page)).toEqual([]);
 });
 
+test('icons leave a gap until their font arrives, and nothing moves when it does', async ({ app, page }) => {
+  const font = new Promise((resolve) => page.route(/Ionicons/, resolve));
+  await app.open();
+  await expect(app.id('tab-plan')).toHaveText('Plan');
+  await page.evaluate(() => document.fonts.load('1em Inter_500Medium'));
+  const label = app.id('tab-plan').getByText('Plan');
+  const before = await label.boundingBox();
+
+  await (await font).continue();
+  await expect(app.id('tab-plan')).toHaveText(/^\p{Co}Plan$/u);
+  expect(await label.boundingBox()).toEqual(before);
+});
+
 const CHECKS = {
   'english-day': ['axe finds no serious fault by day', seriousFaults],
   'hindi-night': ['axe finds no serious fault in Hindi by night', seriousFaults],

@@ -25,11 +25,7 @@ const nextPaint = (): Promise<void> =>
  * bundles share into the first download.
  */
 export function launch(show: (onFirstScreen: () => void) => void): Stop {
-  const stops = [
-    followConnection(),
-    followFrontForGps(),
-    onReconnect(() => useLaterParts.getState().retry?.()),
-  ];
+  const stops = [followConnection(), onReconnect(() => useLaterParts.getState().retry?.())];
   let isStopped = false;
   const keep = (stop: Stop): unknown => (isStopped ? stop() : stops.push(stop));
   const basics = loadBasics();
@@ -55,6 +51,7 @@ export function launch(show: (onFirstScreen: () => void) => void): Stop {
     show(async () => {
       await nextPaint();
       loadLaterFonts();
+      keep(followFrontForGps());
       await startTheRest();
     }),
   );

@@ -22,5 +22,7 @@ export async function loadFonts(): Promise<void> {
   await loadAsync(FONT_FILES);
 }
 
+export const useHasIconFont = (): boolean => true;
+
 /** A phone has them all by then. */
 export const loadLaterFonts = (): void => undefined;

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import type { TextStyle } from 'react-native';
+import { create } from 'zustand';
 import { FONT_FILES, fontName, ICON_FONT } from './fonts';
 import type { Typeface } from './typeface';
 
@@ -20,18 +21,22 @@ export function useFontScale(): number {
   return useMemo(() => parseFloat(getComputedStyle(document.documentElement).fontSize) / ROOT_PX, []);
 }
 
-function offerFont(name: keyof typeof FONT_FILES, display: FontDisplay): void {
-  // In a web build, a font's import is its address.
-  document.fonts.add(new FontFace(name, `url("${FONT_FILES[name]}")`, { display }));
-}
+/** A browser swaps a font in when it arrives, so nothing waits for one. */
+export async function loadFonts(): Promise<void> {}
 
-/** Only the icons, which have no stand-in. Nothing waits for them: a browser swaps a font in when it arrives. */
-export async function loadFonts(): Promise<void> {
-  offerFont(ICON_FONT, 'block');
-}
+/** Until then a browser would search the system's fonts for each icon, and on a slow link draw it as a box. */
+export const useHasIconFont = create(() => false);
 
 /** The first frame is drawn in the system's font in any case, and decoding these would hold it up. */
 export function loadLaterFonts(): void {
-  for (const name of Object.keys(FONT_FILES) as (keyof typeof FONT_FILES)[])
-    if (name !== ICON_FONT) offerFont(name, 'swap');
+  // In a web build, a font's import is its address.
+  for (const [name, url] of Object.entries(FONT_FILES)) {
+    const font = new FontFace(name, `url("${url}")`, { display: 'swap' });
+    document.fonts.add(font);
+    if (name === ICON_FONT)
+      font.load().then(
+        () => useHasIconFont.setState(true),
+        () => undefined,
+      );
+  }
 }

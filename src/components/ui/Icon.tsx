@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 import { iconSize, makeStyles, radius, size, tones, useTheme, type ColorName, type Tone } from '@/theme';
 import { ICON_FONT } from '@/theme/fonts';
+import { useHasIconFont } from '@/theme/typeface';
 
 export type IconName = keyof typeof glyphs;
 
@@ -17,10 +18,20 @@ interface Props {
  * since the library's component brings a button and a font watcher that slow the first screen.
  */
 export function Icon({ name, color = 'text', size = 'medium' }: Props): ReactElement {
-  const style = { fontFamily: ICON_FONT, fontSize: iconSize[size], color: useTheme().colors[color] };
+  const { colors } = useTheme();
+  const hasFont = useHasIconFont();
+  const side = iconSize[size];
+  const style = {
+    fontFamily: ICON_FONT,
+    fontSize: side,
+    lineHeight: side,
+    width: side,
+    height: side,
+    color: colors[color],
+  };
   return (
     <Text style={style} allowFontScaling={false} selectable={false} aria-hidden>
-      {String.fromCodePoint(glyphs[name])}
+      {hasFont && String.fromCodePoint(glyphs[name])}
     </Text>
   );
 }
