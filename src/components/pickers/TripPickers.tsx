@@ -22,7 +22,7 @@ export function TripPickers({ trip, onChange, testIDPrefix }: Props): ReactEleme
   const styles = useStyles();
   const interchanges = useInterchangeOptions();
   return (
-    <Card style={styles.card}>
+    <Card holdsRows>
       <Inline>
         <Stack fills>
           <Picker
@@ -66,6 +66,5 @@ export function TripPickers({ trip, onChange, testIDPrefix }: Props): ReactEleme
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  card: { paddingVertical: 0, gap: 0 },
   swap: { backgroundColor: colors.field },
 }));

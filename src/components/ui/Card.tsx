@@ -8,11 +8,14 @@ interface Props extends ViewProps {
   title?: string;
   /** Stands at the end of the title's line. */
   aside?: ReactNode;
+  /** Rows bring their own spacing. */
+  holdsRows?: boolean;
 }
 
-export function Card({ title, aside, children, style, ...rest }: Props): ReactElement {
+export function Card({ title, aside, holdsRows, children, style, ...rest }: Props): ReactElement {
+  const styles = useCardStyles();
   return (
-    <View style={[useCardStyles().card, style]} {...rest}>
+    <View style={[styles.card, holdsRows && styles.rows, style]} {...rest}>
       {title !== undefined && (
         <Inline>
           <Text variant="heading" role="heading" aria-level={2} fills>
@@ -35,4 +38,5 @@ export const useCardStyles = makeStyles(({ colors }) => ({
     padding: space.lg,
     gap: space.md,
   },
+  rows: { paddingVertical: 0, gap: 0 },
 }));

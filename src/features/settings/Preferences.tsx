@@ -13,8 +13,6 @@ import { openPhoneSettings } from '@/services/device/phoneSettings';
 import { changeSettings, selectLanguage, useSettings, type Settings } from '@/stores/settings';
 import { changeTrips, useTrips } from '@/stores/trips';
 
-const rowsOnly = { paddingVertical: 0, gap: 0 };
-
 function NotificationsRow(): ReactElement {
   const { t } = useTranslation();
   const [permission = 'unasked', ask] = usePermission(
@@ -46,7 +44,7 @@ export function Preferences(): ReactElement {
   }
 
   return (
-    <Card style={rowsOnly}>
+    <Card holdsRows>
       <VehicleClassPicker
         label={t('settings.vehicleClass')}
         value={settings.vehicleClass}
