@@ -1,7 +1,7 @@
 import { resolve } from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 import { version } from '../package.json';
-import { DEFAULT_ROAD_PATH } from '../server/road/roadFile';
+import { chosenRoadPath } from '../server/road/roadFile';
 import type { BuildSettings } from '../src/services/device/buildSettings';
 import { BRAND } from './brand';
 import { isReleaseBuild } from './isReleaseBuild';
@@ -27,7 +27,7 @@ export function appConfig(projectRoot: string, env: NodeJS.ProcessEnv, argv: str
   const appId = env.EXPRESSWAY_APP_ID || DEFAULT_APP_ID;
   const mapsKeys = { android: env.GOOGLE_MAPS_ANDROID_KEY?.trim(), ios: env.GOOGLE_MAPS_IOS_KEY?.trim() };
   const buildSettings: BuildSettings = {
-    road: readRoadOutline(resolve(projectRoot, env.EXPRESSWAY_ROAD || DEFAULT_ROAD_PATH)),
+    road: readRoadOutline(resolve(projectRoot, chosenRoadPath(env))),
     hasMapsKey: { android: Boolean(mapsKeys.android), ios: Boolean(mapsKeys.ios) },
   };
 

@@ -4,7 +4,7 @@ import { spawnSync } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
-import { DEFAULT_ROAD_PATH, readRoadFile } from '../server/road/roadFile';
+import { chosenRoadPath, readRoadFile } from '../server/road/roadFile';
 
 const ROOT = join(__dirname, '..');
 const PLATFORMS = ['android', 'ios'] as const;
@@ -76,7 +76,7 @@ function serverCodeIn(bundleFile: string): string[] {
 
 /** Source maps leave JSON files out, so this looks for the rates' dates, which bytecode keeps as text. */
 function ratesIn(bundleFile: string): string[] {
-  const { rates } = readRoadFile(resolve(ROOT, process.env.EXPRESSWAY_ROAD || DEFAULT_ROAD_PATH));
+  const { rates } = readRoadFile(resolve(ROOT, chosenRoadPath(process.env)));
   const bundle = readFileSync(bundleFile);
   const found = [...new Set(rates.map((rate) => rate.effectiveFrom))].find((date) => bundle.includes(date));
   return found ? [`toll rates are bundled: found their date, ${found}`] : [];

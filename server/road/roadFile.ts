@@ -7,6 +7,9 @@ import { fileFailure } from './fileFailure';
 
 export const DEFAULT_ROAD_PATH = path.join(__dirname, '../../roads/bengaluru-mysuru.json');
 
+/** The road that builds bundle and the demo serves. */
+export const chosenRoadPath = (env: NodeJS.ProcessEnv): string => env.EXPRESSWAY_ROAD || DEFAULT_ROAD_PATH;
+
 /** The layout of the file. A file that names none is format 1. `version` counts changes to the data. */
 export const ROAD_FORMAT = 1;
 
