@@ -41,10 +41,10 @@ const zones = [
     message: 'components/ui knows only the theme.',
   },
   {
-    target: 'server',
+    target: 'cli',
     from: '.',
-    except: ['./server', './contract', './src/domain', './package.json', './node_modules'],
-    message: 'The server uses only contract and domain.',
+    except: ['./cli', './contract', './src/domain', './package.json', './node_modules'],
+    message: 'The command uses only contract and domain.',
   },
   {
     target: ['src', 'contract'],
@@ -86,7 +86,7 @@ module.exports = defineConfig([
   { ignores: TESTS, rules: { 'import/no-restricted-paths': ['error', { zones }] } },
   forbid(['src/**'], [noDeviceModules], ['src/services/device/**', 'src/components/{map,camera}/**']),
   forbid(['src/services/sync/**'], [noDeviceModules, noReact]),
-  forbid(['src/domain/**', 'contract/**', 'server/**'], [noDeviceModules, noReact, noAliases]),
+  forbid(['src/domain/**', 'contract/**', 'cli/**'], [noDeviceModules, noReact, noAliases]),
   {
     files: ['src/**'],
     ignores: [...TESTS, 'src/services/api/request.ts', 'src/services/device/**'],

@@ -1,7 +1,7 @@
 import { resolve } from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 import { version } from '../package.json';
-import { chosenRoadPath } from '../server/road/roadFile';
+import { chosenRoadPath } from '../cli/road/roadFile';
 import type { BuildSettings } from '../src/services/device/buildSettings';
 import { BRAND } from './brand';
 import { isReleaseBuild } from './isReleaseBuild';

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { RoadOutlineSchema, type RoadOutline } from '../contract/reference';
-import { readRoadFile } from '../server/road/roadFile';
+import { readRoadFile } from '../cli/road/roadFile';
 
 /** The part of a road file that a build bundles. Parsing drops the rest, the rates above all. */
 export function readRoadOutline(file: string): RoadOutline {

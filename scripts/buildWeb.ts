@@ -1,7 +1,7 @@
 import { resolve } from 'node:path';
 import { Command } from 'commander';
-import { buildWeb, forStandIn, WEB_ROOT } from '../server/demo/webBuild';
-import { runCommand } from '../server/runCommand';
+import { buildWeb, forStandIn, WEB_ROOT } from '../cli/demo/webBuild';
+import { runCommand } from '../cli/runCommand';
 
 runCommand(
   new Command('npm run build:web --')

@@ -4,7 +4,7 @@ import { spawnSync } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
-import { chosenRoadPath, readRoadFile } from '../server/road/roadFile';
+import { chosenRoadPath, readRoadFile } from '../cli/road/roadFile';
 
 const ROOT = join(__dirname, '..');
 const PLATFORMS = ['android', 'ios'] as const;
@@ -14,8 +14,8 @@ const MAX_ANDROID_BYTECODE_BYTES = 5_200_000;
 const MAX_ASSET_BYTES = 1_800_000;
 
 // Source maps name modules from the project's root.
-const SERVER_MODULE =
-  /^\/?server\/|\/node_modules\/(hono|@hono|@fastify|libsql|sharp|commander|csv-[a-z]+)\//;
+const COMMAND_MODULE =
+  /^\/?cli\/|\/node_modules\/(hono|@hono|@fastify|libsql|sharp|commander|csv-[a-z]+)\//;
 
 // Hermes ships no compiler for Arm Linux.
 const canBuildBytecode = !(process.platform === 'linux' && process.arch.startsWith('arm'));
@@ -60,7 +60,7 @@ function checkBundle(folder: string, platform: Platform): string[] {
       `assets ${megabytes(assetBytes)} in ${assetFiles.length} files`,
   );
 
-  const problems = [...serverCodeIn(join(folder, bundle)), ...ratesIn(join(folder, bundle))];
+  const problems = [...commandCodeIn(join(folder, bundle)), ...ratesIn(join(folder, bundle))];
   if (platform === 'android' && canBuildBytecode && bundleBytes > MAX_ANDROID_BYTECODE_BYTES) {
     problems.push(`bytecode is over ${megabytes(MAX_ANDROID_BYTECODE_BYTES)}`);
   }
@@ -68,10 +68,10 @@ function checkBundle(folder: string, platform: Platform): string[] {
   return problems.map((problem) => `${platform}: ${problem}`);
 }
 
-function serverCodeIn(bundleFile: string): string[] {
+function commandCodeIn(bundleFile: string): string[] {
   const { sources } = readJson<{ sources: string[] }>(`${bundleFile}.map`);
-  const found = sources.filter((source) => SERVER_MODULE.test(source));
-  return found.length === 0 ? [] : [`server code is bundled, starting with ${found[0]}`];
+  const found = sources.filter((source) => COMMAND_MODULE.test(source));
+  return found.length === 0 ? [] : [`the command’s code is bundled, starting with ${found[0]}`];
 }
 
 /** Source maps leave JSON files out, so this looks for the rates' dates, which bytecode keeps as text. */

@@ -2,11 +2,11 @@
 import { existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { DEFAULT_ROAD_PATH, readRoadFile } from '../server/road/roadFile';
-import { openDatabase } from '../server/standIn/database';
-import { noFaults } from '../server/standIn/faults';
-import { IncidentStore } from '../server/standIn/IncidentStore';
-import { startServer } from '../server/standIn/startServer';
+import { DEFAULT_ROAD_PATH, readRoadFile } from '../cli/road/roadFile';
+import { openDatabase } from '../cli/standIn/database';
+import { noFaults } from '../cli/standIn/faults';
+import { IncidentStore } from '../cli/standIn/IncidentStore';
+import { startServer } from '../cli/standIn/startServer';
 import type { StandInOptions } from './standIn';
 
 function temporaryFolder(): string {

@@ -1,7 +1,7 @@
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { DEFAULT_ROAD_PATH } from '../../server/road/roadFile';
+import { DEFAULT_ROAD_PATH } from '../../cli/road/roadFile';
 import { appConfig } from '../appConfig';
 import { ROOT } from './tempProject';
 

@@ -13,7 +13,7 @@ const CONFIG_INPUTS = [
   'config',
   'contract',
   'roads',
-  'server',
+  'cli',
   'src/theme/tokens.ts',
 ];
 

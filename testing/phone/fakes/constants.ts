@@ -1,5 +1,5 @@
 import { readRoadOutline } from '../../../config/readRoadOutline';
-import { DEFAULT_ROAD_PATH } from '../../../server/road/roadFile';
+import { DEFAULT_ROAD_PATH } from '../../../cli/road/roadFile';
 import { phone } from '../phone';
 
 const road = readRoadOutline(DEFAULT_ROAD_PATH);

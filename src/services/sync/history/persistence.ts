@@ -1,6 +1,6 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { hashKey } from '@tanstack/react-query';
-import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
+import { persistQueryClient, type PersistedClient } from '@tanstack/query-persist-client-core';
 import * as v from 'valibot';
 import { NoticeSchema } from '@contract/notices';
 import { IncidentDetailSchema } from '@/domain/timeline/detail';
