@@ -12,9 +12,9 @@ const LAYERS = [
   ['src/features'],
   ['src/components'],
   ['src/hooks'],
-  ['src/services/sync'],
+  ['src/core'],
   ['src/stores'],
-  ['src/services/api', 'src/services/device'],
+  ['src/services'],
   ['src/helpers', 'src/lib', 'src/i18n', 'src/theme'],
   ['src/domain'],
   ['contract'],
@@ -56,10 +56,14 @@ const zones = [
 
 const noDeviceModules = {
   regex:
-    '^(expo-(audio|camera|clipboard|crypto|file-system|image-manipulator|image-picker|location|notifications|task-manager)|@react-native-async-storage/.*|@react-native-community/netinfo|react-native-maps|idb-keyval)(/|$)',
+    '^(expo-(audio|background-task|camera|clipboard|crypto|file-system|image-manipulator|image-picker|location|notifications|sms|speech|task-manager)|@react-native-async-storage/.*|@react-native-community/netinfo|react-native-maps|idb-keyval)(/|$)',
   message: 'Device modules belong in services/device, or in the map and camera components.',
 };
-const noReact = { regex: '^react(-native|-dom|-i18next)?$', message: 'This layer holds no React.' };
+const noReact = {
+  regex: '^(react(-native|-dom|-i18next)?|@tanstack/react-query)$',
+  message: 'This layer holds no React.',
+};
+const noOtherTranslation = { regex: '^react-i18next$', message: 'Translate with useFormat.' };
 const noAliases = {
   regex: '^(@/|@contract/)',
   message: 'The expressway command runs this file without a bundler, so its imports are relative.',
@@ -84,8 +88,12 @@ module.exports = defineConfig([
     },
   },
   { ignores: TESTS, rules: { 'import/no-restricted-paths': ['error', { zones }] } },
-  forbid(['src/**'], [noDeviceModules], ['src/services/device/**', 'src/components/{map,camera}/**']),
-  forbid(['src/services/sync/**'], [noDeviceModules, noReact]),
+  forbid(
+    ['src/**'],
+    [noDeviceModules, noOtherTranslation],
+    ['src/services/device/**', 'src/components/{map,camera}/**', 'src/hooks/useFormat.ts'],
+  ),
+  forbid(['src/core/**'], [noDeviceModules, noReact]),
   forbid(['src/domain/**', 'contract/**', 'cli/**'], [noDeviceModules, noReact, noAliases]),
   {
     files: ['src/**'],

@@ -2,7 +2,6 @@ const { createHash } = require('node:crypto');
 const { availableParallelism } = require('node:os');
 const { getConfig } = require('expo/config');
 const { getDefaultConfig } = require('expo/metro-config');
-const { exportsInUse } = require('./config/dropUnusedExports');
 
 const config = getDefaultConfig(__dirname);
 
@@ -14,9 +13,9 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-// These three shape what Babel makes of files that have not changed, and Metro's cache does not notice that.
+// These two shape what Babel makes of files that have not changed, and Metro's cache does not notice that.
 config.cacheVersion = createHash('sha256')
-  .update(JSON.stringify([process.env.EXPO_PUBLIC_API_URL, getConfig(__dirname).exp, exportsInUse()]))
+  .update(JSON.stringify([process.env.EXPO_PUBLIC_API_URL, getConfig(__dirname).exp]))
   .digest('hex');
 
 module.exports = config;

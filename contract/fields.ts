@@ -31,6 +31,13 @@ export const Instant = v.pipe(
   v.check((text) => !Number.isNaN(Date.parse(text)), 'Not a real time'),
 );
 
+/** Its length is counted in code points. */
+export const textOfAtMost = (length: number) =>
+  v.pipe(
+    v.string(),
+    v.check((text) => [...text].length <= length, `At most ${length} characters`),
+  );
+
 /** A value that may be absent or null on the wire, and is undefined once parsed. */
 export function maybe<S extends v.GenericSchema>(schema: S) {
   return v.optional(

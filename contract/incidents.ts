@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { DIRECTIONS, Finite, Id, Instant, LatLngSchema, maybe, rowsThatParse } from './fields';
+import { DIRECTIONS, Finite, Id, Instant, LatLngSchema, maybe, rowsThatParse, textOfAtMost } from './fields';
 import { MAX_DESCRIPTION_LENGTH } from './limits';
 
 export const INCIDENT_TYPES = ['ACCIDENT', 'BREAKDOWN', 'FIRE', 'OBSTRUCTION', 'ANIMAL', 'OTHER'] as const;
@@ -18,13 +18,7 @@ export type ServerStatus = (typeof SERVER_STATUSES)[number];
 export const INSTALL_ID_HEADER = 'X-Install-Id';
 export const IDEMPOTENCY_HEADER = 'Idempotency-Key';
 
-export const Description = v.pipe(
-  v.string(),
-  v.check(
-    (text) => [...text].length <= MAX_DESCRIPTION_LENGTH,
-    `At most ${MAX_DESCRIPTION_LENGTH} characters`,
-  ),
-);
+export const Description = textOfAtMost(MAX_DESCRIPTION_LENGTH);
 export const MobileNumber = v.pipe(
   v.string(),
   v.regex(/^[6-9]\d{9}$/, 'Not a 10-digit Indian mobile number'),

@@ -1,7 +1,12 @@
-export const MAX_REFERENCE_BYTES = 1_500_000;
+export const MAX_REFERENCE_BYTES = 5_000_000;
 export const MAX_PHOTOS = 4;
 export const MAX_PHOTO_BYTES = 2_000_000;
 /** Counted in code points. */
 export const MAX_DESCRIPTION_LENGTH = 500;
+/** Counted in code points. */
+export const MAX_MESSAGE_LENGTH = 500;
+export const MAX_MESSAGES = 20;
+/** Of silence: a reply that is still arriving goes on, for up to LONGEST_READ_MS. */
 export const READ_TIMEOUT_MS = 8_000;
+export const LONGEST_READ_MS = 120_000;
 export const FEED_DAYS = 7;

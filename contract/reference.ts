@@ -21,6 +21,7 @@ export type ContactRole = (typeof CONTACT_ROLES)[number];
 /** LHS is the side of the UP carriageway. */
 export const SIDES = ['LHS', 'RHS', 'BOTH'] as const;
 export const PHOTO_UPLOAD_FEATURE = 'photoUpload';
+export const MESSAGES_FEATURE = 'messages';
 
 const Rupees = v.pipe(Finite, v.minValue(0));
 const Positive = v.pipe(Finite, v.gtValue(0));
@@ -45,6 +46,17 @@ export const RateSchema = v.object({
   single: Rupees,
   returnTrip: Rupees,
   monthly: Rupees,
+  effectiveFrom: CalendarDate,
+});
+
+/** A fare by entry and exit. It serves both directions, unless the reverse has a row of its own. */
+export const PairRateSchema = v.object({
+  entryId: Id,
+  exitId: Id,
+  vehicleClass: v.picklist(VEHICLE_CLASSES),
+  single: Rupees,
+  returnTrip: maybe(Rupees),
+  monthly: maybe(Rupees),
   effectiveFrom: CalendarDate,
 });
 
@@ -84,9 +96,12 @@ export const ReferenceSchema = v.object({
   monthlyTripCap: maybe(v.pipe(Positive, v.integer())),
   annualPass: maybe(v.object({ price: Rupees, crossings: v.pipe(Positive, v.integer()) })),
   features: maybe(v.array(v.string())),
+  /** Takes the SMS that a reporter with no data sends. */
+  smsNumber: maybe(v.string()),
   interchanges: v.pipe(v.array(InterchangeSchema), v.minLength(2, 'A road needs at least two interchanges')),
   plazas: v.array(PlazaSchema),
   rates: v.array(RateSchema),
+  pairRates: maybe(v.array(PairRateSchema)),
   segments: v.array(SegmentSchema),
   amenities: v.array(AmenitySchema),
   contacts: v.array(ContactSchema),
@@ -143,12 +158,14 @@ export const RoadOutlineSchema = v.pick(ReferenceSchema, [
   'interchanges',
   'plazas',
   'contacts',
+  'smsNumber',
   'line',
 ]);
 
 export type Interchange = v.InferOutput<typeof InterchangeSchema>;
 export type Plaza = v.InferOutput<typeof PlazaSchema>;
 export type Rate = v.InferOutput<typeof RateSchema>;
+export type PairRate = v.InferOutput<typeof PairRateSchema>;
 export type Segment = v.InferOutput<typeof SegmentSchema>;
 export type Amenity = v.InferOutput<typeof AmenitySchema>;
 export type Contact = v.InferOutput<typeof ContactSchema>;

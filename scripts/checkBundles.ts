@@ -14,8 +14,7 @@ const MAX_ANDROID_BYTECODE_BYTES = 5_200_000;
 const MAX_ASSET_BYTES = 1_800_000;
 
 // Source maps name modules from the project's root.
-const COMMAND_MODULE =
-  /^\/?cli\/|\/node_modules\/(hono|@hono|@fastify|libsql|sharp|commander|csv-[a-z]+)\//;
+const COMMAND_MODULE = /^\/?cli\/|\/node_modules\/(hono|@hono|@fastify|libsql|sharp|commander|csv-[a-z]+)\//;
 
 // Hermes ships no compiler for Arm Linux.
 const canBuildBytecode = !(process.platform === 'linux' && process.arch.startsWith('arm'));

@@ -11,8 +11,8 @@ import {
 } from './fakes/phone';
 import { shownStatusOf } from '@/domain/outbox/ownReport';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
-import { submitDraft } from '@/services/sync/drafting/submitDraft';
-import { sendNow } from '@/services/sync/outbox/reportActions';
+import { submitDraft } from '@/core/drafting/submitDraft';
+import { sendNow } from '@/core/outbox/reportActions';
 import { allReports, reportWithKey } from '@/stores/myReports';
 import { backend, incidents, requestsOf, treatUploads } from './fakes/backend';
 import { pass } from './fakes/clock';

@@ -1,8 +1,8 @@
 import { fillForm, finish, launch, newPhone, photosOf, picked } from './fakes/phone';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
-import { addPhotos, makeRoomForPhotos, removePhoto } from '@/services/sync/drafting/draftPhotos';
-import { discardDraft, editDraft, followFirstFix, moveDraftTo } from '@/services/sync/drafting/editDraft';
-import { submitDraft } from '@/services/sync/drafting/submitDraft';
+import { addPhotos, makeRoomForPhotos, removePhoto } from '@/core/drafting/draftPhotos';
+import { discardDraft, editDraft, followFirstFix, moveDraftTo } from '@/core/drafting/editDraft';
+import { submitDraft } from '@/core/drafting/submitDraft';
 import { currentDraft, useDraft } from '@/stores/draft';
 import { usePosition } from '@/stores/position';
 import { pointAtKm } from '../../testing/roads';

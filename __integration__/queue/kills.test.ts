@@ -1,7 +1,7 @@
 import { BACKEND_KINDS, finish, launch, newPhone, photosOf, report } from './fakes/phone';
 import { waitingPhotos } from '@/domain/outbox/ownReport';
 import { MINUTE_MS } from '@/domain/time';
-import { editRefusedReport } from '@/services/sync/outbox/reportActions';
+import { editRefusedReport } from '@/core/outbox/reportActions';
 import { currentDraft } from '@/stores/draft';
 import { allReports } from '@/stores/myReports';
 import { backend, requestsOf } from './fakes/backend';

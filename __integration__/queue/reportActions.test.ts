@@ -1,15 +1,15 @@
 import { fillForm, finish, launch, newPhone, photosOf, report, setOnline } from './fakes/phone';
 import { shownStatusOf } from '@/domain/outbox/ownReport';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time';
-import { editDraft } from '@/services/sync/drafting/editDraft';
-import { submitDraft } from '@/services/sync/drafting/submitDraft';
+import { editDraft } from '@/core/drafting/editDraft';
+import { submitDraft } from '@/core/drafting/submitDraft';
 import {
   deleteReport,
   editRefusedReport,
   retryReport,
   sendWithoutPhotos,
   setHidden,
-} from '@/services/sync/outbox/reportActions';
+} from '@/core/outbox/reportActions';
 import { currentDraft } from '@/stores/draft';
 import { allReports, reportWithKey } from '@/stores/myReports';
 import { incidents, requestsOf, treatUploads } from './fakes/backend';

@@ -11,9 +11,9 @@ import {
 } from './fakes/phone';
 import { isUnsent, needsSending } from '@/domain/outbox/ownReport';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time';
-import { addPhotos } from '@/services/sync/drafting/draftPhotos';
-import { submitDraft } from '@/services/sync/drafting/submitDraft';
-import { deleteReport, retryReport, sendNow } from '@/services/sync/outbox/reportActions';
+import { addPhotos } from '@/core/drafting/draftPhotos';
+import { submitDraft } from '@/core/drafting/submitDraft';
+import { deleteReport, retryReport, sendNow } from '@/core/outbox/reportActions';
 import { currentDraft, useDraft } from '@/stores/draft';
 import { allReports } from '@/stores/myReports';
 import { backend, incidents } from './fakes/backend';

@@ -10,9 +10,9 @@ import {
   setOnline,
 } from './fakes/phone';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
-import { editDraft } from '@/services/sync/drafting/editDraft';
-import { submitDraft } from '@/services/sync/drafting/submitDraft';
-import { deleteReport } from '@/services/sync/outbox/reportActions';
+import { editDraft } from '@/core/drafting/editDraft';
+import { submitDraft } from '@/core/drafting/submitDraft';
+import { deleteReport } from '@/core/outbox/reportActions';
 import { currentDraft, useDraft } from '@/stores/draft';
 import { allReports, useMyReports } from '@/stores/myReports';
 import { incidents, requestsOf, treatUploads } from './fakes/backend';

@@ -1,7 +1,7 @@
 import { launch, newPhone, report, setInFront, setOnline } from './fakes/phone';
 import { shownStatusOf } from '@/domain/outbox/ownReport';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time';
-import { sendNow } from '@/services/sync/outbox/reportActions';
+import { sendNow } from '@/core/outbox/reportActions';
 import { reportWithKey } from '@/stores/myReports';
 import { backend, postGapsInSeconds, requestsOf } from './fakes/backend';
 import { pass } from './fakes/clock';

@@ -63,6 +63,8 @@ const FIELD_NOTES: Partial<Record<SchemaName, Record<string, object>>> = {
     line: addition('The road’s centre line, on to which positions are snapped.'),
     monthlyTripCap: addition('The one-way journeys that a monthly pass covers.'),
     annualPass: addition('The annual pass for cars.'),
+    pairRates: addition('Fares by entry and exit, for a road that charges so.'),
+    smsNumber: addition('Takes the SMS that a reporter with no data sends.'),
     features: addition(`List "${PHOTO_UPLOAD_FEATURE}" to be sent photos one by one.`),
   },
   TollPlaza: {

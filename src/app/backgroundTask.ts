@@ -1,8 +1,8 @@
 import type { Fix } from '@/domain/road/fix';
 import { defineDrivingTask, readAlwaysPermission, stopDrivingTask } from '@/services/device/drivingTask';
 import { isInFront } from '@/services/device/foreground';
-import { acceptFixes } from '@/services/sync/position/readings';
-import { alertRaised, listenForSpeeding } from '@/services/sync/speed/speedAlarm';
+import { acceptFixes } from '@/core/position/readings';
+import { alertRaised, listenForSpeeding } from '@/core/speed/speedAlarm';
 import { useSettings } from '@/stores/settings';
 import { loadBasics } from './loadBasics';
 

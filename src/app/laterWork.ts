@@ -1,16 +1,15 @@
-import { stopAll, type Stop } from '@/lib/stops';
-import { succeeds } from '@/lib/succeeds';
+import { stopAll, succeeds, type Stop } from '@/lib/async';
 import { navigationRef } from '@/navigation/navigationRef';
 import { pickedBeforeKill } from '@/services/device/gallery';
 import { onNotificationTap } from '@/services/device/notifications';
-import { addPhotos } from '@/services/sync/drafting/draftPhotos';
-import { followFirstFix } from '@/services/sync/drafting/editDraft';
-import { finishErasing } from '@/services/sync/eraseLocalData';
-import { startQueryPersistence } from '@/services/sync/history/persistence';
-import { startFollowingReports, startRefreshOnReturn } from '@/services/sync/history/refresh';
-import { openOutbox } from '@/services/sync/outbox/openOutbox';
-import { startStatusNotifications } from '@/services/sync/push/statusNotifications';
-import { startSpeedAlerts } from '@/services/sync/speed/speedSwitch';
+import { addPhotos } from '@/core/drafting/draftPhotos';
+import { followFirstFix } from '@/core/drafting/editDraft';
+import { finishErasing } from '@/core/erase/eraseLocalData';
+import { startQueryPersistence } from '@/core/following/persistence';
+import { startFollowingReports, startRefreshOnReturn } from '@/core/following/refresh';
+import { openOutbox } from '@/core/outbox/openOutbox';
+import { startStatusNotifications } from '@/core/following/statusNotifications';
+import { startSpeedAlerts } from '@/core/speed/speedSwitch';
 
 export { laterParts } from '@/navigation/laterParts';
 

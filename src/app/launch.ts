@@ -1,8 +1,7 @@
-import { stopAll, type Stop } from '@/lib/stops';
-import { succeeds } from '@/lib/succeeds';
+import { stopAll, succeeds, type Stop } from '@/lib/async';
 import { useLaterParts } from '@/navigation/LaterScreen';
-import { followFrontForGps } from '@/services/sync/position/gpsDemand';
-import { startReferenceRefresh } from '@/services/sync/referenceRefresh';
+import { followFrontForGps } from '@/core/position/gpsDemand';
+import { startReferenceRefresh } from '@/core/road/referenceRefresh';
 import { followConnection, onReconnect } from '@/stores/connection';
 import { loadFonts, loadLaterFonts } from '@/theme/typeface';
 import { loadBasics } from './loadBasics';

@@ -1,5 +1,5 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/hooks/useFormat';
 import { dial } from '@/services/device/dialer';
 import { Button } from './ui/Button';
 import { FieldError } from './ui/FieldError';
@@ -9,7 +9,7 @@ type Props = Omit<ComponentProps<typeof Button>, 'onPress'> & { number: string }
 
 /** Opens the dialer, and shows the number to dial by hand if that fails. */
 export function CallButton({ number, ...button }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const [hasFailed, setHasFailed] = useState(false);
   return (
     <Stack gap="xs">

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/hooks/useFormat';
 import { Button, type ButtonProps } from './ui/Button';
 
 export function RetryButton(props: Pick<ButtonProps, 'kind' | 'isBusy' | 'onPress'>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   return <Button icon="refresh" label={t('common.retry')} testID="retry" {...props} />;
 }

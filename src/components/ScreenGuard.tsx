@@ -1,36 +1,28 @@
-import { Component, type ReactNode } from 'react';
-import { i18n } from '@/i18n';
+import type { ReactElement, ReactNode } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { useFormat } from '@/hooks/useFormat';
 import { RetryButton } from './RetryButton';
 import { Page } from './ui/Page';
 import { StateMessage } from './ui/StateMessage';
 
-/** Keeps a fault in one screen from taking the tabs and SOS down with it. */
-export class ScreenGuard extends Component<{ children: ReactNode }, { hasFailed: boolean }> {
-  override state = { hasFailed: false };
-
-  static getDerivedStateFromError(): { hasFailed: boolean } {
-    return { hasFailed: true };
-  }
-
-  override render(): ReactNode {
-    return this.state.hasFailed ? (
-      <ScreenFailure onRetry={() => this.setState({ hasFailed: false })} />
-    ) : (
-      this.props.children
-    );
-  }
-}
-
-export function ScreenFailure({ onRetry }: { onRetry: () => void }): ReactNode {
+export function ScreenFailure({
+  resetErrorBoundary,
+}: Pick<FallbackProps, 'resetErrorBoundary'>): ReactElement {
+  const { t } = useFormat();
   return (
     <Page>
       <StateMessage
         icon="construct-outline"
-        title={i18n.t('common.screenFailed')}
-        detail={i18n.t('common.screenFailedDetail')}
+        title={t('common.screenFailed')}
+        detail={t('common.screenFailedDetail')}
       >
-        <RetryButton kind="primary" onPress={onRetry} />
+        <RetryButton kind="primary" onPress={() => resetErrorBoundary()} />
       </StateMessage>
     </Page>
   );
+}
+
+/** Keeps a fault in one screen from taking the tabs and SOS down with it. */
+export function ScreenGuard({ children }: { children: ReactNode }): ReactElement {
+  return <ErrorBoundary FallbackComponent={ScreenFailure}>{children}</ErrorBoundary>;
 }

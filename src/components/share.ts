@@ -1,9 +1,9 @@
-import { i18n } from '@/i18n';
+import { currentFormat } from '@/stores/settings';
 import { copyText, shareText } from '@/services/device/sharing';
 import { showToast } from './toasts';
 
 export async function copy(text: string): Promise<void> {
-  showToast(i18n.t((await copyText(text)) ? 'common.copied' : 'common.copyFailed'));
+  showToast(currentFormat().t((await copyText(text)) ? 'common.copied' : 'common.copyFailed'));
 }
 
 /** Copies the text where there is no share sheet. */

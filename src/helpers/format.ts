@@ -1,9 +1,9 @@
 import dayjs from 'dayjs';
 import 'dayjs/locale/hi';
 import utc from 'dayjs/plugin/utc';
-import type { TFunction } from 'i18next';
 import { dateInIndia, DAY_MS, HOUR_MS, INDIA_OFFSET_MS, MINUTE_MS } from '@/domain/time';
-import { i18n, type Language } from '@/i18n';
+import { translatorFor, type Language } from '@/i18n';
+import type { Translate } from '@/i18n/Translate';
 
 dayjs.extend(utc);
 
@@ -13,7 +13,9 @@ export type Units = (typeof UNITS)[number];
 const METRES_IN = { km: 1000, miles: 1609.344 };
 
 export interface Format {
-  t: TFunction;
+  language: Language;
+  units: Units;
+  t: Translate;
   /** Server text, in Hindi where it has a Hindi twin. */
   inLanguage: <Text extends string | undefined>(english: Text, hindi: string | undefined) => Text | string;
   name: (named: { name: string; nameHi?: string }) => string;
@@ -38,7 +40,7 @@ const tenths = (metres: number, units: Units): string =>
   (Math.round((metres * 10) / METRES_IN[units]) / 10).toFixed(1);
 
 function createFormat(language: Language, units: Units): Format {
-  const t = i18n.getFixedT(language);
+  const t = translatorFor(language);
   const inIndia = (time: number): dayjs.Dayjs => dayjs.utc(time + INDIA_OFFSET_MS).locale(language);
   const inLanguage: Format['inLanguage'] = (english, hindi) => (language === 'hi' && hindi ? hindi : english);
   const date: Format['date'] = (text) => dayjs.utc(text).locale(language).format(t('common.datePattern'));
@@ -61,6 +63,8 @@ function createFormat(language: Language, units: Units): Format {
   };
 
   return {
+    language,
+    units,
     t,
     inLanguage,
     name: ({ name, nameHi }) => inLanguage(name, nameHi),

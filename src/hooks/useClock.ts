@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { dateInIndia, SECOND_MS } from '@/domain/time';
-import { stopAll, type Stop } from '@/lib/stops';
+import { stopAll, type Stop } from '@/lib/async';
 import { onFrontChange } from '@/services/device/foreground';
 
 const TICK_MS = 10 * SECOND_MS;

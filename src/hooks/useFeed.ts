@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { FeedRow } from '@/domain/timeline/feed';
-import { feedQuery, queryClient } from '@/services/sync/history/queries';
+import { feedQuery, queryClient } from '@/core/following/queries';
 
 const NONE: FeedRow[] = [];
 

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import type { Permission } from '@/lib/permission';
+import type { Permission } from '@/services/device/permission';
 import { onFrontChange } from '@/services/device/foreground';
 
 type Read = () => Promise<Permission>;

@@ -1,5 +1,5 @@
 import type { IncidentStatus } from '@contract/incidents';
-import type { Stop } from './stops';
+import type { Stop } from './async';
 
 export interface StatusChange {
   incidentId: string;

@@ -1,10 +1,10 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useFormat } from '@/hooks/useFormat';
 import { useIsTyping } from '@/hooks/useIsTyping';
 import type { TabRoutes } from '@/lib/routes';
 import { useMyReports } from '@/stores/myReports';
@@ -32,7 +32,7 @@ interface TabProps {
 }
 
 function Tab({ name, isOn, newsCount, onPress }: TabProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const styles = useStyles();
   const label = t(`common.screen.${name}`);
   const color = isOn ? 'accent' : 'muted';

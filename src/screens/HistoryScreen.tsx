@@ -1,18 +1,18 @@
 import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RestWhileHidden } from '@/components/RestWhileHidden';
 import { ListControls } from '@/components/ui/CardList';
 import { Stack } from '@/components/ui/layout';
 import { Segments } from '@/components/ui/Segments';
 import { AllIncidents } from '@/features/history/AllIncidents';
 import { MyReports } from '@/features/history/MyReports';
+import { useFormat } from '@/hooks/useFormat';
 import type { TabRoutes } from '@/lib/routes';
 
 const LISTS = ['mine', 'all'] as const;
 
 function Lists(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const [list, setList] = useState<(typeof LISTS)[number]>('mine');
   return (
     <Stack fills>

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, type ComponentType, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TripPickers } from '@/components/pickers/TripPickers';
 import { DemoNote } from '@/components/road/DemoNote';
 import { MissingRates } from '@/components/road/MissingRates';
@@ -15,6 +14,7 @@ import { PlanHero } from '@/features/plan/PlanHero';
 import type { PlannedJourney } from '@/features/plan/PlannedJourney';
 import { SavedTrips } from '@/features/plan/SavedTrips';
 import { usePlan } from '@/features/plan/usePlan';
+import { useFormat } from '@/hooks/useFormat';
 import { useReference } from '@/stores/reference';
 
 interface Props {
@@ -23,7 +23,7 @@ interface Props {
 }
 
 export function PlanScreen({ Details }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const navigation = useNavigation();
   const hasReference = useReference((state) => state.reference !== undefined);
   const { trip, result, fault, change, calculate } = usePlan();

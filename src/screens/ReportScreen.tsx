@@ -5,7 +5,7 @@ import { Confirmation } from '@/features/report/Confirmation';
 import { ReportForm } from '@/features/report/ReportForm';
 import { useFormGeneration } from '@/features/report/useFormGeneration';
 import type { TabRoutes } from '@/lib/routes';
-import { stopAll } from '@/lib/stops';
+import { stopAll } from '@/lib/async';
 import { useMyReports } from '@/stores/myReports';
 
 export function ReportScreen(): ReactElement {

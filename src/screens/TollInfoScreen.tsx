@@ -1,6 +1,5 @@
 import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TripPickers } from '@/components/pickers/TripPickers';
 import { DemoNote } from '@/components/road/DemoNote';
 import { ReferenceMissing } from '@/components/road/ReferenceMissing';
@@ -12,12 +11,13 @@ import { TRIP_TYPES, type TripType } from '@/domain/tolls/quote';
 import { CheapestFare } from '@/features/tolls/CheapestFare';
 import { TollBreakdown } from '@/features/tolls/TollBreakdown';
 import { useToday } from '@/hooks/useClock';
+import { useFormat } from '@/hooks/useFormat';
 import { useRouteChoice } from '@/hooks/usePlannedTrip';
 import type { StackRoutes } from '@/lib/routes';
 import { useReference } from '@/stores/reference';
 
 export function TollInfoScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const reference = useReference((state) => state.reference);
   const [trip, setTrip] = useState(useRoute<RouteProp<StackRoutes, 'TollInfo'>>().params);
   const [tripType, setTripType] = useState<TripType>('single');

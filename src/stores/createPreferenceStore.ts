@@ -1,6 +1,6 @@
 import type * as v from 'valibot';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
-import { succeeds } from '@/lib/succeeds';
+import { succeeds } from '@/lib/async';
 import { removeStored, storedFormat } from '@/services/device/storage';
 
 export interface PreferenceStore<State> {

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import { DraftSchema, type Draft } from '@/domain/report/draft';
-import { succeeds } from '@/lib/succeeds';
+import { succeeds } from '@/lib/async';
 import { removeStored, storedFormat, writeBeforeCache } from '@/services/device/storage';
 
 const KEY = 'draft';

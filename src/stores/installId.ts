@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { succeeds } from '@/lib/succeeds';
+import { succeeds } from '@/lib/async';
 import { randomId } from '@/services/device/randomId';
 import { removeStored, storedFormat } from '@/services/device/storage';
 

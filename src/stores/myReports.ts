@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { OwnReportSchema, type OwnReport } from '@/domain/outbox/ownReport';
 import type { Job } from '@/domain/outbox/transitions';
-import { succeeds } from '@/lib/succeeds';
+import { succeeds } from '@/lib/async';
 import { removeStored, storedFormat, storedKeys, writeBeforeCache } from '@/services/device/storage';
 
 // One key a report, so that one bad value costs one report.

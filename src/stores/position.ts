@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import type { Direction } from '@contract/fields';
 import { isCoarse, type Fix } from '@/domain/road/fix';
 import type { Snap } from '@/domain/road/roadLine';
-import type { Permission } from '@/lib/permission';
+import type { Permission } from '@/services/device/permission';
 
 export interface Reading {
   fix: Fix;

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { VEHICLE_CLASSES } from '@contract/reference';
-import { UNITS } from '@/helpers/format';
+import { formatFor, UNITS, type Format } from '@/helpers/format';
 import { LANGUAGES, type Language } from '@/i18n';
 import { phoneLanguage } from '@/services/device/phoneLanguage';
 import { createPreferenceStore } from './createPreferenceStore';
@@ -26,3 +26,9 @@ export const {
 });
 
 export const selectLanguage = ({ language }: Settings): Language => language ?? phoneLanguage();
+
+/** What `useFormat` gives, for work outside React, such as notifications. */
+export function currentFormat(): Format {
+  const settings = useSettings.getState();
+  return formatFor(selectLanguage(settings), settings.units);
+}

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import type { Permission } from '@/lib/permission';
+import type { Permission } from '@/services/device/permission';
 
 interface SpeedAlertsState {
   /** The switch is off because location was denied or revoked. */

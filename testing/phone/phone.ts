@@ -48,6 +48,8 @@ const freshPhone = () => ({
   openedUrls: [],
   settingsVisits: 0,
   mapMoves: [],
+  /** Errors that the app carried on after. */
+  logged: [],
 });
 
 /** What a kill takes away. */

@@ -5,6 +5,7 @@ import netInfoModule from './fakes/netInfoModule';
 import { nativeCall, phone } from './phone';
 
 jest.mock('@react-native-async-storage/async-storage', () => require('./fakes/asyncStorage'));
+jest.mock('@/lib/logger', () => ({ logError: (error) => require('./phone').phone.logged.push(error) }));
 jest.mock('expo-audio', () => require('./fakes/audio'));
 jest.mock('expo-camera', () => require('./fakes/camera'));
 jest.mock('expo-constants', () => require('./fakes/constants'));

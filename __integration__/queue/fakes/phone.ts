@@ -1,9 +1,9 @@
 // Import this before any of the app's modules: it puts the fake device and network under them.
 import { MINUTE_MS } from '@/domain/time';
-import { addPhotos } from '@/services/sync/drafting/draftPhotos';
-import { editDraft } from '@/services/sync/drafting/editDraft';
-import { submitDraft } from '@/services/sync/drafting/submitDraft';
-import { openOutbox } from '@/services/sync/outbox/openOutbox';
+import { addPhotos } from '@/core/drafting/draftPhotos';
+import { editDraft } from '@/core/drafting/editDraft';
+import { submitDraft } from '@/core/drafting/submitDraft';
+import { openOutbox } from '@/core/outbox/openOutbox';
 import { useConnection } from '@/stores/connection';
 import { useDraft } from '@/stores/draft';
 import { useMyReports } from '@/stores/myReports';
@@ -22,6 +22,7 @@ jest.mock('@/services/device/photoFiles', () => require('./device').photoFiles);
 jest.mock('@/services/device/photoEncoder', () => require('./device').photoEncoder);
 jest.mock('@/services/device/foreground', () => require('./device').foreground);
 jest.mock('@/services/device/randomId', () => ({ randomId: require('./device').randomId }));
+jest.mock('@/lib/logger', () => ({ logError: () => undefined }));
 jest.mock('@/services/device/connection', () => ({}));
 
 Object.assign(globalThis, { fetch: fakeFetch, FormData: FakeFormData });

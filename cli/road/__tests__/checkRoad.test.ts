@@ -72,7 +72,7 @@ test.each([
   ['a rate for no plaza', (road) => road.plazas.pop(), /rates for the plaza "gananguru"/],
   ['two rates for one day', (road) => road.rates.push(road.rates[0]), /two rates for Car/],
   ['two control centres', (road) => road.contacts.push(road.contacts[0]), /more than one CONTROL/],
-  ['too large a payload', (road) => (road.attribution = 'म'.repeat(500_000)), /1\.5 MB at most/],
+  ['too large a payload', (road) => (road.attribution = 'म'.repeat(1_700_000)), /5 MB at most/],
 ])('%s is an error', (_, edit, error) => {
   expect(checkAfter(edit).errors).toEqual([expect.stringMatching(error)]);
 });

@@ -1,7 +1,7 @@
 import { CameraView } from 'expo-camera';
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useFormat } from '@/hooks/useFormat';
 import { FullCover } from '../sheets/FullCover';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -9,7 +9,7 @@ import { Columns } from '../ui/layout';
 import type { CameraCaptureProps } from './CameraCapture';
 
 export function Viewfinder({ onPhoto, onClose }: CameraCaptureProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const camera = useRef<CameraView>(null);
   const [state, setState] = useState<'starting' | 'ready' | 'taking'>('starting');
   const [hasFailed, setHasFailed] = useState(false);

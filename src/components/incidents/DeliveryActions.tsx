@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isUnsent, needsSending, waitingPhotos, type OwnReport } from '@/domain/outbox/ownReport';
 import { useDelivery } from '@/hooks/useDelivery';
 import {
@@ -9,7 +8,8 @@ import {
   retryReport,
   sendNow,
   sendWithoutPhotos,
-} from '@/services/sync/outbox/reportActions';
+} from '@/core/outbox/reportActions';
+import { useFormat } from '@/hooks/useFormat';
 import { currentDraft } from '@/stores/draft';
 import { QuestionSheet } from '../sheets/QuestionSheet';
 import { showToast } from '../toasts';
@@ -25,7 +25,7 @@ interface Props {
 
 /** What the user can do about a report that has not all gone. Key it by the report in a recycled row. */
 export function DeliveryActions({ report, onDeleted }: Props): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const navigation = useNavigation();
   const { job, isConnected } = useDelivery(report);
   const [question, setQuestion] = useState<Question>();

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { shownStatusOf, type OwnReport } from '@/domain/outbox/ownReport';
+import { useFormat } from '@/hooks/useFormat';
 import { openSos } from '@/stores/sos';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -15,7 +15,7 @@ interface Props {
 
 /** Says that the control centre does not have an unsent report, and offers the call that would reach it. */
 export function NotReceivedBanner({ report, title, testID }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const warning = t(report.refusal ? 'report.done.willNotGo' : 'report.done.notReceived');
   return (
     <Banner

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/hooks/useFormat';
 import { copy, share } from '../share';
 import { Button } from '../ui/Button';
 import { Columns, Stack } from '../ui/layout';
@@ -14,7 +14,7 @@ interface Props {
 }
 
 export function ReferenceNumber({ reference, summary, isLarge, testID }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   return (
     <Stack gap="sm">
       <Stack>

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useFormat } from '@/hooks/useFormat';
 import { photoUri } from '@/services/device/photoFiles';
 import { makeStyles, space } from '@/theme';
 import { Icon } from '../ui/Icon';
@@ -38,7 +38,7 @@ function useLocalUri(name: string | undefined, isFullSize: boolean): string | nu
 
 /** Fills its parent, and is keyed by it. The phone's copy comes first; full size, the backend's is laid over it. */
 export function Photo({ name, url, label, isFullSize = false, checkedAt }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const styles = useStyles();
   const localUri = useLocalUri(name, isFullSize);
   const [failedAt, setFailedAt] = useState<Record<string, Props['checkedAt']>>({});

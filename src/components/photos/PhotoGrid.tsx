@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
+import { useFormat } from '@/hooks/useFormat';
 import { makeStyles, radius, size, useTheme } from '@/theme';
 import { FullCover } from '../sheets/FullCover';
 import { IconButton } from '../ui/Button';
@@ -21,7 +21,7 @@ const keyOf = ({ name, url }: PhotoSource): string | undefined => name ?? url;
 
 /** Thumbnails that open full screen. */
 export function PhotoGrid({ photos, isAdding, onRemove, checkedAt, testID }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const styles = useStyles();
   const { colors } = useTheme();
   const [openIndex, setOpenIndex] = useState<number>();

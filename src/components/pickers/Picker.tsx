@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/hooks/useFormat';
 import type { IconName } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { OptionSheet, type OptionSheetProps } from './OptionSheet';
@@ -18,7 +18,7 @@ export function Picker<Id extends string>({
   testID,
   ...choice
 }: PickerProps<Id>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const [isOpen, setIsOpen] = useState(false);
   const chosen = choice.options.find((option) => option.id === choice.value)?.label ?? t('common.choose');
   return (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Trip } from '@/domain/road/trip';
+import { useFormat } from '@/hooks/useFormat';
 import { makeStyles } from '@/theme';
 import { IconButton } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -18,7 +18,7 @@ interface Props {
 
 /** Entry, exit, swap and vehicle class. */
 export function TripPickers({ trip, onChange, testIDPrefix }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const styles = useStyles();
   const interchanges = useInterchangeOptions();
   return (

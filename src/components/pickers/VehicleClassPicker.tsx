@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { VEHICLE_CLASSES, type VehicleClass } from '@contract/reference';
+import { useFormat } from '@/hooks/useFormat';
 import { Picker, type PickerProps } from './Picker';
 
 type Props = Omit<PickerProps<VehicleClass>, 'options' | 'icon'>;
 
 export function VehicleClassPicker(props: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const options = VEHICLE_CLASSES.map((id) => ({
     id,
     label: t(`road.vehicle.${id}`),

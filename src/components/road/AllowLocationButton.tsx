@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/hooks/useFormat';
 import { switchOnGps } from '@/services/device/gps';
 import { openPhoneSettings } from '@/services/device/phoneSettings';
-import { askForLocation } from '@/services/sync/position/gpsDemand';
+import { askForLocation } from '@/core/position/gpsDemand';
 import type { PositionStatus } from '@/stores/position';
 import { Button } from '../ui/Button';
 
@@ -17,7 +17,7 @@ async function mend(status: PositionStatus): Promise<void> {
 
 /** Shown only when the lack of a position is something that the user can mend. */
 export function AllowLocationButton({ status }: { status: PositionStatus }): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   if (!MENDABLE.includes(status)) return null;
   const label = t(status === 'switchedOff' ? 'road.switchOnLocation' : 'road.allowLocation');
   return (

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/hooks/useFormat';
 import { useRoad } from '@/hooks/useRoad';
 import { Text } from '../ui/Text';
 
 export function DemoNote(): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   if (!useRoad().demo) return null;
   return (
     <Text variant="caption" color="muted">

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { refreshReference } from '@/services/sync/referenceRefresh';
+import { refreshReference } from '@/core/road/referenceRefresh';
+import { useFormat } from '@/hooks/useFormat';
 import { useReference } from '@/stores/reference';
 import { RetryButton } from '../RetryButton';
 import { Skeleton } from '../ui/Skeleton';
@@ -8,7 +8,7 @@ import { StateMessage } from '../ui/StateMessage';
 
 /** Stands in for a screen's content until the road's data has been downloaded once. */
 export function ReferenceMissing({ title }: { title?: string }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const isComing = useReference(
     ({ download, reference }) => download === 'running' || (download === 'idle' && !reference),
   );

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { isOutdated } from '@/domain/referenceAge';
+import { isOutdated } from '@/domain/road/referenceAge';
 import { hasLostInterchange, type Trip } from '@/domain/road/trip';
 import { dateInIndia } from '@/domain/time';
 import { useClock } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useRoad } from '@/hooks/useRoad';
-import { refreshReference } from '@/services/sync/referenceRefresh';
+import { refreshReference } from '@/core/road/referenceRefresh';
 import { useReference } from '@/stores/reference';
 import { Banner } from '../ui/Banner';
 import { RetryButton } from '../RetryButton';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/hooks/useFormat';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { Sheet } from './Sheet';
@@ -15,7 +15,7 @@ interface Props {
 
 export function QuestionSheet(props: Props): ReactElement {
   const { question, consequence, confirmLabel, kind = 'danger', onConfirm, onClose } = props;
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const confirm = (): void => {
     onClose();
     onConfirm();

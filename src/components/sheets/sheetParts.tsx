@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFormat } from '@/hooks/useFormat';
 import { makeStyles, radius, space } from '@/theme';
 import { IconButton } from '../ui/Button';
 import { Inline } from '../ui/layout';
@@ -20,7 +20,7 @@ export function Scrim({ onClose }: Pick<SheetProps, 'onClose'>): ReactElement {
 }
 
 export function SheetTitle({ title, onClose }: Omit<SheetProps, 'children'>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const styles = useSheetStyles();
   useAnnouncement(title);
   return (

@@ -1,4 +1,4 @@
-import { isOutdated, isRefreshDue } from '../referenceAge';
+import { isOutdated, isRefreshDue } from '../road/referenceAge';
 import { dateInIndia, DAY_MS, HOUR_MS } from '../time';
 import { NOON } from './support';
 

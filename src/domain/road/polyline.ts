@@ -9,6 +9,8 @@ export interface Projection {
   offsetM: number;
   /** Length of the edge that the point fell on. A long edge only approximates the road. */
   edgeLengthM: number;
+  /** The way that edge runs, in degrees clockwise from north. */
+  bearing: number;
 }
 
 export interface Polyline {
@@ -26,6 +28,7 @@ interface Edge {
   ky: number;
   startM: number;
   lengthM: number;
+  bearing: number;
 }
 
 const INDEX_NODE_SIZE = 8;
@@ -44,20 +47,28 @@ function edgesOf(points: readonly LatLng[]): Edge[] {
     const from = points[index]!;
     const ruler = rulerBetween(from, to);
     const lengthM = ruler.distance([from.lng, from.lat], [to.lng, to.lat]);
-    const edge = { from, to, kx: ruler.kx, ky: ruler.ky, startM, lengthM };
+    const edge = {
+      from,
+      to,
+      kx: ruler.kx,
+      ky: ruler.ky,
+      startM,
+      lengthM,
+      bearing: ruler.bearing([from.lng, from.lat], [to.lng, to.lat]),
+    };
     startM += lengthM;
     return edge;
   });
 }
 
-function projectOnEdge({ from, to, kx, ky, startM, lengthM }: Edge, point: LatLng): Projection {
+function projectOnEdge({ from, to, kx, ky, startM, lengthM, bearing }: Edge, point: LatLng): Projection {
   const x = (point.lng - from.lng) * kx;
   const y = (point.lat - from.lat) * ky;
   const dx = (to.lng - from.lng) * kx;
   const dy = (to.lat - from.lat) * ky;
   const share = lengthM === 0 ? 0 : Math.min(1, Math.max(0, (x * dx + y * dy) / (lengthM * lengthM)));
   const offsetM = Math.sqrt((x - share * dx) ** 2 + (y - share * dy) ** 2);
-  return { alongM: startM + share * lengthM, offsetM, edgeLengthM: lengthM };
+  return { alongM: startM + share * lengthM, offsetM, edgeLengthM: lengthM, bearing };
 }
 
 function runsOf(edges: readonly Edge[]): Edge[][] {

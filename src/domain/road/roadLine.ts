@@ -9,6 +9,8 @@ const BUNDLED_LINE_TOLERANCE_M = 500;
 
 export interface Snap extends Projection {
   chainageM: number;
+  /** The nearest place on the line is one of its ends. */
+  isAtEnd: boolean;
 }
 
 export interface RoadLine {
@@ -95,8 +97,9 @@ function calibrate(points: LatLng[], road: Geometry): RoadLine | undefined {
     snap(point) {
       const projection = polyline.project(point, OFF_ROAD_M);
       if (!projection) return undefined;
-      const { alongM, offsetM, edgeLengthM } = projection;
-      return { chainageM: chainageAt(alongM), alongM, offsetM, edgeLengthM };
+      const { alongM, offsetM, edgeLengthM, bearing } = projection;
+      const isAtEnd = alongM <= 0 || alongM >= polyline.lengthM;
+      return { chainageM: chainageAt(alongM), alongM, offsetM, edgeLengthM, bearing, isAtEnd };
     },
     pointAt: (chainageM) => polyline.pointAt(convert(stones, chainageM, 'chainageM', 'alongM')),
   };

@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { QuestionSheet } from '@/components/sheets/QuestionSheet';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { allowAlertsInBackground } from '@/services/sync/speed/speedSwitch';
+import { allowAlertsInBackground } from '@/core/speed/speedSwitch';
+import { useFormat } from '@/hooks/useFormat';
 import { useSpeedAlerts } from '@/stores/speedAlerts';
 
 /** Says whether alerts go on behind other apps, and explains "always" before the phone asks for it. */
 export function BackgroundOffer(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const { always, isTaskRunning } = useSpeedAlerts();
   const [isExplaining, setIsExplaining] = useState(false);
   return (

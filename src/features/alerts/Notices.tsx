@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { toMetres } from '@/domain/road/chainage';
 import { useNow } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
-import { noticesQuery, queryClient } from '@/services/sync/history/queries';
+import { noticesQuery, queryClient } from '@/core/following/queries';
 
 function NoticeCard({ notice, now }: { notice: Notice; now: number }): ReactElement {
   const { t, inLanguage, marker, when } = useFormat();

@@ -1,21 +1,21 @@
 import { useFocusEffect } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Toggle } from '@/components/ui/Toggle';
+import { useFormat } from '@/hooks/useFormat';
 import { useGpsOnShow } from '@/hooks/useGpsOnShow';
 import { openPhoneSettings } from '@/services/device/phoneSettings';
 import { stayAwake } from '@/services/device/stayAwake';
-import { switchSpeedAlerts } from '@/services/sync/speed/speedSwitch';
+import { switchSpeedAlerts } from '@/core/speed/speedSwitch';
 import { useSettings } from '@/stores/settings';
 import { useSpeedAlerts } from '@/stores/speedAlerts';
 import { BackgroundOffer } from './BackgroundOffer';
 import { SpeedReadout } from './SpeedReadout';
 
 export function SpeedCard(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const isOn = useSettings((state) => state.speedAlertsOn);
   const wasRefused = useSpeedAlerts((state) => state.wasRefusedLocation);
   useGpsOnShow({ asks: false });

@@ -1,5 +1,4 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AMENITY_CATEGORIES, type Amenity, type AmenityCategory, type Reference } from '@contract/reference';
 import { Picker } from '@/components/pickers/Picker';
 import { useInterchangeOptions } from '@/components/pickers/useInterchangeOptions';
@@ -12,6 +11,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { nearestFirst, type Origin } from '@/domain/amenities/nearest';
 import { toMetres } from '@/domain/road/chainage';
+import { useFormat } from '@/hooks/useFormat';
 import { useGpsOnShow } from '@/hooks/useGpsOnShow';
 import { usePlannedTrip } from '@/hooks/usePlannedTrip';
 import { selectPositionStatus, usePosition } from '@/stores/position';
@@ -23,7 +23,7 @@ import { CATEGORY_ICONS } from './amenityWords';
 import { useSteadyOrigin } from './useSteadyOrigin';
 
 export function AmenityFinder({ reference }: { reference: Reference }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const { isLargeText } = useTheme();
   const status = usePosition(selectPositionStatus);
   const interchanges = useInterchangeOptions();

@@ -3,7 +3,7 @@ import { useCallback, useMemo, useRef, useState } from 'react';
 import type { LatLng } from '@contract/fields';
 import { metresBetween } from '@/domain/road/polyline';
 import { SECOND_MS } from '@/domain/time';
-import { stopAll } from '@/lib/stops';
+import { stopAll } from '@/lib/async';
 import { selectUsableReading, usePosition } from '@/stores/position';
 
 const RESORT_AFTER_M = 250;

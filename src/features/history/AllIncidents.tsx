@@ -1,7 +1,6 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { memo, useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RetryButton } from '@/components/RetryButton';
 import { Button } from '@/components/ui/Button';
 import { CardList, ListControls } from '@/components/ui/CardList';
@@ -12,8 +11,8 @@ import { filterFeed, withDayHeadings, type FeedRow } from '@/domain/timeline/fee
 import { useClock } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { usePlannedTrip, useRouteChoice } from '@/hooks/usePlannedTrip';
-import { feedQuery, queryClient } from '@/services/sync/history/queries';
-import { refresh, refreshOwnReports, viewFeed } from '@/services/sync/history/refresh';
+import { feedQuery, queryClient } from '@/core/following/queries';
+import { refresh, refreshOwnReports, viewFeed } from '@/core/following/refresh';
 import { FeedFilters, type FeedChoices } from './FeedFilters';
 import { IncidentCard } from './IncidentCard';
 import { LastChecked } from './LastChecked';
@@ -55,7 +54,7 @@ async function refreshAll(): Promise<boolean> {
 }
 
 export function AllIncidents(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const navigation = useNavigation();
   const { data: rows, dataUpdatedAt, isError } = useQuery({ ...feedQuery, enabled: false }, queryClient);
   const refreshing = useRefresh(refreshAll);

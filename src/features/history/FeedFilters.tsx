@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { INCIDENT_TYPES, type IncidentType } from '@contract/incidents';
 import { TYPE_ICONS } from '@/components/incidents/looks';
 import { Chip } from '@/components/ui/Chip';
 import { ChipBar } from '@/components/ui/ChipBar';
+import { useFormat } from '@/hooks/useFormat';
 
 export interface FeedChoices {
   type?: IncidentType;
@@ -18,7 +18,7 @@ export function FeedFilters({
   choices: FeedChoices;
   onChange: (choices: FeedChoices) => void;
 }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   return (
     <ChipBar>
       <Chip

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/toasts';
 import { Button } from '@/components/ui/Button';
 import type { OwnReport } from '@/domain/outbox/ownReport';
-import { setHidden } from '@/services/sync/outbox/reportActions';
+import { setHidden } from '@/core/outbox/reportActions';
+import { useFormat } from '@/hooks/useFormat';
 
 export function HideReport({ report, onHidden }: { report: OwnReport; onHidden: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const unhide = (): void => setHidden(report.key, false);
   function hide(): void {
     setHidden(report.key, true);

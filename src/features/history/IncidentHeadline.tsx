@@ -52,7 +52,7 @@ export function IncidentHeadline({ view }: { view: IncidentView }): ReactElement
           tone="warning"
           icon="time-outline"
           title={t('history.chase.title')}
-          detail={t('history.chase.detail', { ref: view.ref })}
+          detail={t('history.chase.detail', { ref: view.ref! })}
         >
           <CallButton
             kind="primary"

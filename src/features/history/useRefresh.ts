@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { showToast } from '@/components/toasts';
-import { i18n } from '@/i18n';
+import { currentFormat } from '@/stores/settings';
 
 export interface Refresh {
   /** Only for one that the user asked for. */
@@ -19,7 +19,7 @@ export function useRefresh(run: () => Promise<boolean>): Refresh {
         hasToldOfFailure.current = false;
       } else if (shouldTell()) {
         hasToldOfFailure.current = true;
-        showToast(i18n.t('history.refreshFailed'));
+        showToast(currentFormat().t('history.refreshFailed'));
       }
     },
     [run],

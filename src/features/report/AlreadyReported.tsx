@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Direction } from '@contract/fields';
 import { IncidentLinkRow } from '@/components/incidents/IncidentLinkRow';
 import { Banner } from '@/components/ui/Banner';
 import { alreadyReported } from '@/domain/timeline/feed';
 import { useNow } from '@/hooks/useClock';
 import { useFeed } from '@/hooks/useFeed';
+import { useFormat } from '@/hooks/useFormat';
 
 export function AlreadyReported(here: { chainageM: number; direction?: Direction }): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const row = alreadyReported(useFeed(), here, useNow());
   if (!row) return null;
   return (

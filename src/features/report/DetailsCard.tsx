@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MAX_DESCRIPTION_LENGTH } from '@contract/limits';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Inline } from '@/components/ui/layout';
 import { TextField } from '@/components/ui/TextField';
-import { editDraft } from '@/services/sync/drafting/editDraft';
+import { editDraft } from '@/core/drafting/editDraft';
+import { useFormat } from '@/hooks/useFormat';
 import { currentDraft, useDraft } from '@/stores/draft';
 import { useFault } from './useFault';
 
@@ -15,7 +15,7 @@ const startDraft = (): void => void editDraft();
 // Each part reads its own slice of the draft, so that typing redraws only its field.
 
 function DescriptionField(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const description = useDraft((state) => state.draft?.description ?? '');
   return (
     <TextField
@@ -39,7 +39,7 @@ function addPhrase(phrase: string): void {
 }
 
 function Phrases(): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const type = useDraft((state) => state.draft?.type);
   if (!type) return null;
   return (
@@ -61,7 +61,7 @@ function Phrases(): ReactElement | null {
 }
 
 function PhoneField(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   return (
     <TextField
       label={t('report.phone')}
@@ -78,7 +78,7 @@ function PhoneField(): ReactElement {
 }
 
 export function DetailsCard(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   return (
     <Card title={t('report.details')}>
       <Phrases />

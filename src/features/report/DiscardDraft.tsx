@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { QuestionSheet } from '@/components/sheets/QuestionSheet';
 import { Button } from '@/components/ui/Button';
-import { discardDraft } from '@/services/sync/drafting/editDraft';
+import { discardDraft } from '@/core/drafting/editDraft';
+import { useFormat } from '@/hooks/useFormat';
 import { useDraft } from '@/stores/draft';
 
 export function DiscardDraft(): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const canDiscard = useDraft((state) => state.draft !== undefined && !state.isSubmitting);
   const [isAsking, setIsAsking] = useState(false);
   if (!canDiscard) return null;

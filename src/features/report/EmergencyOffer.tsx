@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CallButton } from '@/components/CallButton';
 import { Banner } from '@/components/ui/Banner';
 import { POLICE_NUMBER } from '@/domain/road/contacts';
+import { useFormat } from '@/hooks/useFormat';
 import { useDraft } from '@/stores/draft';
 
 export function EmergencyOffer(): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const isUrgent = useDraft(({ draft }) => draft?.type === 'ACCIDENT' || draft?.type === 'FIRE');
   if (!isUrgent) return null;
   return (

@@ -4,7 +4,7 @@ import { TextField } from '@/components/ui/TextField';
 import { readKmMarker } from '@/domain/report/typedNumbers';
 import type { RoadLine } from '@/domain/road/roadLine';
 import { useFormat } from '@/hooks/useFormat';
-import { editDraft, moveDraftTo } from '@/services/sync/drafting/editDraft';
+import { editDraft, moveDraftTo } from '@/core/drafting/editDraft';
 import { currentDraft } from '@/stores/draft';
 import { useMarkerFault } from './markerFault';
 

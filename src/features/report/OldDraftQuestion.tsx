@@ -5,7 +5,7 @@ import { Columns } from '@/components/ui/layout';
 import { isPlaceOld } from '@/domain/report/draft';
 import { useNow } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
-import { editDraft } from '@/services/sync/drafting/editDraft';
+import { editDraft } from '@/core/drafting/editDraft';
 import { useDraft } from '@/stores/draft';
 import { useDraftPlace } from './useDraftPlace';
 

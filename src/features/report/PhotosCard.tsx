@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MAX_PHOTOS } from '@contract/limits';
 import { CameraCapture } from '@/components/camera/CameraCapture';
 import { PhotoGrid } from '@/components/photos/PhotoGrid';
@@ -9,16 +8,17 @@ import { Card } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/FieldError';
 import { Columns } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
+import { useFormat } from '@/hooks/useFormat';
 import { usePermission } from '@/hooks/usePermission';
 import { readCameraPermission, requestCameraPermission } from '@/services/device/cameraPermission';
 import { pickFromGallery } from '@/services/device/gallery';
-import { addPhotos, makeRoomForPhotos, removePhoto } from '@/services/sync/drafting/draftPhotos';
+import { addPhotos, makeRoomForPhotos, removePhoto } from '@/core/drafting/draftPhotos';
 import { useDraft } from '@/stores/draft';
 
 const NONE: string[] = [];
 
 export function PhotosCard(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const names = useDraft((state) => state.draft?.photos ?? NONE);
   const isAdding = useDraft((state) => state.photosInHand > 0);
   const problems = useDraft((state) => state.photoProblems);

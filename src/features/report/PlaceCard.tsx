@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { placeSentence } from '@/helpers/placeWords';
 import { useFormat } from '@/hooks/useFormat';
 import { useRoad } from '@/hooks/useRoad';
-import { editDraft } from '@/services/sync/drafting/editDraft';
+import { editDraft } from '@/core/drafting/editDraft';
 import { selectPositionStatus, usePosition } from '@/stores/position';
 import { useTheme } from '@/theme';
 import { AlreadyReported } from './AlreadyReported';

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { toMetres } from '@/domain/road/chainage';
 import { useFormat } from '@/hooks/useFormat';
 import { useRoad } from '@/hooks/useRoad';
-import { editDraft, moveDraftTo, placeByGps } from '@/services/sync/drafting/editDraft';
+import { editDraft, moveDraftTo, placeByGps } from '@/core/drafting/editDraft';
 import { selectUsableReading, usePosition } from '@/stores/position';
 import { lineOf } from '@/stores/reference';
 import { makeStyles, radius, size } from '@/theme';

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { Stack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { MAX_UNSENT_REPORTS } from '@/domain/outbox/ownReport';
+import { useFormat } from '@/hooks/useFormat';
 import { useDraft } from '@/stores/draft';
 import { makeStyles, size, space } from '@/theme';
 
 export function SubmitBar({ isPinned, onSubmit }: { isPinned: boolean; onSubmit: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const styles = useStyles();
   const isSubmitting = useDraft((state) => state.isSubmitting);
   const setback = useDraft((state) => state.setback);

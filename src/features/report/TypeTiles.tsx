@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { INCIDENT_TYPES } from '@contract/incidents';
 import { TYPE_ICONS } from '@/components/incidents/looks';
 import { Card } from '@/components/ui/Card';
@@ -8,13 +7,14 @@ import { Icon } from '@/components/ui/Icon';
 import { Inline } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { editDraft } from '@/services/sync/drafting/editDraft';
+import { editDraft } from '@/core/drafting/editDraft';
+import { useFormat } from '@/hooks/useFormat';
 import { useDraft } from '@/stores/draft';
 import { makeStyles, radius, size, space, useTheme } from '@/theme';
 import { useFault } from './useFault';
 
 export function TypeTiles(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const styles = useStyles();
   const { isLargeText } = useTheme();
   const chosen = useDraft((state) => state.draft?.type);

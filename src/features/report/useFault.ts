@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { blankDraft, faultsIn, type DraftField } from '@/domain/report/draft';
+import { useFormat } from '@/hooks/useFormat';
 import { useDraft, type DraftState } from '@/stores/draft';
 
 /** Nothing is called a fault until Submit has been tried, except a description that has run over. */
@@ -9,6 +9,6 @@ export function selectFaults({ draft, setback }: DraftState): DraftField[] {
 }
 
 export function useFault(field: DraftField): string | undefined {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   return useDraft((state) => selectFaults(state).includes(field)) ? t(`report.fault.${field}`) : undefined;
 }

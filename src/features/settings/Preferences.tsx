@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Picker } from '@/components/pickers/Picker';
 import { VehicleClassPicker } from '@/components/pickers/VehicleClassPicker';
 import { showToast } from '@/components/toasts';
 import { Card } from '@/components/ui/Card';
 import { Divider, Row } from '@/components/ui/Row';
-import { UNITS } from '@/helpers/format';
+import { formatFor, UNITS } from '@/helpers/format';
+import { useFormat } from '@/hooks/useFormat';
 import { usePermission } from '@/hooks/usePermission';
 import { LANGUAGES } from '@/i18n';
 import { readNotificationPermission, requestNotificationPermission } from '@/services/device/notifications';
@@ -14,7 +14,7 @@ import { changeSettings, selectLanguage, useSettings, type Settings } from '@/st
 import { changeTrips, useTrips } from '@/stores/trips';
 
 function NotificationsRow(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const [permission = 'unasked', ask] = usePermission(
     readNotificationPermission,
     requestNotificationPermission,
@@ -36,7 +36,7 @@ function NotificationsRow(): ReactElement {
 }
 
 export function Preferences(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const settings = useSettings();
 
   async function change(part: Partial<Settings>): Promise<void> {
@@ -68,7 +68,10 @@ export function Preferences(): ReactElement {
       <Picker
         icon="language-outline"
         label={t('settings.language')}
-        options={LANGUAGES.map((id) => ({ id, label: t('settings.languageName', { lng: id }) }))}
+        options={LANGUAGES.map((id) => ({
+          id,
+          label: formatFor(id, settings.units).t('settings.languageName'),
+        }))}
         value={selectLanguage(settings)}
         onChange={(language) => change({ language })}
         testID="settings-language"

@@ -1,18 +1,18 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { QuestionSheet } from '@/components/sheets/QuestionSheet';
 import { showToast } from '@/components/toasts';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { isUnsent, needsSending } from '@/domain/outbox/ownReport';
-import { eraseLocalData } from '@/services/sync/eraseLocalData';
+import { eraseLocalData } from '@/core/erase/eraseLocalData';
+import { useFormat } from '@/hooks/useFormat';
 import { useMyReports } from '@/stores/myReports';
 
 const FACTS = ['noAccount', 'report', 'public', 'map'] as const;
 
 export function PrivacyCard(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const unsent = useMyReports(
     ({ byKey, unopenedKeys }) =>
       unopenedKeys.length +

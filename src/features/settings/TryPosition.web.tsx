@@ -5,8 +5,8 @@ import { Button } from '@/components/ui/Button';
 import { Segments } from '@/components/ui/Segments';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
-import { changePositionSource } from '@/services/sync/position/gpsDemand';
-import { pretendDrive, type Drive } from '@/services/sync/position/pretendDrive';
+import { changePositionSource } from '@/core/position/gpsDemand';
+import { pretendDrive, type Drive } from '@/core/position/pretendDrive';
 
 const STARTS = { early: 0.04, middle: 0.5, late: 0.85 };
 const SPEEDS_KMH = ['0', '80', '130'] as const;

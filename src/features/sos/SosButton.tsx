@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { closeAllSheets } from '@/components/sheets/SheetHost';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useFormat } from '@/hooks/useFormat';
 import { openSos } from '@/stores/sos';
 import { makeStyles, radius, size, space } from '@/theme';
 
@@ -13,7 +13,7 @@ function open(): void {
 }
 
 export function SosButton(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   return (
     <Touchable aria-label={t('sos.open')} onPress={open} style={useStyles().button} testID="sos-open">
       <Icon name="call" color="sosText" size="small" />

@@ -7,7 +7,7 @@ import { lastKnownWords, placeSentence } from '@/helpers/placeWords';
 import { useNow } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useRoad } from '@/hooks/useRoad';
-import { holdGps } from '@/services/sync/position/gpsDemand';
+import { holdGps } from '@/core/position/gpsDemand';
 import { selectPositionStatus, usePosition } from '@/stores/position';
 import { makeStyles, radius, space } from '@/theme';
 

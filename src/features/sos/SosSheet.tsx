@@ -1,10 +1,10 @@
 import { useState, type ComponentType, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CONTACT_ROLES } from '@contract/reference';
 import { CallButton } from '@/components/CallButton';
 import { Sheet } from '@/components/sheets/Sheet';
 import type { SheetProps } from '@/components/sheets/sheetParts';
 import { numberFor } from '@/domain/road/contacts';
+import { useFormat } from '@/hooks/useFormat';
 import { useRoad } from '@/hooks/useRoad';
 import { closeSos } from '@/stores/sos';
 import { SosPlace } from './SosPlace';
@@ -15,7 +15,7 @@ interface Props {
 }
 
 export function SosSheet({ SlidingSheet }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const { contacts } = useRoad();
   // Kept for this opening, so that the buttons do not move under a finger when it arrives.
   const [Frame] = useState(() => SlidingSheet ?? Sheet);

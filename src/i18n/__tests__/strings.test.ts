@@ -1,4 +1,4 @@
-import { i18n } from '..';
+import { LANGUAGES, translatorFor } from '..';
 import { en } from '../en';
 import { hi } from '../hi';
 
@@ -31,5 +31,17 @@ test('drivers are never shown the road’s own jargon', () => {
 
 test('a name that looks like markup is shown as it is', () => {
   const place = '<b>$t(sos.title) {{x}} $& A/B</b>';
-  expect(i18n.t('road.towards', { place })).toBe(`towards ${place}`);
+  expect(translatorFor('en')('road.towards', { place })).toBe(`towards ${place}`);
+});
+
+test.each(LANGUAGES)('every string in %s is worded with its values, whatever they are called', (language) => {
+  const t = translatorFor(language);
+  for (const [key, text] of flatten({ en, hi }[language])) {
+    const names = [...text.matchAll(/{{(\w+)}}/g)].map(([, name]) => name);
+    const values = Object.fromEntries(names.map((name) => [name, `<${name}>`]));
+    if (/_(one|other)$/.test(key)) values.count = key.endsWith('_one') ? 1 : 2;
+    expect(t(key.replace(/_(one|other)$/, ''), values)).toBe(
+      text.replace(/{{(\w+)}}/g, (_, name) => values[name]),
+    );
+  }
 });

@@ -35,4 +35,4 @@ export const alerts = {
     wholeRoad: 'Whole road',
     until: 'until {{when}}',
   },
-};
+} as const;

@@ -25,4 +25,4 @@ export const amenities = {
   none: 'None listed on this road',
   noneDetail: 'Try another kind.',
   from: 'No GPS. Distances from',
-};
+} as const;

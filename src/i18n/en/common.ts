@@ -44,4 +44,4 @@ export const common = {
     km: '{{value}} km/h',
     miles: '{{value}} mph',
   },
-};
+} as const;

@@ -71,4 +71,4 @@ export const history = {
   unopened_other: "{{count}} saved reports couldn't be opened",
   readFailed: "Saved reports couldn't be read",
   unopenedDetail: 'Nothing was erased. If one was still waiting to go, report it again.',
-};
+} as const;

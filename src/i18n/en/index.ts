@@ -11,5 +11,7 @@ import { tolls } from './tolls';
 
 export const en = { alerts, amenities, common, history, plan, report, road, settings, sos, tolls };
 
+type AnyWords<Node> = { [Name in keyof Node]: Node[Name] extends string ? string : AnyWords<Node[Name]> };
+
 /** The shape that every language must fill. */
-export type Strings = typeof en;
+export type Strings = AnyWords<typeof en>;

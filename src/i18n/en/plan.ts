@@ -28,4 +28,4 @@ export const plan = {
     noPlazaLeft: 'No more toll plazas',
     ahead: 'In {{distance}}',
   },
-};
+} as const;

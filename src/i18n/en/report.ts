@@ -163,4 +163,4 @@ export const report = {
       confirm: 'Replace it',
     },
   },
-};
+} as const;

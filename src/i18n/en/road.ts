@@ -50,4 +50,4 @@ export const road = {
   switchOnLocation: 'Switch location on',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
-};
+} as const;

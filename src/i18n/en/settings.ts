@@ -47,4 +47,4 @@ export const settings = {
     start: 'Start driving',
     stop: 'Use my real location',
   },
-};
+} as const;

@@ -13,4 +13,4 @@ export const sos = {
   lookForStone: 'Tell them the number on the nearest km stone.',
   coordinates: 'Your coordinates: {{lat}}, {{lng}}',
   lastKnown: 'Last known, {{age}}: {{place}}',
-};
+} as const;

@@ -53,4 +53,4 @@ export const tolls = {
     annualTerms:
       '{{roundTrips}} round trips within a year, at {{crossings}} crossings each. About {{perTrip}} a round trip.',
   },
-};
+} as const;

@@ -1,5 +1,5 @@
 import { NoticesReplySchema, type Notice } from '@contract/notices';
-import { isNotFound } from '@/lib/RequestFailure';
+import { isNotFound } from '@/services/api/RequestFailure';
 import { request } from './request';
 
 /** Null when the backend does not offer notices, which is not the same as having none. */

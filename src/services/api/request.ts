@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { ErrorReplySchema } from '@contract/fields';
 import { READ_TIMEOUT_MS } from '@contract/limits';
 import { SECOND_MS } from '@/domain/time';
-import { RequestFailure } from '@/lib/RequestFailure';
+import { RequestFailure } from '@/services/api/RequestFailure';
 import { backendUrl } from './backendUrl';
 
 export interface RequestOptions {

@@ -1,4 +1,4 @@
-import { phonePermission } from './phonePermission';
+import { phonePermission } from './permission';
 
 const camera = async () => (await import('expo-camera')).Camera;
 

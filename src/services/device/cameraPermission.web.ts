@@ -1,4 +1,4 @@
-import type { Permission } from '@/lib/permission';
+import type { Permission } from '@/services/device/permission';
 
 // A file input opens the camera without a permission.
 export const readCameraPermission = async (): Promise<Permission> => 'granted';

@@ -1,5 +1,5 @@
 import { Linking } from 'react-native';
-import { succeeds } from '@/lib/succeeds';
+import { succeeds } from '@/lib/async';
 
 /** Never gated on canOpenURL, which says no for tel: on Android 11 and later. */
 export function dial(number: string): Promise<boolean> {

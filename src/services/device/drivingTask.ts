@@ -2,10 +2,9 @@ import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { AppState } from 'react-native';
 import type { Fix } from '@/domain/road/fix';
-import { i18n } from '@/i18n';
-import type { Permission } from '@/lib/permission';
+import type { Permission } from '@/services/device/permission';
 import { fixFrom, isGpsSwitchedOn } from './gps';
-import { phonePermission } from './phonePermission';
+import { phonePermission } from './permission';
 import { openPhoneSettings } from './phoneSettings';
 
 const TASK = 'speed-alerts';
@@ -36,7 +35,7 @@ export async function requestAlwaysPermission(): Promise<Permission | undefined>
 }
 
 /** Android allows this only while the app is in front. */
-export async function startDrivingTask(): Promise<void> {
+export async function startDrivingTask(notice: { title: string; body: string }): Promise<void> {
   if (!(await isGpsSwitchedOn())) throw new Error('Location services are off');
   await Location.startLocationUpdatesAsync(TASK, {
     accuracy: Location.Accuracy.BestForNavigation,
@@ -45,8 +44,8 @@ export async function startDrivingTask(): Promise<void> {
     pausesUpdatesAutomatically: false,
     showsBackgroundLocationIndicator: true,
     foregroundService: {
-      notificationTitle: i18n.t('alerts.service.title'),
-      notificationBody: i18n.t('alerts.service.body'),
+      notificationTitle: notice.title,
+      notificationBody: notice.body,
       killServiceOnDestroy: true,
     },
   });

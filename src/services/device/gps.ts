@@ -1,7 +1,7 @@
 import * as Location from 'expo-location';
 import type { Fix } from '@/domain/road/fix';
-import type { Stop } from '@/lib/stops';
-import { phonePermission } from './phonePermission';
+import type { Stop } from '@/lib/async';
+import { phonePermission } from './permission';
 
 export function fixFrom({ coords, timestamp }: Location.LocationObject): Fix {
   return {

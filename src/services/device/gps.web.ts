@@ -1,6 +1,6 @@
 import type { Fix } from '@/domain/road/fix';
-import type { Permission } from '@/lib/permission';
-import type { Stop } from '@/lib/stops';
+import type { Permission } from '@/services/device/permission';
+import type { Stop } from '@/lib/async';
 
 // expo-location's web watch mixes up its ids and drops errors, so this uses the browser's own.
 const FRESH = { enableHighAccuracy: true, maximumAge: 0 };

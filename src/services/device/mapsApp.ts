@@ -1,6 +1,6 @@
 import { Linking } from 'react-native';
 import type { LatLng } from '@contract/fields';
-import { succeeds } from '@/lib/succeeds';
+import { succeeds } from '@/lib/async';
 import { routeUrl } from './routeUrl';
 
 export const openRoute = (destination: LatLng): Promise<boolean> =>

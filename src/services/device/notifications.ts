@@ -1,9 +1,9 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { i18n } from '@/i18n';
+import { translatorFor, i18n, type Language } from '@/i18n';
 import type { LocalNotificationOptions } from '@/lib/PushChannel';
-import type { Stop } from '@/lib/stops';
-import { phonePermission } from './phonePermission';
+import type { Stop } from '@/lib/async';
+import { phonePermission } from './permission';
 
 const SPEED_SOUND = 'speed_alert.wav';
 /** Android's interruption filters while Do Not Disturb is on. */
@@ -20,13 +20,14 @@ Notifications.setNotificationHandler({
 /** Android 13 asks for permission only once a channel exists. Repeating this renames them after a change of language. */
 async function ensureChannels(): Promise<void> {
   if (Platform.OS !== 'android') return;
+  const t = translatorFor(i18n.language as Language);
   await Notifications.setNotificationChannelAsync('report', {
-    name: i18n.t('history.channel'),
+    name: t('history.channel'),
     importance: Notifications.AndroidImportance.HIGH,
   });
   // DEFAULT sounds without dropping a banner over the driver's map.
   await Notifications.setNotificationChannelAsync('speed', {
-    name: i18n.t('alerts.switch'),
+    name: t('alerts.switch'),
     importance: Notifications.AndroidImportance.DEFAULT,
     sound: SPEED_SOUND,
   });

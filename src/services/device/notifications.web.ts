@@ -1,6 +1,6 @@
-import { permissionFrom, type Permission } from '@/lib/permission';
+import { permissionFrom, type Permission } from '@/services/device/permission';
 import type { LocalNotificationOptions } from '@/lib/PushChannel';
-import type { Stop } from '@/lib/stops';
+import type { Stop } from '@/lib/async';
 
 const shown = new Set<Notification>();
 let onTap: ((reportKey: string) => void) | undefined;

@@ -1,6 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
 import { Share } from 'react-native';
-import { succeeds } from '@/lib/succeeds';
+import { succeeds } from '@/lib/async';
 
 export const copyText = (text: string): Promise<boolean> => setStringAsync(text).catch(() => false);
 

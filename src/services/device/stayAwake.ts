@@ -1,6 +1,5 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import type { Stop } from '@/lib/stops';
-import { succeeds } from '@/lib/succeeds';
+import { succeeds, type Stop } from '@/lib/async';
 
 let holds = 0;
 

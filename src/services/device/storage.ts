@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as v from 'valibot';
-import { succeeds } from '@/lib/succeeds';
+import { succeeds } from '@/lib/async';
 
 /** `newer` was written by a later release; `unreadable` means that the read itself failed. */
 export type StoredRead<T> =
