@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as v from 'valibot';
 import { succeeds } from '@/lib/async';
+import { logError } from '@/lib/logger';
 
 /** `newer` was written by a later release; `unreadable` means that the read itself failed. */
 export type StoredRead<T> =
@@ -17,19 +18,24 @@ const EnvelopeSchema = v.object({ version: v.number(), data: v.unknown() });
 // A failed read is not "empty", and a later release's data is not ours to replace.
 const keysToLeaveAlone = new Set<string>();
 
-/** A versioned format, stored as `{version, data}` and parsed before it is trusted. */
+/**
+ * A versioned format, stored as `{version, data}` and parsed before it is trusted. `upgrade` turns an
+ * earlier version's data into this one's, which is then parsed like any other.
+ */
 export function storedFormat<S extends v.GenericSchema>(
   version: number,
   schema: S,
+  upgrade: (data: unknown, fromVersion: number) => unknown = (data) => data,
 ): StoredFormat<v.InferOutput<S>> {
   function decode(text: string | null): StoredRead<v.InferOutput<S>> {
     if (text === null) return { state: 'missing' };
     try {
       const envelope = v.parse(EnvelopeSchema, JSON.parse(text));
-      return envelope.version > version
-        ? { state: 'newer' }
-        : { state: 'found', value: v.parse(schema, envelope.data) };
-    } catch {
+      if (envelope.version > version) return { state: 'newer' };
+      const data = envelope.version < version ? upgrade(envelope.data, envelope.version) : envelope.data;
+      return { state: 'found', value: v.parse(schema, data) };
+    } catch (error) {
+      logError(error);
       return { state: 'corrupt' };
     }
   }
