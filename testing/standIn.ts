@@ -5,8 +5,8 @@ import { request } from 'node:http';
 import { join } from 'node:path';
 import type { NewIncident, Receipt, ServerStatus } from '../contract/incidents';
 import type { Notice } from '../contract/notices';
-import type { FaultSetting } from '../cli/standIn/faults';
-import type { OperatorIncident } from '../cli/standIn/IncidentStore';
+import type { FaultSetting } from '../cli/standIn/switches/faults';
+import type { OperatorIncident } from '../cli/standIn/store/IncidentStore';
 
 export interface StandInOptions {
   /** A road file's path, or an object that is served unchecked. By default, the road that ships. */

@@ -3,9 +3,9 @@ import { existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { DEFAULT_ROAD_PATH, readRoadFile } from '../cli/road/roadFile';
-import { openDatabase } from '../cli/standIn/database';
-import { noFaults } from '../cli/standIn/faults';
-import { IncidentStore } from '../cli/standIn/IncidentStore';
+import { openDatabase } from '../cli/standIn/store/database';
+import { noFaults } from '../cli/standIn/switches/faults';
+import { IncidentStore } from '../cli/standIn/store/IncidentStore';
 import { startServer } from '../cli/standIn/startServer';
 import type { StandInOptions } from './standIn';
 

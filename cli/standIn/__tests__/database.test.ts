@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { startStandIn } from '../../../testing/standIn';
-import { DATABASE_FILE, DATABASE_VERSION } from '../database';
+import { DATABASE_FILE, DATABASE_VERSION } from '../store/database';
 import { getBytes, jpeg, postReport } from './asPhone';
 
 const FIXTURES = join(__dirname, '../../../testing/fixtures/stand-in');

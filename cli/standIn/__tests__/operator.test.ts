@@ -1,6 +1,6 @@
 import { SERVER_STATUSES } from '../../../contract/incidents';
 import { startStandIn } from '../../../testing/standIn';
-import { getBytes, getJson, jpeg } from '../../standIn/__tests__/asPhone';
+import { getBytes, getJson, jpeg } from './asPhone';
 
 let standIn;
 beforeAll(async () => (standIn = await startStandIn()));
