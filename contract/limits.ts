@@ -10,3 +10,7 @@ export const MAX_MESSAGES = 20;
 export const READ_TIMEOUT_MS = 8_000;
 export const LONGEST_READ_MS = 120_000;
 export const FEED_DAYS = 7;
+/** Every phone rounds `since` down to a multiple of this, so that all ask for the same address. */
+export const SINCE_STEP_MS = 300_000;
+/** The longest that a CDN may keep the recent incidents, for a driver to be warned within 25 s. */
+export const MAX_SHARED_CACHE_SECONDS = 5;

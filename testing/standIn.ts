@@ -5,13 +5,12 @@ import { request } from 'node:http';
 import { join } from 'node:path';
 import type { NewIncident, Receipt, ServerStatus } from '../contract/incidents';
 import type { Notice } from '../contract/notices';
-import type { FaultSetting } from '../cli/standIn/switches/faults';
+import type { FaultSetting, Traits } from '../cli/standIn/switches/faults';
 import type { OperatorIncident } from '../cli/standIn/store/IncidentStore';
 
-export interface StandInOptions {
+export interface StandInOptions extends Partial<Traits> {
   /** A road file's path, or an object that is served unchecked. By default, the road that ships. */
   road?: object | string;
-  bare?: boolean;
   notices?: Notice[];
   /** By default dist/web. It is served if it exists, and never built. */
   webRoot?: string;
@@ -107,14 +106,15 @@ export async function startStandIn(options: StandInOptions = {}) {
     url,
     apiUrl,
     operatorUrl: `${url}/operator?token=${operatorToken}`,
-    /** Replaces the switches. `bare` stays as it was unless given. */
+    /** Replaces the switches. `bare`, `loose` and `undated` stay as they were unless given. */
     setFaults: (faults: FaultSetting) => operate('PUT', '/faults', faults),
     /** Served unchecked, so it may be faulty on purpose. */
     setRoad: (road: object) => operate('PUT', '/road', road),
     setNotices: (notices: Notice[]) => operate('PUT', '/notices', notices),
-    setStatus: (id: string, status: ServerStatus, note?: string, noteHi?: string) =>
+    /** The id may be the number that a loose reply gave. */
+    setStatus: (id: string | number, status: ServerStatus, note?: string, noteHi?: string) =>
       operate<OperatorIncident>('POST', `/incidents/${id}/status`, { status, note, noteHi }),
-    /** The operator's view, newest first. */
+    /** The operator's view, newest first. No switch changes how it is spelt. */
     incidents: () => operate<OperatorIncident[]>('GET', '/incidents'),
     /** Reports as some other phone would, so the faults apply. */
     addIncident: (fields: ReportFields = {}) => postReport(apiUrl, fields),

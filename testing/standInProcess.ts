@@ -20,7 +20,7 @@ async function serve(options: StandInOptions & { operatorToken: string }): Promi
   const state = {
     road: typeof road === 'string' ? readRoadFile(road) : road,
     notices: options.notices ?? [],
-    faults: noFaults(options.bare ?? false),
+    faults: noFaults(options),
     incidents: new IncidentStore(openDatabase(options.dataDir ?? temporaryFolder())),
   };
   return startServer(state, {

@@ -24,7 +24,7 @@ export function freshPhoneEachTest() {
     for (const level of ['debug', 'warn', 'error']) {
       jest.spyOn(console, level).mockImplementation((...words) => noise.push(words.join(' ')));
     }
-    await standIn.setFaults({ bare: false });
+    await standIn.setFaults({ bare: false, loose: false });
     await standIn.setRoad(shippedRoad());
   });
 

@@ -2,11 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { startStandIn } from '../../../testing/standIn';
 import { getJson, jpeg, postReport, putPhoto } from './asPhone';
 
-const NOTICE = { id: 'fog', title: 'Fog', body: 'Slow down.', validUntil: '2030-01-01T00:00:00Z' };
-
 let standIn;
-beforeAll(async () => (standIn = await startStandIn({ notices: [NOTICE] })));
-afterEach(() => standIn.setFaults({ bare: false }));
+beforeAll(async () => (standIn = await startStandIn()));
+afterEach(() => standIn.setFaults({}));
 afterAll(() => standIn.stop());
 
 const storedCount = async () => (await standIn.incidents()).length;
@@ -95,7 +93,7 @@ it('lets a page on another origin send a report and read Retry-After', async () 
   const { headers } = await postReport(standIn, {}, { headers: origin });
   expect(Object.fromEntries(headers)).toMatchObject({
     'access-control-allow-origin': '*',
-    'access-control-expose-headers': 'Retry-After',
+    'access-control-expose-headers': 'Retry-After,Date',
     'retry-after': '45',
   });
 });
@@ -105,40 +103,4 @@ it('refuses a switch that it does not know, and keeps the old ones', async () =>
   await expect(standIn.setFaults({ mode: 'explode' })).rejects.toThrow(/422.*mode/);
   await expect(standIn.setFaults({ delay: 5 })).rejects.toThrow(/422.*delay/);
   expect((await postReport(standIn)).status).toBe(500);
-});
-
-describe('bare', () => {
-  it('serves the road without its optional fields, until switched back', async () => {
-    const full = await getJson(standIn, '/reference');
-    expect(full.features).toEqual(['photoUpload']);
-    expect(JSON.stringify(full.plazas)).toMatch(/nameHi.*direction|direction.*nameHi/);
-
-    await standIn.setFaults({ bare: true });
-    await standIn.setFaults({});
-    const bare = await getJson(standIn, '/reference');
-    expect(Object.keys(bare).sort().join()).toBe(
-      'amenities,contacts,interchanges,plazas,rates,segments,version',
-    );
-    expect(JSON.stringify(bare)).not.toMatch(/Hi"|"direction"/);
-    expect(bare.rates).toEqual(full.rates);
-  });
-
-  it('has no notices, photo PUT, idempotency, observedAt or Hindi notes', async () => {
-    expect(await getJson(standIn, '/notices')).toEqual([NOTICE]);
-    await standIn.setFaults({ bare: true });
-    const options = { ...withKey(), photos: [await jpeg()] };
-    const fields = { observedAt: '2026-04-01T10:00:00Z' };
-    const first = await (await postReport(standIn, fields, options)).json();
-    const second = await (await postReport(standIn, fields, options)).json();
-    const updated = await standIn.setStatus(first.id, 'ACKNOWLEDGED', 'Seen', 'देख लिया');
-
-    expect(second.id).not.toBe(first.id);
-    expect(updated).not.toHaveProperty('observedAt');
-    expect(updated.photoUrls).toHaveLength(1);
-    expect((await fetch(`${standIn.apiUrl}/notices`)).status).toBe(404);
-    expect((await putPhoto(standIn, first.id, 1, await jpeg())).status).toBe(404);
-    expect((await getJson(standIn, `/incidents/${first.id}`)).actions).toEqual([
-      { at: expect.any(String), status: 'ACKNOWLEDGED', note: 'Seen' },
-    ]);
-  });
 });

@@ -109,7 +109,7 @@ describe('the page', () => {
     expect(cardOf(await response.text(), receipt)).not.toContain('<form');
   });
 
-  it('H8: shows typed text as text', async () => {
+  it('shows typed text as text', async () => {
     const typed = '<b>{{x}}</b> $t(y) =1+1 "&';
     const receipt = await standIn.addIncident({ description: typed });
     await standIn.setStatus(receipt.id, 'ACKNOWLEDGED', typed);

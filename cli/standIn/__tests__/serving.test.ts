@@ -26,6 +26,12 @@ it.each(['/api/reference', '/api/incidents'])('compresses %s, and lets no phone 
   expect(await headersOf(path)).toMatchObject({ 'content-encoding': 'gzip', 'cache-control': 'no-store' });
 });
 
+it('lets a CDN share the feed that every phone asks for, but not one phone’s look for its report', async () => {
+  const cdnAge = async (since) => (await headersOf(`/api/incidents?since=${since}`))['cdn-cache-control'];
+  expect(await cdnAge('2026-04-01T10:05:00Z')).toBe('max-age=5');
+  expect(await cdnAge('2026-04-01T10:05:17Z')).toBeUndefined();
+});
+
 it('sends a hashed script as the build compressed it, and lets it be kept for good', async () => {
   expect(await (await fetch(`${standIn.url}/${SCRIPT}`)).text()).toBe('console.log(1);'.repeat(500));
   expect(await headersOf(`/${SCRIPT}`)).toMatchObject({
