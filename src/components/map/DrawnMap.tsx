@@ -8,6 +8,7 @@ import { iconSize, makeStyles, radius, size, space, useTheme } from '@/theme';
 import { IconButton } from '../ui/Button';
 import { Icon, IconSquare } from '../ui/Icon';
 import { Stack } from '../ui/layout';
+import { admitTap } from '../ui/tapGuard';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import type { RoadMapProps } from './mapProps';
@@ -93,9 +94,10 @@ export function DrawnMap({ label, centre, spanM, pin, onMovePin, markers = [] }:
           testID="map-surface"
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={({ nativeEvent }) =>
-            onMovePin(view.pointAt({ x: nativeEvent.locationX, y: nativeEvent.locationY }))
-          }
+          onResponderRelease={(event) => {
+            const { locationX: x, locationY: y } = event.nativeEvent;
+            if (admitTap(event)) onMovePin(view.pointAt({ x, y }));
+          }}
         />
       )}
       {spacedOut(placed, size.iconSquare).map((each) => (
@@ -119,6 +121,7 @@ export function DrawnMap({ label, centre, spanM, pin, onMovePin, markers = [] }:
       <Stack gap="xs" style={styles.zoom}>
         <IconButton
           icon="add"
+          tapRule="repeats"
           label={t('road.zoomIn')}
           disabled={shownSpanM <= NARROWEST_SPAN_M}
           onPress={() => setZoom(zoom / 2)}
@@ -126,6 +129,7 @@ export function DrawnMap({ label, centre, spanM, pin, onMovePin, markers = [] }:
         />
         <IconButton
           icon="remove"
+          tapRule="repeats"
           label={t('road.zoomOut')}
           disabled={shownSpanM >= WIDEST_SPAN_M}
           onPress={() => setZoom(zoom * 2)}

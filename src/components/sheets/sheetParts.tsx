@@ -5,6 +5,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { makeStyles, radius, space } from '@/theme';
 import { IconButton } from '../ui/Button';
 import { Inline } from '../ui/layout';
+import { admitTap } from '../ui/tapGuard';
 import { Text } from '../ui/Text';
 import { useAnnouncement } from '../ui/useAnnouncement';
 
@@ -16,7 +17,14 @@ export interface SheetProps {
 
 /** Screen readers and keyboards use the Close button instead. */
 export function Scrim({ onClose }: Pick<SheetProps, 'onClose'>): ReactElement {
-  return <Pressable style={useSheetStyles().scrim} onPress={onClose} accessible={false} tabIndex={-1} />;
+  return (
+    <Pressable
+      style={useSheetStyles().scrim}
+      onPress={(event) => admitTap(event) && onClose()}
+      accessible={false}
+      tabIndex={-1}
+    />
+  );
 }
 
 export function SheetTitle({ title, onClose }: Omit<SheetProps, 'children'>): ReactElement {

@@ -36,6 +36,7 @@ export function Stepper({ label, lessLabel, moreLabel, value, max, onChange, tes
       <Inline gap="xs">
         <IconButton
           icon="remove"
+          tapRule="repeats"
           label={lessLabel}
           disabled={value <= 1}
           onPress={() => set(`${value - 1}`)}
@@ -54,6 +55,7 @@ export function Stepper({ label, lessLabel, moreLabel, value, max, onChange, tes
         />
         <IconButton
           icon="add"
+          tapRule="repeats"
           label={moreLabel}
           disabled={value >= max}
           onPress={() => set(`${value + 1}`)}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Switch } from 'react-native';
 import { space, useTheme } from '@/theme';
+import { useNativeTaps } from './useNativeTaps';
 
 interface Props {
   label: string;
@@ -14,11 +15,13 @@ const tall = { height: space.xxl };
 
 export function Toggle({ label, isOn, onChange, testID }: Props): ReactElement {
   const { colors } = useTheme();
+  const { fingerProps, isSecondTap } = useNativeTaps();
   return (
     <Switch
       aria-label={label}
       value={isOn}
-      onValueChange={onChange}
+      {...fingerProps}
+      onValueChange={(value) => void (isSecondTap() || onChange(value))}
       trackColor={{ false: colors.outline, true: colors.accent }}
       thumbColor={colors.heroText}
       {...{ activeThumbColor: colors.heroText }}

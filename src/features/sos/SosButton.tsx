@@ -15,7 +15,13 @@ function open(): void {
 export function SosButton(): ReactElement {
   const { t } = useFormat();
   return (
-    <Touchable aria-label={t('sos.open')} onPress={open} style={useStyles().button} testID="sos-open">
+    <Touchable
+      aria-label={t('sos.open')}
+      onPress={open}
+      tapRule="urgent"
+      style={useStyles().button}
+      testID="sos-open"
+    >
       <Icon name="call" color="sosText" size="small" />
       <Text color="sosText" isMedium maxScale={1.25}>
         {t('sos.button')}
