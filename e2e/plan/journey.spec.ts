@@ -36,9 +36,7 @@ test('check 2: equal points give a message and no result', async ({ app }) => {
   await expect(app.id('strip-stop')).toHaveCount(0);
 });
 
-test('T1, T4: swapping passes the other one-way plaza, and a stretch with no plaza is free', async ({
-  app,
-}) => {
+test('swapping passes the other one-way plaza, and a stretch with no plaza is free', async ({ app }) => {
   const plazas = app.id('strip-stop').filter({ hasText: 'Toll plaza' });
   await app.open();
   await app.plan();
@@ -52,7 +50,7 @@ test('T1, T4: swapping passes the other one-way plaza, and a stretch with no pla
   await expect(app.id('plan-toll')).toHaveText('₹0');
 });
 
-test('T7: the day turns at midnight in India, whatever the phone’s zone', async ({ app, page }) => {
+test('the day turns at midnight in India, whatever the phone’s zone', async ({ app, page }) => {
   await page.clock.setFixedTime('2026-03-31T18:29:00Z');
   await app.open();
   await app.plan('mandya-west', LAST);
@@ -118,7 +116,8 @@ test('up to five trips are saved, each one tap away, and a trip is shared as tex
   await expect(app.text('Copied')).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
     'Bengaluru (NICE Road, Kengeri) to Mysuru (Outer Ring Road)\n116.6 km · 89 min\n' +
-      'Toll (Car/Jeep/Van): ₹355\n- Kaniminike: ₹180\n- Gananguru: ₹175',
+      'Toll, one way (Car/Jeep/Van): ₹355\n- Kaniminike: ₹180\n- Gananguru: ₹175\n' +
+      'Demo data. Do not rely on it on the road.',
   );
 
   for (const exit of [LAST, 'maddur', 'ramanagara', 'channapatna', 'mandya-east', 'mandya-west']) {
@@ -138,7 +137,7 @@ test('up to five trips are saved, each one tap away, and a trip is shared as tex
 test.describe('a backend with none of the optional fields', () => {
   test.use({ backend: { bare: true } });
 
-  test('T3: gives the spec’s plain sum', async ({ app }) => {
+  test('gives the spec’s plain sum', async ({ app }) => {
     await app.open();
     await app.plan();
     await expectFigures(app, ['116.6 km', '89 min', '₹535']);

@@ -11,7 +11,7 @@ const BAD_REPLIES = {
   'over 5 MB': { json: { ...shippedRoad(), padding: 'x'.repeat(5_000_000) } },
 };
 
-test('T9: a bad reply leaves the cache and its age as they were', async ({ app, page }) => {
+test('a bad reply leaves the cache and its age as they were', async ({ app, page }) => {
   await app.open();
   await app.plan();
   const before = await stored(page);
@@ -32,7 +32,7 @@ test('T9: a bad reply leaves the cache and its age as they were', async ({ app, 
   await expect(app.text('Rates may be outdated')).toHaveCount(0);
 });
 
-test('T9: with no cache, a reply that takes over 8 s gives the retry state on all three screens', async ({
+test('with no cache, a reply that takes over 8 s gives the retry state on all three screens', async ({
   app,
   page,
   standIn,
@@ -52,7 +52,7 @@ test('T9: with no cache, a reply that takes over 8 s gives the retry state on al
   await expect(app.id('toll-entry')).toBeVisible();
 });
 
-test('T10: asks at most every 6 h, and a removed interchange clears the choice with a message', async ({
+test('asks at most every 6 h, and a removed interchange clears the choice with a message', async ({
   app,
   page,
   standIn,

@@ -24,7 +24,9 @@ export function TollInfoScreen(): ReactElement {
   const route = useRouteChoice(trip);
   const date = useToday();
 
-  const lacksRateTable = !reference || (reference.rates.length === 0 && reference.plazas.length > 0);
+  const lacksRateTable =
+    !reference ||
+    (reference.rates.length === 0 && !reference.pairRates?.length && reference.plazas.length > 0);
   if (lacksRateTable) {
     return (
       <Page>
@@ -33,11 +35,7 @@ export function TollInfoScreen(): ReactElement {
     );
   }
 
-  const question = route.state === 'ready' && {
-    journey: route.journey,
-    vehicleClass: trip.vehicleClass,
-    date,
-  };
+  const question = route.state === 'ready' && { ...route, vehicleClass: trip.vehicleClass, date };
   return (
     <Page>
       <TripWarnings trip={trip} />

@@ -1,11 +1,24 @@
 import type { ReactElement } from 'react';
-import type { TollQuote } from '@/domain/tolls/quote';
+import type { TollLine, TollQuote } from '@/domain/tolls/quote';
+import { lineName } from '@/helpers/tollWords';
 import { useFormat } from '@/hooks/useFormat';
 import { Banner } from '../ui/Banner';
+import { RetryRoad } from './RetryRoad';
+import { useIsRoadOutdated } from './useIsRoadOutdated';
+
+function MissingBanner({ lines }: { lines: TollLine[] }): ReactElement {
+  const format = useFormat();
+  // The banner about old rates has the screen's Retry.
+  const isOutdated = useIsRoadOutdated();
+  const plaza = lines.map((line) => lineName(line, format)).join(', ');
+  return (
+    <Banner tone="warning" title={format.t('tolls.rateUnavailable', { plaza })}>
+      {!isOutdated && <RetryRoad kind="raised" />}
+    </Banner>
+  );
+}
 
 export function MissingRates({ quote }: { quote: TollQuote }): ReactElement | null {
-  const { t, name } = useFormat();
-  const plazas = quote.lines.filter((line) => line.fare === undefined).map((line) => name(line.plaza));
-  if (plazas.length === 0) return null;
-  return <Banner tone="warning" title={t('tolls.rateUnavailable', { plaza: plazas.join(', ') })} />;
+  const lines = quote.lines.filter((line) => line.fare === undefined);
+  return lines.length === 0 ? null : <MissingBanner lines={lines} />;
 }

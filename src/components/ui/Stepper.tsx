@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { TextInput } from 'react-native';
 import { makeStyles, radius, size } from '@/theme';
 import { IconButton } from './Button';
@@ -10,24 +10,18 @@ interface Props {
   lessLabel: string;
   moreLabel: string;
   value: number;
+  /** What is in the field while that is not the value, such as nothing at all. */
+  unreadText?: string;
   max: number;
-  onChange: (value: number) => void;
+  /** Given what was typed, or the number stepped to. */
+  onChangeText: (text: string) => void;
   testID: string;
 }
 
 /** A whole number from 1 to `max`, stepped or typed. */
-export function Stepper({ label, lessLabel, moreLabel, value, max, onChange, testID }: Props): ReactElement {
+export function Stepper(props: Props): ReactElement {
+  const { label, lessLabel, moreLabel, value, unreadText, max, onChangeText, testID } = props;
   const styles = useStyles();
-  // What is in the field while it is not yet a number, such as nothing at all.
-  const [unfinished, setUnfinished] = useState<string>();
-
-  function set(text: string): void {
-    const typed = Number(text);
-    const isValid = Number.isInteger(typed) && typed >= 1 && typed <= max;
-    setUnfinished(isValid ? undefined : text);
-    if (isValid) onChange(typed);
-  }
-
   return (
     <Inline wraps>
       <Text variant="label" style={styles.label}>
@@ -39,17 +33,15 @@ export function Stepper({ label, lessLabel, moreLabel, value, max, onChange, tes
           tapRule="repeats"
           label={lessLabel}
           disabled={value <= 1}
-          onPress={() => set(`${value - 1}`)}
+          onPress={() => onChangeText(`${value - 1}`)}
           style={styles.step}
         />
         <TextInput
           aria-label={label}
           inputMode="numeric"
-          maxLength={String(max).length}
           selectTextOnFocus
-          value={unfinished ?? String(value)}
-          onChangeText={set}
-          onBlur={() => setUnfinished(undefined)}
+          value={unreadText ?? String(value)}
+          onChangeText={onChangeText}
           style={styles.input}
           testID={testID}
         />
@@ -58,7 +50,7 @@ export function Stepper({ label, lessLabel, moreLabel, value, max, onChange, tes
           tapRule="repeats"
           label={moreLabel}
           disabled={value >= max}
-          onPress={() => set(`${value + 1}`)}
+          onPress={() => onChangeText(`${value + 1}`)}
           style={styles.step}
         />
       </Inline>

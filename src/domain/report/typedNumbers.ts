@@ -3,7 +3,7 @@ import { MobileNumber } from '../../../contract/incidents';
 
 const DEVANAGARI_ZERO = 0x966;
 
-const withAsciiDigits = (text: string): string =>
+export const withAsciiDigits = (text: string): string =>
   text.replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - DEVANAGARI_ZERO));
 
 /** Ten digits from a mobile number as people type or paste it, or undefined if it is not one. */

@@ -25,14 +25,15 @@ function segmentsOn(segments: readonly Segment[], on: Stretch): (Stretch & { seg
     .sort((a, b) => a.lowM - b.lowM);
 }
 
-/** Whole minutes, rounded once. Undefined when the segments leave a gap. */
+/** Whole minutes, rounded once. Undefined when the segments leave a gap. An overlap counts once. */
 export function travelMinutes(segments: readonly Segment[], on: Stretch): number | undefined {
   let minutes = 0;
   let coveredToM = on.lowM;
   for (const { segment, lowM, highM } of segmentsOn(segments, on)) {
     if (lowM > coveredToM) return undefined;
-    coveredToM = Math.max(coveredToM, highM);
-    minutes += ((highM - lowM) * 60) / (segment.avgSpeedKmh * 1000);
+    if (highM <= coveredToM) continue;
+    minutes += ((highM - coveredToM) * 60) / (segment.avgSpeedKmh * 1000);
+    coveredToM = highM;
   }
   // The nudge keeps an exact half, summed in floating point, from rounding down.
   return coveredToM < on.highM ? undefined : Math.round(minutes + 1e-9);

@@ -1,6 +1,7 @@
 import type { Reference } from '../../../contract/reference';
 import { travelMinutes } from '../road/segments';
-import { quoteToll, type Tariff, type TollQuestion, type TollQuote } from './quote';
+import { quoteToll, type TollQuestion, type TollQuote } from './quote';
+import type { Tariff } from './tariff';
 
 export interface Estimate {
   distanceM: number;

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { MissingRates } from '@/components/road/MissingRates';
 import { StripDot } from '@/components/road/StripMap';
 import { Banner } from '@/components/ui/Banner';
 import { Row } from '@/components/ui/Row';
@@ -58,15 +57,14 @@ export function LiveTrip({ result }: { result: PlannedJourney }): ReactElement |
         {t('plan.live.left')}
       </Text>
       <EstimateFigures estimate={left} testIDPrefix="live" />
-      <MissingRates quote={left.toll} />
       <Row
         icon="cash-outline"
         caption={next && t('plan.live.nextPlaza')}
-        title={next ? format.name(next.plaza) : t('plan.live.noPlazaLeft')}
+        title={next ? format.name(next.paidAt) : t('plan.live.noPlazaLeft')}
         detail={
           next &&
           t('plan.live.ahead', {
-            distance: format.distance(Math.abs(toMetres(next.plaza.chainageKm) - chainageM)),
+            distance: format.distance(Math.abs(toMetres(next.paidAt.chainageKm) - chainageM)),
           })
         }
         value={next?.fare === undefined ? undefined : format.rupees(next.fare)}

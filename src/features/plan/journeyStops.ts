@@ -4,6 +4,7 @@ import { liesOn } from '@/domain/road/journey';
 import { limitsAlong } from '@/domain/road/segments';
 import type { FeedRow } from '@/domain/timeline/feed';
 import type { Format } from '@/helpers/format';
+import { fareWords } from '@/helpers/tollWords';
 import type { PlannedJourney } from './PlannedJourney';
 
 /** Everything that the strip map shows of a journey, in travel order. */
@@ -13,9 +14,11 @@ export function journeyStops(
   format: Format,
   now: number,
 ): StripStop[] {
-  const { t, name, marker, rupees, speed, ago } = format;
+  const { t, name, marker, speed, ago } = format;
   const { reference, route, estimate, trip } = result;
   const { journey } = route;
+  const { lines } = estimate.toll;
+  const dueAtExit = lines.find((line) => line.kind === 'pair');
   const stop = (
     kind: StripStop['kind'],
     id: string,
@@ -41,10 +44,12 @@ export function journeyStops(
           place !== route.entry && place !== route.exit && liesOn(journey, toMetres(place.chainageKm)),
       )
       .map((place) => stop('interchange', place.id, toMetres(place.chainageKm), name(place))),
-    ...estimate.toll.lines.map(({ plaza, fare }) => ({
-      ...stop('plaza', plaza.id, toMetres(plaza.chainageKm), name(plaza), t('plan.plaza')),
-      value: fare === undefined ? t('tolls.noRate') : rupees(fare),
-    })),
+    ...lines
+      .filter((line) => line.kind === 'plaza')
+      .map(({ paidAt, fare }) => ({
+        ...stop('plaza', paidAt.id, toMetres(paidAt.chainageKm), name(paidAt), t('plan.plaza')),
+        value: fareWords(fare, format),
+      })),
     ...limits.map(({ chainageM, limitKmh }) =>
       stop('limit', String(chainageM), chainageM, limitWords(limitKmh)),
     ),
@@ -68,6 +73,9 @@ export function journeyStops(
       limitAtEntry && limitWords(limitAtEntry.limitKmh),
     ),
     ...between,
-    stop('end', route.exit.id, journey.toM, name(route.exit)),
+    {
+      ...stop('end', route.exit.id, journey.toM, name(route.exit), dueAtExit && t('plan.payHere')),
+      value: dueAtExit && fareWords(dueAtExit.fare, format),
+    },
   ];
 }

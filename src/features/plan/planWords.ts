@@ -1,6 +1,7 @@
 import type { Interchange } from '@contract/reference';
 import type { Estimate } from '@/domain/tolls/estimate';
 import type { Format } from '@/helpers/format';
+import { fareWords } from '@/helpers/tollWords';
 import type { PlannedJourney } from './PlannedJourney';
 
 /** "Mysuru" for "Mysuru (Outer Ring Road)", where room is short. */
@@ -19,15 +20,20 @@ export function estimateWords(
 }
 
 /** The trip as a message to send to someone. */
-export function tripMessage({ route, trip, estimate }: PlannedJourney, format: Format): string {
-  const { t, name, rupees } = format;
-  const { distance, time, toll } = estimateWords(estimate, format);
+export function tripMessage({ reference, route, trip, estimate }: PlannedJourney, format: Format): string {
+  const { t, name } = format;
+  const { distance, time } = estimateWords(estimate, format);
   return [
     t('plan.fromTo', { entry: name(route.entry), exit: name(route.exit) }),
     [distance, time].filter(Boolean).join(' · '),
-    `${t('plan.toll')} (${t(`road.vehicle.${trip.vehicleClass}`)}): ${toll ?? t('tolls.noRate')}`,
-    ...estimate.toll.lines.map(
-      ({ plaza, fare }) => `- ${name(plaza)}: ${fare === undefined ? t('tolls.noRate') : rupees(fare)}`,
-    ),
+    t('plan.shared.toll', {
+      vehicle: t(`road.vehicle.${trip.vehicleClass}`),
+      toll: fareWords(estimate.toll.total, format),
+    }),
+    ...estimate.toll.lines.map(({ kind, paidAt, fare }) => {
+      const place = kind === 'pair' ? t('plan.shared.atExit', { exit: name(paidAt) }) : name(paidAt);
+      return `- ${place}: ${fareWords(fare, format)}`;
+    }),
+    ...(reference.demo ? [t('plan.shared.demo')] : []),
   ].join('\n');
 }

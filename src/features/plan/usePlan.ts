@@ -28,7 +28,7 @@ export function usePlan(): Plan {
 
   const result = useMemo(() => {
     if (!reference || !hasCalculated || route.state !== 'ready') return undefined;
-    const question = { journey: route.journey, vehicleClass: trip.vehicleClass, date };
+    const question = { ...route, vehicleClass: trip.vehicleClass, date };
     return { reference, trip, route, question, estimate: estimateJourney(reference, question) };
   }, [reference, hasCalculated, route, trip, date]);
 

@@ -2,16 +2,52 @@ import { useState, type ReactElement } from 'react';
 import type { Reference } from '@contract/reference';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
+import { FieldError } from '@/components/ui/FieldError';
 import { Stack } from '@/components/ui/layout';
-import { Divider, Row } from '@/components/ui/Row';
+import { Row } from '@/components/ui/Row';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
-import { adviseCommute } from '@/domain/tolls/commute';
+import { adviseCommute, MOST_ROUND_TRIPS, readRoundTrips, type CommuteAdvice } from '@/domain/tolls/commute';
 import type { TollQuestion } from '@/domain/tolls/quote';
 import { useFormat } from '@/hooks/useFormat';
+import { optionDetail, verdictWords } from './commuteWords';
 
 const WORKING_DAYS = 22;
-const MOST_ROUND_TRIPS = 99;
+
+function Comparison({ advice, hasCap }: { advice: CommuteAdvice; hasCap: boolean }): ReactElement {
+  const format = useFormat();
+  const { t, rupees } = format;
+  const { options, pass } = advice;
+  return (
+    <>
+      <Banner
+        tone="success"
+        icon="checkmark-circle-outline"
+        {...verdictWords(advice, format)}
+        testID="commute-verdict"
+      />
+      <Stack>
+        {options.map(({ fare, cost }) => (
+          <Row
+            key={fare}
+            title={t(`tolls.cheapest.fare.${fare}`)}
+            detail={optionDetail(fare, advice, format)}
+            value={rupees(cost)}
+            testID={`commute-${fare}`}
+          />
+        ))}
+      </Stack>
+      {pass && (
+        <Text variant="label" color="secondary">
+          {pass.breakEvenTrip
+            ? t('tolls.cheapest.breakEven', { day: pass.breakEvenTrip })
+            : t('tolls.cheapest.neverBreaksEven')}
+          {!hasCap && ` ${t('tolls.cheapest.noCap')}`}
+        </Text>
+      )}
+    </>
+  );
+}
 
 export function CheapestFare({
   reference,
@@ -20,11 +56,17 @@ export function CheapestFare({
   reference: Reference;
   question: TollQuestion;
 }): ReactElement | null {
-  const { t, rupees } = useFormat();
+  const { t } = useFormat();
   const [roundTrips, setRoundTrips] = useState(WORKING_DAYS);
+  const [unreadText, setUnreadText] = useState<string>();
   const advice = adviseCommute(reference, question, roundTrips);
   if (!advice) return null;
-  const { options, saving, tripsPastCap, breakEvenTrip, annual } = advice;
+
+  function take(text: string): void {
+    const typed = readRoundTrips(text);
+    setUnreadText(typed ? undefined : text);
+    if (typed) setRoundTrips(typed);
+  }
 
   return (
     <Card title={t('tolls.cheapest.title')}>
@@ -33,50 +75,15 @@ export function CheapestFare({
         lessLabel={t('tolls.cheapest.fewer')}
         moreLabel={t('tolls.cheapest.more')}
         value={roundTrips}
+        unreadText={unreadText}
         max={MOST_ROUND_TRIPS}
-        onChange={setRoundTrips}
+        onChangeText={take}
         testID="commute-trips"
       />
-      <Banner
-        tone="success"
-        icon="checkmark-circle-outline"
-        title={t(`tolls.cheapest.verdict.${options[0]!.fare}`)}
-        detail={saving > 0 ? t('tolls.cheapest.saving', { amount: rupees(saving) }) : t('tolls.cheapest.tie')}
-        testID="commute-verdict"
-      />
-      <Stack>
-        {options.map(({ fare, cost }) => (
-          <Row
-            key={fare}
-            title={t(`tolls.cheapest.fare.${fare}`)}
-            detail={
-              fare === 'pass' && tripsPastCap > 0 && t('tolls.cheapest.pastCap', { count: tripsPastCap })
-            }
-            value={rupees(cost)}
-            testID={`commute-${fare}`}
-          />
-        ))}
-      </Stack>
-      <Text variant="label" color="secondary">
-        {breakEvenTrip
-          ? t('tolls.cheapest.breakEven', { day: breakEvenTrip })
-          : t('tolls.cheapest.neverBreaksEven')}
-        {reference.monthlyTripCap === undefined && ` ${t('tolls.cheapest.noCap')}`}
-      </Text>
-      {annual && (
-        <>
-          <Divider />
-          <Row
-            title={t('tolls.cheapest.annual')}
-            detail={t('tolls.cheapest.annualTerms', {
-              roundTrips: annual.roundTrips,
-              crossings: annual.crossingsPerTrip,
-              perTrip: rupees(annual.costPerTrip),
-            })}
-            value={rupees(annual.price)}
-            testID="commute-annual"
-          />
-        </>
+      {unreadText === undefined ? (
+        <Comparison advice={advice} hasCap={reference.monthlyTripCap !== undefined} />
+      ) : (
+        <FieldError message={t('tolls.cheapest.outOfRange', { most: MOST_ROUND_TRIPS })} />
       )}
     </Card>
   );

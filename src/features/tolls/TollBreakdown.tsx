@@ -16,7 +16,9 @@ import {
   type TollQuestion,
   type TripType,
 } from '@/domain/tolls/quote';
+import { chargingOf } from '@/domain/tolls/tariff';
 import type { Format } from '@/helpers/format';
+import { fareWords, lineName } from '@/helpers/tollWords';
 import { useNow } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useReference } from '@/stores/reference';
@@ -27,11 +29,15 @@ interface Props {
   tripType: TripType;
 }
 
-function lineDetail({ plaza, pairedWith, onlyOn }: TollLine, { t, name, marker }: Format): string {
-  const note = pairedWith
-    ? t('tolls.pairedWith', { plaza: name(pairedWith) })
-    : onlyOn && t(`tolls.onlyOn.${onlyOn}`);
-  return [marker(toMetres(plaza.chainageKm)), note].filter(Boolean).join(' · ');
+function lineDetail(line: TollLine, { t, name, marker }: Format): string {
+  return [
+    line.kind === 'pair' && t('tolls.paidAtExit'),
+    marker(toMetres(line.paidAt.chainageKm)),
+    line.kind === 'plaza' && line.pairedWith && t('tolls.pairedWith', { plaza: name(line.pairedWith) }),
+    line.onlyOn && t(`tolls.onlyOn.${line.onlyOn}`),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 function meaningOf(tripType: TripType, cap: number | undefined, { t }: Format): string {
@@ -39,17 +45,16 @@ function meaningOf(tripType: TripType, cap: number | undefined, { t }: Format): 
   return cap === undefined ? t('tolls.meaning.monthlyUncapped') : t('tolls.meaning.monthly', { cap });
 }
 
-const PlazaLines = memo(function PlazaLines({ lines }: { lines: TollLine[] }): ReactElement {
+const FareLines = memo(function FareLines({ lines }: { lines: TollLine[] }): ReactElement {
   const format = useFormat();
-  const { t, rupees } = format;
   return (
     <Stack>
       {lines.map((line) => (
         <Row
-          key={line.plaza.id}
-          title={format.name(line.plaza)}
+          key={`${line.kind} ${line.paidAt.id}`}
+          title={lineName(line, format)}
           detail={lineDetail(line, format)}
-          value={line.fare === undefined ? t('tolls.noRate') : rupees(line.fare)}
+          value={fareWords(line.fare, format)}
           testID="toll-line"
         />
       ))}
@@ -72,16 +77,20 @@ export function TollBreakdown({ reference, question, tripType }: Props): ReactEl
 
   return (
     <Card>
-      <Stack role="status">
-        <Text variant="label" color="secondary">
-          {t('tolls.total')} · {meaningOf(tripType, reference.monthlyTripCap, format)}
-        </Text>
-        {total && (
-          <Text variant="display" testID="toll-total">
-            {total}
+      {quote.hasNoPass ? (
+        <Banner tone="neutral" icon="information-circle-outline" title={t('tolls.noPass')} />
+      ) : (
+        <Stack role="status">
+          <Text variant="label" color="secondary">
+            {t('tolls.total')} · {meaningOf(tripType, reference.monthlyTripCap, format)}
           </Text>
-        )}
-      </Stack>
+          {total && (
+            <Text variant="display" testID="toll-total">
+              {total}
+            </Text>
+          )}
+        </Stack>
+      )}
       <MissingRates quote={quote} />
       {change && (
         <Banner
@@ -101,8 +110,12 @@ export function TollBreakdown({ reference, question, tripType }: Props): ReactEl
         />
       )}
       <Divider />
-      {quote.lines.length === 0 && <Text color="secondary">{t('tolls.noPlaza')}</Text>}
-      <PlazaLines lines={lines} />
+      {quote.lines.length === 0 && !quote.hasNoPass && <Text color="secondary">{t('tolls.noPlaza')}</Text>}
+      <FareLines lines={lines} />
+      <Text variant="label" color="secondary" testID="toll-charging">
+        {t(`tolls.charging.${chargingOf(reference)}`)}
+        {lines.some((line) => line.kind === 'pair' && line.onlyOn) && ` ${t('tolls.noReturnFare')}`}
+      </Text>
       <Text variant="caption" color="muted">
         {[
           since && t('tolls.appliesFrom', { date: date(since) }),

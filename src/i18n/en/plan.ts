@@ -14,6 +14,12 @@ export const plan = {
   route: 'Your route, {{towards}}',
   stripLabel: 'Along the way, in order',
   plaza: 'Toll plaza',
+  payHere: 'Pay the fare here',
+  shared: {
+    toll: 'Toll, one way ({{vehicle}}): {{toll}}',
+    atExit: 'At the exit, {{exit}}',
+    demo: 'Demo data. Do not rely on it on the road.',
+  },
   limit: 'Limit {{speed}}',
   incidents_one: '{{count}} open incident on the way',
   incidents_other: '{{count}} open incidents on the way',

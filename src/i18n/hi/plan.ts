@@ -16,6 +16,12 @@ export const plan: Strings['plan'] = {
   route: 'आपका रास्ता, {{towards}}',
   stripLabel: 'रास्ते में, क्रम से',
   plaza: 'टोल प्लाज़ा',
+  payHere: 'टोल यहाँ दें',
+  shared: {
+    toll: 'टोल, एक तरफ़ का ({{vehicle}}): {{toll}}',
+    atExit: 'एग्ज़िट पर, {{exit}}',
+    demo: 'डेमो डेटा। सड़क पर इसके भरोसे न रहें।',
+  },
   limit: 'सीमा {{speed}}',
   incidents_one: 'रास्ते में अभी {{count}} घटना है',
   incidents_other: 'रास्ते में अभी {{count}} घटनाएँ हैं',

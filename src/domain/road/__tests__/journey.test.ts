@@ -24,7 +24,7 @@ test.each([
   expect(chooseRoute(INTERCHANGES, { entryId, exitId }).state).toBe(state);
 });
 
-test('T10: a trip has lost an interchange only if one that it names is gone', () => {
+test('a trip has lost an interchange only if one that it names is gone', () => {
   expect(hasLostInterchange({ entryId: 'a' }, INTERCHANGES)).toBe(false);
   expect(hasLostInterchange({ entryId: 'a', exitId: 'gone' }, INTERCHANGES)).toBe(true);
 });
@@ -77,4 +77,9 @@ describe('speed limits', () => {
       { chainageM: 10_000, limitKmh: 80 },
     ]);
   });
+});
+
+test('where segments overlap, or one lies inside another, the overlap counts once', () => {
+  const segments = [segment(0, 40, 60), segment(10, 20, 60), segment(30, 60, 60)];
+  expect(travelMinutes(segments, journeyBetween(0, 60_000))).toBe(60);
 });

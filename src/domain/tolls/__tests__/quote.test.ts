@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { holds } from '../../__tests__/support';
 import { journeyBetween } from '../../road/journey';
-import { adviseCommute } from '../commute';
+import { adviseCommute, readRoundTrips } from '../commute';
 import { appliesFrom, nextTollChange, quoteToll, TRIP_TYPES } from '../quote';
 
 const rate = (plazaId, single, fields = {}) => ({
@@ -21,6 +21,8 @@ const tariffOf = (...rows) => ({
 });
 
 const ask = (fromKm, toKm, date = '2026-06-01') => ({
+  entry: { id: 'entry', chainageKm: fromKm },
+  exit: { id: 'exit', chainageKm: toKm },
   journey: journeyBetween(Math.round(fromKm * 1000), Math.round(toKm * 1000)),
   vehicleClass: 'CAR',
   date,
@@ -33,7 +35,7 @@ const anyTariff = (direction) =>
 const anyDirection = fc.constantFrom(undefined, 'BOTH', 'UP', 'DOWN');
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
-test('T8: a plaza exactly at the entry or the exit is charged, and one a metre outside is not', () => {
+test('a plaza exactly at the entry or the exit is charged, and one a metre outside is not', () => {
   const tariff = tariffOf([0.299, 1], [0.1 + 0.2, 10], [20.1, 100], [20.101, 1_000]);
   expect(quoteToll(tariff, ask(0.3, 20.1), 'single').total).toBe(110);
   expect(quoteToll(tariff, ask(20.1, 0.3), 'single').total).toBe(110);
@@ -48,7 +50,7 @@ test('lines are whole rupees, in travel order, and sum to the total', () => {
       fc.constantFrom(...TRIP_TYPES),
       (tariff, from, to, tripType) => {
         const { lines, total } = quoteToll(tariff, ask(from, to), tripType);
-        const distances = lines.map(({ plaza }) => Math.abs(plaza.chainageKm - from));
+        const distances = lines.map(({ paidAt }) => Math.abs(paidAt.chainageKm - from));
         expect(lines.every((line) => Number.isInteger(line.fare))).toBe(true);
         expect(distances).toEqual([...distances].sort((a, b) => a - b));
         expect(total).toBe(sum(lines.map((line) => line.fare)));
@@ -124,8 +126,13 @@ test('the break-even trip is the first at which the pass is cheapest, with or wi
         };
         const advice = Array.from({ length: 41 }, (_, index) => adviseCommute(road, ask(0, 30), index + 1));
         const firstWin = advice.findIndex(({ options }) => options[0].fare === 'pass') + 1;
-        expect(advice[0].breakEvenTrip).toBe(firstWin || undefined);
+        expect(advice[0].pass.breakEvenTrip).toBe(firstWin || undefined);
       },
     ),
   );
+});
+
+test('round trips are read in either script, and only from 1 to 99', () => {
+  expect(['२५', ' 7', '099'].map(readRoundTrips)).toEqual([25, 7, 99]);
+  expect(['0', '100', '', '1e1', '2.5', '-3', '0x10'].filter(readRoundTrips)).toEqual([]);
 });
