@@ -101,6 +101,7 @@ module.exports = defineConfig([
     rules: { 'no-restricted-globals': ['error', { name: 'fetch', message: 'Use services/api.' }] },
   },
   { files: ['**/*.js', ...TESTS], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
+  { files: ['cli/standIn/operator/page/*.js'], languageOptions: { globals: globals.browser } },
   {
     files: TESTS,
     // Jest factories and isolated modules are loaded with require().

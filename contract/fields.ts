@@ -32,10 +32,10 @@ export const Instant = v.pipe(
 );
 
 /** Its length is counted in code points. */
-export const textOfAtMost = (length: number) =>
+export const textOfAtMost = (length: number, message = `At most ${length} characters`) =>
   v.pipe(
     v.string(),
-    v.check((text) => [...text].length <= length, `At most ${length} characters`),
+    v.check((text) => [...text].length <= length, message),
   );
 
 /** A value that may be absent or null on the wire, and is undefined once parsed. */

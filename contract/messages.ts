@@ -5,7 +5,10 @@ import { MAX_MESSAGE_LENGTH } from './limits';
 
 /** The body of POST /incidents/{id}/messages. A message is private, and never changes a status. */
 export const NewMessageSchema = v.object({
-  text: v.pipe(textOfAtMost(MAX_MESSAGE_LENGTH), v.regex(/\S/, 'A message cannot be empty')),
+  text: v.pipe(
+    textOfAtMost(MAX_MESSAGE_LENGTH, `A message can be at most ${MAX_MESSAGE_LENGTH} characters.`),
+    v.regex(/\S/, 'A message cannot be empty.'),
+  ),
   callbackPhone: v.optional(MobileNumber),
   writtenAt: Instant,
 });

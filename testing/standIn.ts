@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import type { NewIncident, Receipt, ServerStatus } from '../contract/incidents';
 import type { Notice } from '../contract/notices';
 import type { FaultSetting, Traits } from '../cli/standIn/switches/faults';
-import type { OperatorIncident } from '../cli/standIn/store/IncidentStore';
+import type { OperatorIncident } from '../cli/standIn/store/OperatorRecords';
 
 export interface StandInOptions extends Partial<Traits> {
   /** A road file's path, or an object that is served unchecked. By default, the road that ships. */
@@ -111,10 +111,10 @@ export async function startStandIn(options: StandInOptions = {}) {
     /** Served unchecked, so it may be faulty on purpose. */
     setRoad: (road: object) => operate('PUT', '/road', road),
     setNotices: (notices: Notice[]) => operate('PUT', '/notices', notices),
-    /** The id may be the number that a loose reply gave. */
-    setStatus: (id: string | number, status: ServerStatus, note?: string, noteHi?: string) =>
+    /** The id may be the number that a loose reply gave. With no status, it only adds the note. */
+    setStatus: (id: string | number, status: ServerStatus | undefined, note?: string, noteHi?: string) =>
       operate<OperatorIncident>('POST', `/incidents/${id}/status`, { status, note, noteHi }),
-    /** The operator's view, newest first. No switch changes how it is spelt. */
+    /** The operator's view, newest first, each with its `messages`. No switch changes how it is spelt. */
     incidents: () => operate<OperatorIncident[]>('GET', '/incidents'),
     /** Reports as some other phone would, so the faults apply. */
     addIncident: (fields: ReportFields = {}) => postReport(apiUrl, fields),

@@ -3,9 +3,8 @@ import { existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { DEFAULT_ROAD_PATH, readRoadFile } from '../cli/road/roadFile';
-import { openDatabase } from '../cli/standIn/store/database';
 import { noFaults } from '../cli/standIn/switches/faults';
-import { IncidentStore } from '../cli/standIn/store/IncidentStore';
+import { openStore } from '../cli/standIn/store/openStore';
 import { startServer } from '../cli/standIn/startServer';
 import type { StandInOptions } from './standIn';
 
@@ -19,10 +18,10 @@ async function serve(options: StandInOptions & { operatorToken: string }): Promi
   const { road = DEFAULT_ROAD_PATH, webRoot = join(__dirname, '../dist/web'), operatorToken } = options;
   const state = {
     road: typeof road === 'string' ? readRoadFile(road) : road,
-    notices: options.notices ?? [],
     faults: noFaults(options),
-    incidents: new IncidentStore(openDatabase(options.dataDir ?? temporaryFolder())),
+    ...openStore(options.dataDir ?? temporaryFolder()),
   };
+  if (options.notices) state.notices.replaceAll(options.notices);
   return startServer(state, {
     host: '127.0.0.1',
     port: 0,

@@ -1,9 +1,17 @@
 import { join } from 'node:path';
 import { IDEMPOTENCY_HEADER, INSTALL_ID_HEADER } from '../../contract/incidents';
-import { FEED_DAYS, MAX_PHOTOS, MAX_REFERENCE_BYTES, READ_TIMEOUT_MS } from '../../contract/limits';
-import { PHOTO_UPLOAD_FEATURE } from '../../contract/reference';
+import {
+  FEED_DAYS,
+  LONGEST_READ_MS,
+  MAX_MESSAGES,
+  MAX_PHOTOS,
+  MAX_REFERENCE_BYTES,
+  READ_TIMEOUT_MS,
+  SINCE_STEP_MS,
+} from '../../contract/limits';
+import { MESSAGES_FEATURE, PHOTO_UPLOAD_FEATURE } from '../../contract/reference';
 import { version } from '../../package.json';
-import { SECOND_MS } from '../../src/domain/time';
+import { MINUTE_MS, SECOND_MS } from '../../src/domain/time';
 import { addition, componentSchemas, JPEG, schemaRef } from './schemas';
 
 export const OPENAPI_PATH = join(__dirname, '../../docs/openapi.json');
@@ -31,9 +39,7 @@ const sendFailures = {
     ...failure('The app tries again later, and honours Retry-After up to 10 minutes.'),
     headers: { 'Retry-After': { schema: { type: 'string' } } },
   },
-  '4XX': failure(
-    'Refused. The app does not try again by itself, and shows the message for a refused report.',
-  ),
+  '4XX': failure('Refused. The app does not try again by itself, and shows the message.'),
   '5XX': failure('The app tries again later.'),
 };
 
@@ -60,7 +66,7 @@ const paths = {
           in: 'header',
           schema: UUID,
           ...addition(
-            'The same on every attempt at one report. If it is ignored, a retry can make a duplicate.',
+            'The same on every attempt at one report. Where it is ignored, a new report must be listed at once, so that the app can find it before it tries again.',
           ),
         },
       ],
@@ -88,7 +94,9 @@ const paths = {
           name: 'since',
           in: 'query',
           required: true,
-          description: `${FEED_DAYS} days ago for the list, or the present moment to test the link.`,
+          description:
+            `Up to ${FEED_DAYS} days ago. For a list it is rounded down to ${SINCE_STEP_MS / MINUTE_MS} minutes, so that all phones ask for one address. ` +
+            'To look for a report whose reply was lost, or to test the link, it is a time of the phone’s own.',
           schema: { type: 'string', format: 'date-time' },
         },
       ],
@@ -125,7 +133,42 @@ const paths = {
       ],
       requestBody: { required: true, content: { 'image/jpeg': { schema: JPEG } } },
       responses: {
-        204: { description: 'Stored. Any 2xx will do, if its body is empty or JSON.' },
+        204: {
+          description:
+            'Stored. After a 2xx that has a body or was redirected, the app keeps the file until the incident lists the photo.',
+        },
+        ...sendFailures,
+      },
+    },
+  },
+  '/incidents/{id}/messages': {
+    post: {
+      operationId: 'sendMessage',
+      tags: ['Optional'],
+      summary: 'Write to the control centre about an open report',
+      ...addition(
+        `Called only if the reference lists "${MESSAGES_FEATURE}". A message is never public, and changes neither the status nor updatedAt.`,
+      ),
+      parameters: [
+        incidentId,
+        installId(true),
+        {
+          name: IDEMPOTENCY_HEADER,
+          in: 'header',
+          required: true,
+          description: 'The same on every attempt at one message, which must be stored only once.',
+          schema: UUID,
+        },
+      ],
+      requestBody: { required: true, content: { 'application/json': { schema: schemaRef('NewMessage') } } },
+      responses: {
+        200: json(
+          'Stored, now or by an earlier attempt with this key, even if the report has closed since.',
+          schemaRef('MessageReceipt'),
+        ),
+        201: json('Stored.', schemaRef('MessageReceipt')),
+        403: failure('The install id is not the reporter’s.'),
+        409: failure(`The report is closed, or already has ${MAX_MESSAGES} messages.`),
         ...sendFailures,
       },
     },
@@ -154,7 +197,7 @@ export function openApiDocument(): string {
       description:
         'Generated from contract/ by `npm run openapi`. A backend needs only the calls tagged Required, and ' +
         'may leave out all that is marked `x-optional-addition`. The app ignores unknown fields, and gives ' +
-        `up on a read after ${READ_TIMEOUT_MS / SECOND_MS} s.`,
+        `up on a read after ${READ_TIMEOUT_MS / SECOND_MS} s of silence, or ${LONGEST_READ_MS / MINUTE_MS} minutes in all.`,
     },
     servers: [{ url: 'http://127.0.0.1:8080/api', description: 'The stand-in that `expressway demo` runs' }],
     security: [],

@@ -6,12 +6,20 @@ import {
   PublicIncidentSchema,
   ReceiptSchema,
 } from '../../contract/incidents';
-import { MAX_DESCRIPTION_LENGTH, MAX_PHOTO_BYTES, MAX_PHOTOS } from '../../contract/limits';
+import {
+  MAX_DESCRIPTION_LENGTH,
+  MAX_MESSAGE_LENGTH,
+  MAX_PHOTO_BYTES,
+  MAX_PHOTOS,
+} from '../../contract/limits';
+import { MessageReceiptSchema, NewMessageSchema } from '../../contract/messages';
 import { NoticeSchema } from '../../contract/notices';
 import {
   AmenitySchema,
   ContactSchema,
   InterchangeSchema,
+  MESSAGES_FEATURE,
+  PairRateSchema,
   PHOTO_UPLOAD_FEATURE,
   PlazaSchema,
   RateSchema,
@@ -24,6 +32,7 @@ const CONTRACT = {
   Interchange: InterchangeSchema,
   TollPlaza: PlazaSchema,
   TollRate: RateSchema,
+  PairRate: PairRateSchema,
   Segment: SegmentSchema,
   Amenity: AmenitySchema,
   ContactNumber: ContactSchema,
@@ -32,6 +41,8 @@ const CONTRACT = {
   Receipt: ReceiptSchema,
   Incident: PublicIncidentSchema,
   IncidentAction: IncidentActionSchema,
+  NewMessage: NewMessageSchema,
+  MessageReceipt: MessageReceiptSchema,
   Notice: NoticeSchema,
   Error: ErrorReplySchema,
 };
@@ -51,6 +62,8 @@ export const JPEG = {
 };
 
 const rupees = (what: string) => ({ description: `Rupees for ${what}.` });
+const coordinate = { description: 'To 6 decimals. Keep them all: the app knows its own report by them.' };
+const effectiveFrom = { description: 'The latest rate whose date has come, in India, applies.' };
 
 /** What the contract's types alone do not say. */
 const FIELD_NOTES: Partial<Record<SchemaName, Record<string, object>>> = {
@@ -65,7 +78,9 @@ const FIELD_NOTES: Partial<Record<SchemaName, Record<string, object>>> = {
     annualPass: addition('The annual pass for cars.'),
     pairRates: addition('Fares by entry and exit, for a road that charges so.'),
     smsNumber: addition('Takes the SMS that a reporter with no data sends.'),
-    features: addition(`List "${PHOTO_UPLOAD_FEATURE}" to be sent photos one by one.`),
+    features: addition(
+      `List "${PHOTO_UPLOAD_FEATURE}" to be sent photos one by one, and "${MESSAGES_FEATURE}" to let reporters write.`,
+    ),
   },
   TollPlaza: {
     direction: addition('The plaza charges only journeys that set out this way. Absent means BOTH.'),
@@ -74,15 +89,31 @@ const FIELD_NOTES: Partial<Record<SchemaName, Record<string, object>>> = {
     single: rupees('one crossing'),
     returnTrip: rupees('both ways within 24 hours'),
     monthly: rupees('a monthly pass'),
-    effectiveFrom: { description: 'The latest rate whose date has come, in India, applies.' },
+    effectiveFrom,
+  },
+  PairRate: {
+    entryId: {
+      description: 'An interchange. The row serves both directions, unless the reverse has its own.',
+    },
+    exitId: { description: 'An interchange.' },
+    single: rupees('one journey'),
+    returnTrip: rupees('both ways within 24 hours. Without it a return costs both singles'),
+    monthly: rupees('a monthly pass. Without it there is no pass'),
+    effectiveFrom,
   },
   Amenity: { side: { description: 'LHS is the side of the UP carriageway.' } },
   NewIncident: {
+    lat: coordinate,
+    lng: coordinate,
     chainageKm: { description: 'Left out when the reporter is off the road. 0 is a real km marker.' },
     description: { maxLength: MAX_DESCRIPTION_LENGTH },
     callbackPhone: { description: 'Never part of a public record.' },
     observedAt: addition('When the report was started, which may be long before it arrives.'),
     photos: { type: 'array', maxItems: MAX_PHOTOS, items: JPEG },
+  },
+  NewMessage: {
+    text: { maxLength: MAX_MESSAGE_LENGTH },
+    writtenAt: { description: 'When it was written, which may be long before it arrives.' },
   },
   Incident: { photoUrls: { description: 'Absolute, or relative to the backend.' } },
 };

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 
 export const INSTALL_ID = '3f0e5b1c-7a52-4d0e-9c1b-52a1d0c8e6f4';
@@ -27,6 +28,16 @@ export const putPhoto = (standIn, id, position, body, installId = INSTALL_ID) =>
     headers: { 'X-Install-Id': installId },
     body,
   });
+
+export const postMessage = (standIn, id, fields = {}, { key = randomUUID(), installId = INSTALL_ID } = {}) =>
+  fetch(`${standIn.apiUrl}/incidents/${id}/messages`, {
+    method: 'POST',
+    headers: { 'X-Install-Id': installId, 'Idempotency-Key': key, 'Content-Type': 'application/json' },
+    body: JSON.stringify({ text: 'We are on the shoulder', writtenAt: new Date().toISOString(), ...fields }),
+  });
+
+export const newReport = async (standIn, fields?, options?) =>
+  (await postReport(standIn, fields, options)).json();
 
 export const getJson = async (standIn, path) => (await fetch(standIn.apiUrl + path)).json();
 export const getBytes = async (url) => Buffer.from(await (await fetch(url)).arrayBuffer());

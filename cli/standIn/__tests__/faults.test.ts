@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { startStandIn } from '../../../testing/standIn';
-import { getJson, jpeg, postReport, putPhoto } from './asPhone';
+import { getJson, jpeg, postMessage, postReport, putPhoto } from './asPhone';
 
 let standIn;
 beforeAll(async () => (standIn = await startStandIn()));
@@ -65,10 +65,11 @@ it('answers after a delay', async () => {
 });
 
 it.each([
-  ['all', [500, 500, 500]],
-  ['reads', [500, 201, 204]],
-  ['reports', [200, 500, 204]],
-  ['photos', [200, 201, 500]],
+  ['all', [500, 500, 500, 500]],
+  ['reads', [500, 201, 204, 201]],
+  ['reports', [200, 500, 204, 201]],
+  ['photos', [200, 201, 500, 201]],
+  ['messages', [200, 201, 204, 500]],
 ])('applies a fault to %s', async (only, statuses) => {
   const { id } = await (await postReport(standIn)).json();
   await standIn.setFaults({ mode: 'error', only });
@@ -76,6 +77,7 @@ it.each([
     fetch(`${standIn.apiUrl}/reference`),
     postReport(standIn),
     putPhoto(standIn, id, 0, await jpeg()),
+    postMessage(standIn, id),
   ];
   expect((await Promise.all(calls)).map(({ status }) => status)).toEqual(statuses);
 });

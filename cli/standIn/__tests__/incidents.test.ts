@@ -9,6 +9,7 @@ import {
   image,
   INSTALL_ID,
   jpeg,
+  newReport,
   postReport,
   putPhoto,
   REPORT,
@@ -19,7 +20,7 @@ let standIn;
 beforeAll(async () => (standIn = await startStandIn()));
 afterAll(() => standIn.stop());
 
-const report = async (fields?, options?) => (await postReport(standIn, fields, options)).json();
+const report = (fields?, options?) => newReport(standIn, fields, options);
 const read = (id) => getJson(standIn, `/incidents/${id}`);
 const storedCount = async () => (await standIn.incidents()).length;
 const padded = (photo, size) => Buffer.concat([photo], size);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { shippedRoad } from '../../../testing/roads';
 import { startStandIn } from '../../../testing/standIn';
-import { getBytes, getJson, jpeg, postReport, putPhoto } from './asPhone';
+import { getBytes, getJson, jpeg, newReport, postMessage, putPhoto } from './asPhone';
 
 const NOTICE = { id: '12', title: 'Fog', body: 'Slow down.', validUntil: '2030-01-01T00:00:00Z' };
 
@@ -10,7 +10,7 @@ beforeAll(async () => (standIn = await startStandIn({ notices: [NOTICE] })));
 afterEach(() => standIn.setFaults({ bare: false, loose: false, undated: false }));
 afterAll(() => standIn.stop());
 
-const report = async (fields?, options?) => (await postReport(standIn, fields, options)).json();
+const report = (fields?, options?) => newReport(standIn, fields, options);
 const fieldsOf = (...rows) => [...new Set(rows.flatMap(Object.keys))].sort().join(' ');
 
 it('keeps bare, loose and undated as they were until they are given again', async () => {
@@ -67,7 +67,7 @@ describe('bare', () => {
     expect(await getJson(standIn, '/incidents')).toContainEqual(incident);
   });
 
-  it('knows no key, observedAt, notices or photo PUT', async () => {
+  it('knows no key, observedAt, notices, photo PUT or messages', async () => {
     const options = { headers: { 'Idempotency-Key': randomUUID() }, photos: [await jpeg()] };
     const first = await report({ observedAt: '2026-04-01T10:00:00Z' }, options);
     const second = await report({ observedAt: 'not even read' }, options);
@@ -77,6 +77,7 @@ describe('bare', () => {
     expect(fieldsOf(...stored)).not.toContain('observedAt');
     expect((await fetch(`${standIn.apiUrl}/notices`)).status).toBe(404);
     expect((await putPhoto(standIn, first.id, 1, await jpeg())).status).toBe(404);
+    expect((await postMessage(standIn, first.id)).status).toBe(404);
   });
 
   it('sends only the headers of any web server', async () => {
@@ -126,11 +127,12 @@ describe.each([{ loose: true }, { loose: true, bare: true }])('%j', (traits) => 
   });
 });
 
-it('loose takes a photo under the number, and spells notices loosely', async () => {
+it('loose takes a photo and a message under the number, and spells notices loosely', async () => {
   await standIn.setFaults({ loose: true });
   const { id } = await report();
   await putPhoto(standIn, id, 0, await jpeg());
 
+  expect(await (await postMessage(standIn, id)).json()).toEqual({ id: expect.any(Number) });
   expect((await getJson(standIn, `/incidents/${id}`)).photoUrls).toEqual([`/api/incidents/${id}/photos/0`]);
   expect(await getJson(standIn, '/notices')).toEqual([
     { ...NOTICE, id: 12, fromChainage: '', toChainage: '', validUntil: '2030-01-01 05:30:00.000' },
