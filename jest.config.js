@@ -7,7 +7,6 @@ const SHIPPED_AS_SOURCE = [
   '@gorhom',
   '@shopify',
   'sonner-native',
-  'flatbush',
   'cheap-ruler',
 ];
 const shared = {

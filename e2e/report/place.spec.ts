@@ -64,6 +64,9 @@ test('the place is corrected by steps back, a marker, an interchange, GPS and th
   await app.page.evaluate(
     () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
   );
+  const beforeDrag = await place.textContent();
+  await app.id('map-surface').dragTo(app.id('map-surface'), { targetPosition: { x: 40, y: height / 2 } });
+  await expect(place).toHaveText(beforeDrag);
   await app.id('map-surface').click({ position: { x: 40, y: height / 2 } });
   await expect(place).toContainText(/km 8(4\.[5-9]|[56]\.\d)/);
   const shownKm = Number(/km ([\d.]+)/.exec(await place.textContent())[1]);
@@ -151,7 +154,8 @@ test('Q20: 2.1 km off the road the report goes with no km', async ({ app }) => {
 test.describe('on a road that starts at km 0', () => {
   const road = shippedRoad();
   const [start] = road.interchanges;
-  start.chainageKm = 0;
+  const startKm = start.chainageKm;
+  for (const place of [...road.interchanges, ...road.plazas]) place.chainageKm -= startKm;
   test.use({ backend: { road } });
 
   test('Q20: exactly km 0 is sent as 0', async ({ app }) => {

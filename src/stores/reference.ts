@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { create } from 'zustand';
 import { ReferenceSchema, type Reference, type RoadOutline } from '@contract/reference';
-import { createRoadLine, type RoadLine } from '@/domain/road/roadLine';
+import { createRoadLine, type DrawableLine } from '@/domain/road/roadLine';
 import { buildSettings } from '@/services/device/buildSettings';
 import { storedFormat } from '@/services/device/storage';
 
@@ -34,10 +34,10 @@ export const selectRoad = ({ reference }: ReferenceState): RoadOutline => refere
 
 export const currentRoad = (): RoadOutline => selectRoad(useReference.getState());
 
-const lines = new WeakMap<RoadOutline, RoadLine>();
+const lines = new WeakMap<RoadOutline, DrawableLine>();
 
 /** Indexed on first use, so that a launch which needs no position does not pay for it. */
-export function lineOf(road: RoadOutline): RoadLine {
+export function lineOf(road: RoadOutline): DrawableLine {
   const line = lines.get(road) ?? createRoadLine(road, buildSettings().road.line);
   lines.set(road, line);
   return line;

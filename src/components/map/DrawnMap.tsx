@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import Svg, { Circle, Polyline } from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
+import type { Stretch } from '@/domain/road/polyline';
 import { useFormat } from '@/hooks/useFormat';
 import { useRoad } from '@/hooks/useRoad';
 import { lineOf } from '@/stores/reference';
@@ -8,15 +9,31 @@ import { iconSize, makeStyles, radius, size, space, useTheme } from '@/theme';
 import { IconButton } from '../ui/Button';
 import { Icon, IconSquare } from '../ui/Icon';
 import { Stack } from '../ui/layout';
-import { admitTap } from '../ui/tapGuard';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import type { RoadMapProps } from './mapProps';
-import { createViewport, spacedOut, type Pixel } from './viewport';
+import { TapSurface } from './TapSurface';
+import { createViewport, spacedOut, type Pixel, type Viewport } from './viewport';
 
 const NARROWEST_SPAN_M = 500;
 const WIDEST_SPAN_M = 300_000;
 const NAMES_APART = 90;
+const STONE_STEPS_M = [1_000, 2_000, 5_000, 10_000, 20_000, 50_000];
+
+const pathOf = ({ points }: Stretch, view: Viewport): string =>
+  `M${points
+    .map(view.pixelOf)
+    .map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`)
+    .join('L')}`;
+
+/** The chainages of round km, about as many as there is room to name. */
+function stonesAlong(stretches: Stretch[], { metresPerPixel }: Viewport): number[] {
+  const stepM = STONE_STEPS_M.find((metres) => metres / metresPerPixel >= NAMES_APART / 2) ?? 100_000;
+  return stretches.flatMap(({ fromM, toM }) => {
+    const first = Math.ceil(fromM / stepM);
+    return Array.from({ length: Math.floor(toM / stepM) - first + 1 }, (_, index) => (first + index) * stepM);
+  });
+}
 
 const at = ({ x, y }: Pixel, dx: number, dy: number): ViewStyle => ({
   position: 'absolute',
@@ -42,16 +59,19 @@ export function DrawnMap({ label, centre, spanM, pin, onMovePin, markers = [] }:
   const shownSpanM = spanM * zoom;
   const view = createViewport(centre, shownSpanM, width, height);
   const line = lineOf(road);
-  const track = line.points.map(view.pixelOf).map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`);
+  const stretches = line.stretchesNear(centre, view.radiusM, view.metresPerPixel);
   // Km stones help only someone who is placing the pin.
-  const stoneCount = onMovePin ? Math.floor((line.endM - line.startM) / 1000) : 0;
-  const stones = Array.from({ length: stoneCount }, (_, index) => {
-    const chainageM = (Math.ceil(line.startM / 1000) + index) * 1000;
-    return { ...view.pixelOf(line.pointAt(chainageM)), text: marker(chainageM) };
-  });
-  const interchanges = road.interchanges.map((place) => ({ ...view.pixelOf(place), text: name(place) }));
-  const names = spacedOut([...interchanges, ...stones].filter(view.shows), NAMES_APART);
-  const placed = markers.map((each) => ({ ...each, ...view.pixelOf(each.point) })).filter(view.shows);
+  const stones = (onMovePin ? stonesAlong(stretches, view) : [])
+    .map((chainageM) => ({ chainageM, point: line.pointAt(chainageM) }))
+    .filter(({ point }) => view.shows(point))
+    .map(({ chainageM, point }) => ({ ...view.pixelOf(point), text: marker(chainageM) }));
+  const interchanges = road.interchanges
+    .filter(view.shows)
+    .map((place) => ({ ...view.pixelOf(place), text: name(place) }));
+  const names = spacedOut([...interchanges, ...stones], NAMES_APART);
+  const placed = markers
+    .filter(({ point }) => view.shows(point))
+    .map((each) => ({ ...each, ...view.pixelOf(each.point) }));
 
   return (
     <View
@@ -62,8 +82,8 @@ export function DrawnMap({ label, centre, spanM, pin, onMovePin, markers = [] }:
     >
       <View style={styles.drawing} aria-hidden>
         <Svg width={width} height={height}>
-          <Polyline
-            points={track.join(' ')}
+          <Path
+            d={stretches.map((each) => pathOf(each, view)).join(' ')}
             fill="none"
             stroke={colors.accent}
             strokeWidth={space.sm}
@@ -89,17 +109,7 @@ export function DrawnMap({ label, centre, spanM, pin, onMovePin, markers = [] }:
           </View>
         ))}
       </View>
-      {onMovePin && (
-        <View
-          testID="map-surface"
-          style={StyleSheet.absoluteFill}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={(event) => {
-            const { locationX: x, locationY: y } = event.nativeEvent;
-            if (admitTap(event)) onMovePin(view.pointAt({ x, y }));
-          }}
-        />
-      )}
+      {onMovePin && <TapSurface onTap={(pixel) => onMovePin(view.pointAt(pixel))} />}
       {spacedOut(placed, size.iconSquare).map((each) => (
         <Touchable
           key={each.id}

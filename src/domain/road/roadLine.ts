@@ -1,7 +1,9 @@
 import type { LatLng } from '../../../contract/fields';
 import type { RoadOutline } from '../../../contract/reference';
 import { inRoadOrder, toMetres } from './chainage';
-import { createPolyline, type Polyline, type Projection } from './polyline';
+import { findDoublingBack } from './doublingBack';
+import { createPolyline, lastBelow, type Polyline, type Projection, type Stretch } from './polyline';
+import { placesThatAgree, stonesThatAgree, type Place, type Stone } from './trustedPlaces';
 
 /** Further than this from the line, a position is off the expressway. */
 export const OFF_ROAD_M = 2_000;
@@ -24,91 +26,108 @@ export interface RoadLine {
   pointAt(chainageM: number): LatLng;
 }
 
-type Geometry = Pick<RoadOutline, 'interchanges' | 'plazas' | 'line'>;
-
-/** A place whose distance along the line and stated chainage are both known. */
-interface Stone {
-  alongM: number;
-  chainageM: number;
+export interface DrawableLine extends RoadLine {
+  /** The parts within `withinM` of a point, to within `detailM`, each with its range of chainage. */
+  stretchesNear(point: LatLng, withinM: number, detailM: number): Stretch[];
 }
+
+type Geometry = Pick<RoadOutline, 'interchanges' | 'plazas' | 'line'>;
 
 const isLine = (points: readonly LatLng[] | undefined): points is LatLng[] => (points?.length ?? 0) >= 2;
 
-function choosePoints(road: Geometry, bundledLine: readonly LatLng[] | undefined): LatLng[] {
-  if (isLine(road.line)) return road.line;
-  if (isLine(bundledLine)) {
-    const bundled = createPolyline(bundledLine);
-    if (road.interchanges.every((place) => bundled.project(place, BUNDLED_LINE_TOLERANCE_M)))
-      return bundledLine;
-  }
-  return joinedPlaces(road);
-}
-
-const joinedPlaces = (road: Geometry): LatLng[] =>
-  inRoadOrder([...road.interchanges, ...road.plazas]).map(({ lat, lng }) => ({ lat, lng }));
-
-function stonesOn(polyline: Polyline, road: Geometry): Stone[] {
-  return inRoadOrder([...road.interchanges, ...road.plazas]).flatMap((place) => {
-    const projection = polyline.project(place, OFF_ROAD_M);
-    return projection ? [{ alongM: projection.alongM, chainageM: toMetres(place.chainageKm) }] : [];
-  });
-}
-
-/** The longest run of stones that advance in both measures, so that one misplaced stone spoils only itself. */
-function consistent(stones: Stone[]): Stone[] {
-  const longer = (a: Stone[], b: Stone[]): Stone[] => (b.length > a.length ? b : a);
-  const runs: Stone[][] = [];
-  for (const stone of stones) {
-    const extendable = runs.filter((run) => {
-      const end = run[run.length - 1]!;
-      return end.alongM < stone.alongM && end.chainageM < stone.chainageM;
-    });
-    runs.push([...extendable.reduce(longer, []), stone]);
-  }
-  return runs.reduce(longer, []);
-}
-
 /** Interpolates between stones, and runs on metre for metre past the first and the last. */
-function convert(stones: Stone[], value: number, from: keyof Stone, to: keyof Stone): number {
-  const next = stones.findIndex((stone) => stone[from] > value);
-  const before = stones[(next === -1 ? stones.length : next) - 1];
-  const after = stones[next];
-  if (!before || !after) {
-    const end = (before ?? after)!;
-    return end[to] + value - end[from];
-  }
-  return before[to] + ((value - before[from]) / (after[from] - before[from])) * (after[to] - before[to]);
+function convert(from: number[], to: number[], value: number): number {
+  const before = lastBelow(from, value);
+  const pastM = value - from[before]!;
+  if (pastM < 0 || before === from.length - 1) return to[before]! + pastM;
+  return to[before]! + (pastM / (from[before + 1]! - from[before]!)) * (to[before + 1]! - to[before]!);
 }
 
-function calibrate(points: LatLng[], road: Geometry): RoadLine | undefined {
-  const polyline = createPolyline(points);
-  const found = stonesOn(polyline, road);
-  if (found.length === 0) return undefined;
-  if (found[0]!.alongM > found[found.length - 1]!.alongM) return calibrate([...points].reverse(), road);
-
-  const stones = consistent(found);
+/** The stones' `alongM` run in the UP direction, which is against the polyline's own if it `isReversed`. */
+function calibrated(polyline: Polyline, stones: Stone[], isReversed = false): DrawableLine {
+  const { lengthM } = polyline;
+  const alongs = stones.map(({ alongM }) => alongM);
+  const chainages = stones.map(({ chainageM }) => chainageM);
+  const turned = (alongM: number): number => (isReversed ? lengthM - alongM : alongM);
   // Adding 0 turns -0 into 0.
-  const chainageAt = (alongM: number): number =>
-    Math.round(convert(stones, alongM, 'alongM', 'chainageM')) + 0;
+  const chainageAt = (alongM: number): number => Math.round(convert(alongs, chainages, alongM)) + 0;
   return {
-    points,
+    points: isReversed ? [...polyline.points].reverse() : polyline.points,
     startM: chainageAt(0),
-    endM: chainageAt(polyline.lengthM),
+    endM: chainageAt(lengthM),
     snap(point) {
       const projection = polyline.project(point, OFF_ROAD_M);
       if (!projection) return undefined;
-      const { alongM, offsetM, edgeLengthM, bearing } = projection;
-      const isAtEnd = alongM <= 0 || alongM >= polyline.lengthM;
-      return { chainageM: chainageAt(alongM), alongM, offsetM, edgeLengthM, bearing, isAtEnd };
+      const { offsetM, edgeLengthM, bearing } = projection;
+      const alongM = turned(projection.alongM);
+      return {
+        chainageM: chainageAt(alongM),
+        alongM,
+        offsetM,
+        edgeLengthM,
+        bearing: isReversed ? bearing + (bearing > 0 ? -180 : 180) : bearing,
+        isAtEnd: alongM <= 0 || alongM >= lengthM,
+      };
     },
-    pointAt: (chainageM) => polyline.pointAt(convert(stones, chainageM, 'chainageM', 'alongM')),
+    pointAt: (chainageM) => polyline.pointAt(turned(convert(chainages, alongs, chainageM))),
+    stretchesNear: (point, withinM, detailM) =>
+      polyline.stretchesNear(point, withinM, detailM).map(({ points, fromM, toM }) => {
+        const ends = [chainageAt(turned(fromM)), chainageAt(turned(toM))];
+        return { points, fromM: Math.min(...ends), toM: Math.max(...ends) };
+      }),
   };
+}
+
+const placesOf = ({ interchanges, plazas }: Geometry): Place[] =>
+  inRoadOrder([...interchanges, ...plazas]).map(({ lat, lng, chainageKm }) => ({
+    lat,
+    lng,
+    chainageM: toMetres(chainageKm),
+  }));
+
+/** Undefined when the line doubles back, or does not pass the road's places in their order. */
+export function fitToPlaces(polyline: Polyline, road: Geometry): DrawableLine | undefined {
+  if (findDoublingBack(polyline) !== undefined) return undefined;
+  const found: Stone[] = [];
+  let rises = 0;
+  for (const place of placesOf(road)) {
+    const alongM = polyline.project(place, OFF_ROAD_M)?.alongM;
+    const last = found[found.length - 1];
+    if (alongM === undefined || (last?.chainageM === place.chainageM && last.alongM === alongM)) continue;
+    if (last) rises += Math.sign(alongM - last.alongM);
+    found.push({ alongM, chainageM: place.chainageM });
+  }
+  const isReversed = rises < 0;
+  if (isReversed) for (const stone of found) stone.alongM = polyline.lengthM - stone.alongM;
+  const stones = stonesThatAgree(found);
+  const isOrdered = stones.length > 0 && stones.length * 2 >= found.length;
+  return isOrdered ? calibrated(polyline, stones, isReversed) : undefined;
+}
+
+function fitBundled(points: LatLng[], road: Geometry): DrawableLine | undefined {
+  const polyline = createPolyline(points);
+  const near = road.interchanges.filter((place) => polyline.project(place, BUNDLED_LINE_TOLERANCE_M));
+  return near.length * 2 > road.interchanges.length ? fitToPlaces(polyline, road) : undefined;
+}
+
+function joinPlaces(road: Geometry): DrawableLine {
+  const places = placesThatAgree(placesOf(road));
+  const points = places.map(({ lat, lng }) => ({ lat, lng }));
+  const polyline = createPolyline(points.length > 1 ? points : [...points, ...points]);
+  return calibrated(
+    polyline,
+    places.map(({ chainageM }, index) => ({ alongM: polyline.alongM[index]!, chainageM })),
+  );
 }
 
 /**
  * The line is the road's own; else the bundled one, if it is the same road; else its places joined.
- * Chainage along it agrees with the stated km of every interchange and plaza.
+ * Chainage along it agrees with the stated km of every interchange and plaza whose coordinates bear that km out.
  */
-export function createRoadLine(road: Geometry, bundledLine?: readonly LatLng[]): RoadLine {
-  return calibrate(choosePoints(road, bundledLine), road) ?? calibrate(joinedPlaces(road), road)!;
+export function createRoadLine(road: Geometry, bundledLine?: readonly LatLng[]): DrawableLine {
+  return (
+    (isLine(road.line) && fitToPlaces(createPolyline(road.line), road)) ||
+    (isLine(bundledLine) && fitBundled(bundledLine, road)) ||
+    joinPlaces(road)
+  );
 }
