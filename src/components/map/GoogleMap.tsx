@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, type ComponentRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, {
   Marker,
@@ -11,15 +11,37 @@ import type { LatLng } from '@contract/fields';
 import { useRoad } from '@/hooks/useRoad';
 import { lineOf } from '@/stores/reference';
 import { space, useTheme } from '@/theme';
-import type { RoadMapProps } from './mapProps';
+import { useNativeTaps } from '../ui/useNativeTaps';
+import type { MapMarker, RoadMapProps } from './mapProps';
 
 const METRES_PER_DEGREE = 111_000;
+
+interface PlaceEvent {
+  nativeEvent: { coordinate: Coordinate };
+}
 
 const toCoordinate = ({ lat, lng }: LatLng): Coordinate => ({ latitude: lat, longitude: lng });
 
 function regionAround(centre: LatLng, spanM: number): Region {
   const degrees = spanM / METRES_PER_DEGREE;
   return { ...toCoordinate(centre), latitudeDelta: degrees, longitudeDelta: degrees };
+}
+
+function NamedMarker({ point, label, onPress }: MapMarker): ReactElement {
+  const marker = useRef<ComponentRef<typeof Marker>>(null);
+  return (
+    <Marker
+      ref={marker}
+      coordinate={toCoordinate(point)}
+      title={label}
+      pinColor={useTheme().colors.accent}
+      onPress={() => {
+        // The title is for screen readers. Left open, its bubble could come to stand over another place.
+        marker.current?.hideCallout();
+        onPress();
+      }}
+    />
+  );
 }
 
 export function GoogleMap({
@@ -45,8 +67,10 @@ export function GoogleMap({
       map.current?.setCamera({ center: toCoordinate({ lat, lng }) });
   }, [lat, lng, spanM]);
 
-  const movePin = ({ nativeEvent: { coordinate } }: { nativeEvent: { coordinate: Coordinate } }): void =>
+  const { fingerProps, isSecondTap } = useNativeTaps();
+  const movePin = ({ nativeEvent: { coordinate } }: PlaceEvent): void =>
     onMovePin?.({ lat: coordinate.latitude, lng: coordinate.longitude });
+  const onTap = (event: PlaceEvent): void => void (isSecondTap() || movePin(event));
 
   return (
     <MapView
@@ -59,21 +83,17 @@ export function GoogleMap({
       userInterfaceStyle={isNight ? 'dark' : 'light'}
       initialRegion={regionAround(centre, spanM)}
       toolbarEnabled={false}
-      onPress={movePin}
+      {...fingerProps}
+      onPress={onTap}
       // A tap that lands on a place's label comes here instead.
-      onPoiClick={movePin}
+      onPoiClick={onTap}
     >
       <Polyline coordinates={line} strokeColor={colors.accent} strokeWidth={space.xs} />
-      {markers.map(({ id, point, label: name, onPress }) => (
-        <Marker
-          key={id}
-          coordinate={toCoordinate(point)}
-          title={name}
-          pinColor={colors.accent}
-          onPress={onPress}
-        />
+      <Marker coordinate={toCoordinate(pin)} draggable={!!onMovePin} onDragEnd={movePin} />
+      {/* Last, and keyed by place in the list: Android loses track of a child that is inserted before another. */}
+      {markers.map((marker, index) => (
+        <NamedMarker key={index} {...marker} onPress={() => isSecondTap() || marker.onPress()} />
       ))}
-      {pin && <Marker coordinate={toCoordinate(pin)} draggable={!!onMovePin} onDragEnd={movePin} />}
     </MapView>
   );
 }

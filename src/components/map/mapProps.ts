@@ -14,7 +14,7 @@ export interface RoadMapProps {
   centre: LatLng;
   /** How much ground the map shows across, at first. */
   spanM: number;
-  pin?: LatLng;
+  pin: LatLng;
   /** Lets the user move the pin. */
   onMovePin?: (point: LatLng) => void;
   markers?: MapMarker[];
