@@ -1,18 +1,69 @@
-import { lazy, Suspense, type ReactElement } from 'react';
+import { CameraView } from 'expo-camera';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { PickedPhoto } from '@/domain/report/photoRules';
+import { useFormat } from '@/hooks/useFormat';
+import { logError } from '@/lib/logger';
+import { FullCover } from '../sheets/FullCover';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { Columns } from '../ui/layout';
 
 export interface CameraCaptureProps {
   onPhoto: (photo: PickedPhoto) => void;
   onClose: () => void;
 }
 
-const Viewfinder = lazy(async () => ({ default: (await import('./Viewfinder')).Viewfinder }));
+/** Opens the camera for as long as it is mounted. */
+export function CameraCapture({ onPhoto, onClose }: CameraCaptureProps): ReactElement {
+  const { t } = useFormat();
+  const camera = useRef<CameraView>(null);
+  const [state, setState] = useState<'starting' | 'ready' | 'taking'>('starting');
+  const [hasFailed, setHasFailed] = useState(false);
+  const [isTorchOn, setIsTorchOn] = useState(false);
 
-/** Opens the camera for as long as it is mounted. The camera library is loaded only then. */
-export function CameraCapture(props: CameraCaptureProps): ReactElement {
+  async function take(): Promise<void> {
+    setState('taking');
+    const photo = await camera.current?.takePictureAsync().catch(logError);
+    setState('ready');
+    setHasFailed(!photo);
+    if (!photo) return;
+    onPhoto(photo);
+    onClose();
+  }
+
+  const controls = (
+    <>
+      {hasFailed && <Banner tone="danger" title={t('report.photos.cameraFailed')} />}
+      <Columns>
+        <Button
+          icon={isTorchOn ? 'flash-off-outline' : 'flash-outline'}
+          label={t(isTorchOn ? 'report.photos.torchOff' : 'report.photos.torchOn')}
+          onPress={() => setIsTorchOn(!isTorchOn)}
+        />
+        <Button
+          kind="primary"
+          icon="camera"
+          label={t('report.photos.take')}
+          isBusy={state !== 'ready'}
+          onPress={take}
+          testID="camera-take"
+        />
+      </Columns>
+    </>
+  );
+
   return (
-    <Suspense>
-      <Viewfinder {...props} />
-    </Suspense>
+    <FullCover title={t('report.photos.camera')} onClose={onClose} controls={controls}>
+      <CameraView
+        ref={camera}
+        style={StyleSheet.absoluteFill}
+        enableTorch={isTorchOn}
+        // With rotation lock on, iOS would save a photo on its side when the phone is turned.
+        responsiveOrientationWhenOrientationLocked
+        onCameraReady={() => setState('ready')}
+        onMountError={() => setHasFailed(true)}
+      />
+    </FullCover>
   );
 }

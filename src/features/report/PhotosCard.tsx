@@ -76,9 +76,17 @@ export function PhotosCard(): ReactElement {
         />
       </Columns>
       {cameraPermission === 'denied' && (
-        <Text variant="label" color="secondary">
-          {t('report.photos.cameraDenied')}
-        </Text>
+        <>
+          <Text variant="label" color="secondary">
+            {t('report.photos.cameraDenied')}
+          </Text>
+          <Button
+            kind="link"
+            label={t('report.photos.allowCamera')}
+            onPress={openCamera}
+            testID="allow-camera"
+          />
+        </>
       )}
       {isCameraOpen && (
         <CameraCapture onPhoto={(photo) => addPhotos([photo])} onClose={() => setIsCameraOpen(false)} />

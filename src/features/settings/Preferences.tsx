@@ -19,14 +19,15 @@ function NotificationsRow(): ReactElement {
     readNotificationPermission,
     requestNotificationPermission,
   );
-  const onPress = permission === 'unasked' ? ask : openPhoneSettings;
+  // A browser that has refused has neither a prompt nor settings to open.
+  const onPress = { unasked: ask, denied: openPhoneSettings && ask, granted: openPhoneSettings }[permission];
   return (
     <Row
       icon="notifications-outline"
       caption={t('settings.notifications')}
       title={t(`settings.permission.${permission}`)}
       detail={
-        onPress && t(permission === 'unasked' ? 'settings.allowNotifications' : 'settings.openPhoneSettings')
+        onPress && t(permission === 'granted' ? 'settings.openPhoneSettings' : 'settings.allowNotifications')
       }
       endIcon={onPress && 'chevron-forward'}
       onPress={onPress}

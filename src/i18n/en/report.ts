@@ -56,6 +56,7 @@ export const report = {
     tooLarge: 'this photo is too large to send',
     noRoom: 'there is no room on the phone to keep it',
     cameraDenied: 'The camera is off for this app. Photos from the gallery still work.',
+    allowCamera: 'Allow camera',
     cameraFailed: "The camera didn't work. Try again, or use the gallery.",
     galleryFailed: "Couldn't open the gallery",
   },
