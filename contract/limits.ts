@@ -14,3 +14,5 @@ export const FEED_DAYS = 7;
 export const SINCE_STEP_MS = 300_000;
 /** The longest that a CDN may keep the recent incidents, for a driver to be warned within 25 s. */
 export const MAX_SHARED_CACHE_SECONDS = 5;
+/** Past this gap from a reply's Date, the app takes the backend's time in place of the phone's. */
+export const TOLERATED_CLOCK_ERROR_MS = 600_000;

@@ -1,22 +1,24 @@
-import { READ_TIMEOUT_MS } from '../../contract/limits';
-import { Backend } from './Backend';
+import { LONGEST_READ_MS, READ_TIMEOUT_MS } from '../../contract/limits';
+import { Backend, type Patience } from './Backend';
 import { checkFeed, checkIncident, checkPhotoUrl, checkUnknownIncident } from './checkIncidents';
 import { checkNotices } from './checkNotices';
 import { checkReference } from './checkReference';
 import { checkReporting } from './checkReporting';
 import { Findings, type Finding } from './Findings';
 
+const APP_PATIENCE = { silenceMs: READ_TIMEOUT_MS, totalMs: LONGEST_READ_MS };
+
 interface CheckOptions {
   /** Also post a test report. Without it nothing but GET is sent. */
   write?: boolean;
-  timeoutMs?: number;
+  patience?: Patience;
   onFinding?: (finding: Finding) => void;
 }
 
 /** Says whether the server at a URL will work with the app. */
 export async function checkBackend(url: URL, options: CheckOptions = {}): Promise<Finding[]> {
-  const { write = false, timeoutMs = READ_TIMEOUT_MS, onFinding = () => undefined } = options;
-  const backend = new Backend(url, timeoutMs);
+  const { write = false, patience = APP_PATIENCE, onFinding = () => undefined } = options;
+  const backend = new Backend(url, patience);
   const findings = new Findings(onFinding);
 
   await findings.about('URL', (say) => {

@@ -16,7 +16,7 @@ export function checkBackendCommand(): Command {
   return new Command('check-backend')
     .description('say whether a server will work with the app')
     .argument('<url>', 'the backend’s URL, as in EXPO_PUBLIC_API_URL', backendUrl)
-    .option('--write', 'also post one report, marked as a test, twice; warn the control centre first')
+    .option('--write', 'also post a report and a message, marked as tests; warn the control centre first')
     .action(async (url: URL, { write }: { write?: boolean }) => {
       const findings = await checkBackend(url, { write, onFinding: printFinding });
       const count = (wanted: Verdict): number => findings.filter(({ verdict }) => verdict === wanted).length;

@@ -6,17 +6,25 @@ import {
   PublicIncidentSchema,
   type Incident,
 } from '../../contract/incidents';
-import { FEED_DAYS } from '../../contract/limits';
+import { FEED_DAYS, SINCE_STEP_MS } from '../../contract/limits';
 import { DAY_MS, MINUTE_MS } from '../../src/domain/time';
-import type { Backend, Reply } from './Backend';
+import type { Backend } from './Backend';
+import { checkCaching, checkClock } from './checkHeaders';
 import type { Say } from './Findings';
 import { expectSuccess, jsonOf, misfit, readAs, sayHowItArrived, shortened } from './replies';
 
 const PRIVATE_FIELD = /^(install_?id|callback_?phone)$/i;
 
 export const incidentPath = (id: string): string => `/incidents/${encodeURIComponent(id)}`;
-const feedPath = (sinceMs: number): string =>
-  `/incidents?since=${encodeURIComponent(new Date(sinceMs).toISOString())}`;
+/** As the app writes it, with no fraction of a second. */
+export const feedPath = (sinceMs: number): string =>
+  `/incidents?since=${encodeURIComponent(new Date(sinceMs).toISOString().replace(/\.\d+/, ''))}`;
+
+export const feedSince = async (backend: Backend, sinceMs: number): Promise<Incident[]> =>
+  readAs(FeedReplySchema, jsonOf(await backend.call(feedPath(sinceMs))));
+
+export const incidentOf = async (backend: Backend, id: string): Promise<Incident> =>
+  readAs(IncidentReplySchema, jsonOf(await backend.call(incidentPath(id))));
 
 function privateFieldsIn(json: unknown): string[] {
   if (typeof json !== 'object' || json === null) return [];
@@ -32,15 +40,7 @@ function checkPrivacy(say: Say, json: unknown): void {
   else say('ok', 'No installId or callbackPhone is public.');
 }
 
-function checkCaching(say: Say, reply: Reply): void {
-  if (!/no-store|no-cache|max-age=\d\d?\b/i.test(reply.headers.get('Cache-Control') ?? '')) {
-    say('WARN', 'Send "Cache-Control: no-store", or a phone may show an old status after a refresh.');
-  }
-}
-
 async function checkSince(say: Say, backend: Backend, feed: Incident[], weekAgo: number): Promise<void> {
-  const feedSince = async (sinceMs: number): Promise<Incident[]> =>
-    readAs(FeedReplySchema, jsonOf(await backend.call(feedPath(sinceMs))));
   // A backend may filter on either time, so only an incident that is too old by both proves anything.
   const olderThan = (sinceMs: number, incidents: Incident[]): Incident | undefined =>
     incidents.find(
@@ -48,22 +48,23 @@ async function checkSince(say: Say, backend: Backend, feed: Incident[], weekAgo:
     );
 
   const tomorrow = Date.now() + DAY_MS;
-  const tooOld = olderThan(weekAgo, feed) ?? olderThan(tomorrow, await feedSince(tomorrow));
+  const tooOld = olderThan(weekAgo, feed) ?? olderThan(tomorrow, await feedSince(backend, tomorrow));
   if (tooOld) return say('FAIL', `"since" is ignored: ${tooOld.ref} came back though it is older.`);
 
   const newest = feed.reduce((a, b) => (Date.parse(b.createdAt) > Date.parse(a.createdAt) ? b : a));
-  const justBefore = await feedSince(Date.parse(newest.createdAt) - MINUTE_MS);
+  const justBefore = await feedSince(backend, Date.parse(newest.createdAt) - MINUTE_MS);
   if (justBefore.some(({ id }) => id === newest.id)) return say('ok', '"since" is honoured.');
   say('FAIL', `"since" hides ${newest.ref}, which is a minute newer. Is the time zone read rightly?`);
 }
 
 /** Gives the incidents as the app would read them. */
 export async function checkFeed(say: Say, backend: Backend): Promise<Incident[]> {
-  const weekAgo = Date.now() - FEED_DAYS * DAY_MS;
+  const weekAgo = Math.floor((Date.now() - FEED_DAYS * DAY_MS) / SINCE_STEP_MS) * SINCE_STEP_MS;
   const reply = await backend.call(feedPath(weekAgo));
   const json = jsonOf(reply);
   sayHowItArrived(say, reply);
   checkCaching(say, reply);
+  checkClock(say, reply);
   const feed = readAs(FeedReplySchema, json);
 
   const unreadable = misfit(v.array(IncidentReplySchema), json);

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { MAX_REFERENCE_BYTES } from '../../contract/limits';
 import {
+  MESSAGES_FEATURE,
   PHOTO_UPLOAD_FEATURE,
   ReferenceReplySchema,
   ReferenceSchema,
@@ -13,9 +14,6 @@ import { jsonOf, misfit, readAs, sayHowItArrived } from './replies';
 
 const ROAD_FAULTS_SHOWN = 10;
 
-export const takesPhotosSingly = (road: Reference): boolean =>
-  road.features?.includes(PHOTO_UPLOAD_FEATURE) ?? false;
-
 function sayOptionalParts(say: Say, road: Reference): void {
   const parts = Object.entries({
     name: road.name,
@@ -26,7 +24,10 @@ function sayOptionalParts(say: Say, road: Reference): void {
     annualPass: road.annualPass,
     'plaza directions': road.plazas.some(({ direction }) => direction),
     'Hindi names': road.interchanges.some(({ nameHi }) => nameHi),
-    [PHOTO_UPLOAD_FEATURE]: takesPhotosSingly(road),
+    pairRates: road.pairRates?.length,
+    smsNumber: road.smsNumber,
+    [PHOTO_UPLOAD_FEATURE]: road.features?.includes(PHOTO_UPLOAD_FEATURE),
+    [MESSAGES_FEATURE]: road.features?.includes(MESSAGES_FEATURE),
   });
   const namesWhere = (isPresent: boolean): string =>
     parts.flatMap(([name, value]) => (Boolean(value) === isPresent ? [name] : [])).join(', ') || 'none';

@@ -6,91 +6,109 @@ import {
   type Incident,
   type Receipt,
 } from '../../contract/incidents';
-import type { Reference } from '../../contract/reference';
+import { TOLERATED_CLOCK_ERROR_MS } from '../../contract/limits';
+import { MESSAGES_FEATURE, PHOTO_UPLOAD_FEATURE, type Reference } from '../../contract/reference';
 import type { Backend } from './Backend';
-import { checkIncident, incidentPath } from './checkIncidents';
-import { takesPhotosSingly } from './checkReference';
+import { checkIncident, feedSince, incidentOf, incidentPath } from './checkIncidents';
+import { checkMessages } from './checkMessages';
 import type { Findings, Say } from './Findings';
-import { expectEmptyOrJson, jsonOf, readAs, shortened } from './replies';
+import { expectSuccess, jsonOf, readAs, shortened } from './replies';
+import { formOf, greyPhoto, testReport, type TestReport } from './testReport';
 
-const TEST_DESCRIPTION = 'TEST from expressway check-backend. Do not send a patrol. यह केवल परीक्षण है।';
-
-async function greyPhoto(): Promise<Blob> {
-  // Loaded here, so that no other command waits for it.
-  const { default: sharp } = await import('sharp');
-  const image = sharp({ create: { width: 640, height: 480, channels: 3, background: 'grey' } });
-  return new Blob([new Uint8Array(await image.jpeg().toBuffer())], { type: 'image/jpeg' });
+/** Why the app would not know its own report in the feed, or undefined if it would. */
+function whyUnrecognised(listed: Incident | undefined, sent: TestReport): string | undefined {
+  if (!listed) return 'The new report is not listed at once';
+  const changed = [
+    ...(['type', 'description'] as const).filter((field) => listed[field] !== sent[field]),
+    ...(['lat', 'lng'] as const).filter((field) => listed[field].toFixed(6) !== sent[field].toFixed(6)),
+  ];
+  return changed.length > 0
+    ? `The new report is listed with its ${changed.join(' and ')} changed`
+    : undefined;
 }
 
-/** As the app sends it from off the road: no chainage and no direction. */
-function testForm(road: Reference, photo?: Blob): FormData {
-  const { lat, lng } = road.interchanges[0]!;
-  const form = new FormData();
-  const fields = {
-    type: 'OTHER',
-    lat,
-    lng,
-    description: TEST_DESCRIPTION,
-    observedAt: new Date().toISOString(),
-  };
-  for (const [name, value] of Object.entries(fields)) form.append(name, String(value));
-  if (photo) form.append('photos', photo, 'test.jpg');
-  return form;
+function sayIfExactlyOnce(say: Say, first: Receipt, second: Receipt, unrecognised?: string): void {
+  const knowsKey = second.id === first.id;
+  if (knowsKey) say('ok', `A repeated ${IDEMPOTENCY_HEADER} gives the first report.`);
+  else
+    say(
+      'WARN',
+      `${IDEMPOTENCY_HEADER} is ignored, so only the feed can prevent a duplicate. Reject ${second.ref} too.`,
+    );
+
+  if (!unrecognised)
+    say('ok', 'The new report is listed at once, with its type, text and coordinates unchanged.');
+  else if (knowsKey)
+    say('WARN', `${unrecognised}, so the app cannot find it after a lost reply, and sends it again.`);
+  else say('FAIL', `${unrecognised}, so a lost reply doubles it.`);
 }
 
-function checkStoredAsSent(say: Say, { chainageKm, description = '', photoUrls }: Incident): void {
+async function checkPhotoUpload(say: Say, backend: Backend, id: string, put: RequestInit): Promise<void> {
+  const path = `${incidentPath(id)}/photos/0`;
+  const replies = [await backend.call(path, put), await backend.call(path, put)];
+  replies.forEach(expectSuccess);
+  if (replies.every(({ body, redirectedTo }) => body.length === 0 && !redirectedTo)) {
+    return say('ok', 'Takes a photo, and takes it again.');
+  }
+  const doubt = 'The reply has a body or was redirected';
+  const { photoUrls } = await incidentOf(backend, id);
+  if (photoUrls.length > 0) say('WARN', `${doubt}, so the app keeps the file until the incident lists it.`);
+  else say('FAIL', `${doubt}, and the incident lists no photo, so the app never counts it as sent.`);
+}
+
+function checkStoredAsSent(
+  say: Say,
+  { chainageKm, description = '', photoUrls }: Incident,
+  sent: TestReport,
+): void {
   if (chainageKm === undefined) say('ok', 'A blank chainage stays blank.');
   else if (chainageKm === 0) say('FAIL', 'A blank chainage came back as 0, which is a real km marker.');
   else say('note', `The backend filled in the blank chainage as km ${chainageKm}.`);
 
-  if (description === TEST_DESCRIPTION) say('ok', 'Hindi text comes back as it was sent.');
+  if (description === sent.description) say('ok', 'Hindi text comes back as it was sent.');
   else say('FAIL', `Hindi text came back as "${shortened(description)}". Is it read and stored as UTF-8?`);
 
   if (photoUrls.length === 1) say('ok', 'The photo is listed once.');
   else say('WARN', `One photo was sent, and ${photoUrls.length} are listed.`);
 }
 
-/** Posts one report, marked as a test, twice under one key, and reads it back. */
+/** Posts one report, marked as a test, twice under one key; adds what the backend says it takes; and reads it back. */
 export async function checkReporting(findings: Findings, backend: Backend, road: Reference): Promise<void> {
-  const asReporter = { [INSTALL_ID_HEADER]: randomUUID() };
+  const { features = [] } = road;
+  const installId = randomUUID();
+  const asReporter = { [INSTALL_ID_HEADER]: installId };
+  const report = testReport(road);
   const photo = await greyPhoto();
   const request = {
     method: 'POST',
     headers: { ...asReporter, [IDEMPOTENCY_HEADER]: randomUUID() },
-    body: testForm(road, takesPhotosSingly(road) ? undefined : photo),
+    body: formOf(report, features.includes(PHOTO_UPLOAD_FEATURE) ? undefined : photo),
   };
-  const post = async (say: Say): Promise<Receipt> => {
-    const receipt = readAs(ReceiptReplySchema, jsonOf(await backend.call('/incidents', request)));
-    if (receipt.status === 'UNKNOWN') say('WARN', 'The status in the reply is not one that the app knows.');
-    return receipt;
-  };
+  const post = async (): Promise<Receipt> =>
+    readAs(ReceiptReplySchema, jsonOf(await backend.call('/incidents', request)));
 
   const first = await findings.about('POST /incidents', async (say) => {
-    const receipt = await post(say);
+    const receipt = await post();
+    if (receipt.status === 'UNKNOWN') say('WARN', 'The status in the reply is not one that the app knows.');
     say('ok', `Stored the test report as ${receipt.ref}. Reject it in the back office.`);
     return receipt;
   });
   if (!first) return;
 
   await findings.about('POST /incidents', async (say) => {
-    const second = await post(say);
-    if (second.id === first.id) return say('ok', `A repeated ${IDEMPOTENCY_HEADER} gives the first report.`);
-    say(
-      'WARN',
-      `${IDEMPOTENCY_HEADER} is ignored, so a retry can duplicate a report. Reject ${second.ref} too.`,
+    const listed = (await feedSince(backend, Date.now() - TOLERATED_CLOCK_ERROR_MS)).find(
+      ({ id }) => id === first.id,
     );
+    sayIfExactlyOnce(say, first, await post(), whyUnrecognised(listed, report));
   });
-
-  if (takesPhotosSingly(road)) {
-    await findings.about('PUT …/photos/{n}', async (say) => {
-      const put = { method: 'PUT', headers: asReporter, body: photo };
-      expectEmptyOrJson(await backend.call(`${incidentPath(first.id)}/photos/0`, put));
-      expectEmptyOrJson(await backend.call(`${incidentPath(first.id)}/photos/0`, put));
-      say('ok', 'Takes a photo, and takes it again.');
-    });
+  if (features.includes(PHOTO_UPLOAD_FEATURE)) {
+    const put = { method: 'PUT', headers: asReporter, body: photo };
+    await findings.about('PUT …/photos/{n}', (say) => checkPhotoUpload(say, backend, first.id, put));
   }
-
+  if (features.includes(MESSAGES_FEATURE)) {
+    await findings.about('POST …/messages', (say) => checkMessages(say, backend, first.id, installId));
+  }
   await findings.about('GET /incidents/{id}', async (say) =>
-    checkStoredAsSent(say, await checkIncident(say, backend, first.id)),
+    checkStoredAsSent(say, await checkIncident(say, backend, first.id), report),
   );
 }

@@ -31,12 +31,6 @@ export function jsonOf(reply: Reply): unknown {
   throw new CallFailure(`The reply is not JSON. It starts: "${shortened(reply.body.toString())}"`);
 }
 
-/** The app takes any other body for a Wi-Fi sign-in page, and sends again. */
-export function expectEmptyOrJson(reply: Reply): void {
-  if (reply.body.length === 0) expectSuccess(reply);
-  else jsonOf(reply);
-}
-
 /** Where a value first departs from a schema, or undefined if it fits. */
 export function misfit(schema: v.GenericSchema, value: unknown): string | undefined {
   const { issues } = v.safeParse(schema, value, { abortPipeEarly: true });

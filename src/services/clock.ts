@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
+import { TOLERATED_CLOCK_ERROR_MS } from '@contract/limits';
 import { MINUTE_MS } from '@/domain/time';
 import type { Stop } from '@/lib/async';
 
-const TOLERATED_ERROR_MS = 10 * MINUTE_MS;
 /** A reply's Date is only to the second, and late by however long it took to come. */
 const MEASURING_ERROR_MS = MINUTE_MS;
 
@@ -20,6 +20,6 @@ export const onClockCorrected = (listener: () => void): Stop => correction.subsc
 /** `errorMs` is the backend's time less the phone's. */
 export function learnClockError(errorMs: number): void {
   const known = clockCorrectionMs();
-  const next = Math.abs(errorMs) > TOLERATED_ERROR_MS ? errorMs : 0;
+  const next = Math.abs(errorMs) > TOLERATED_CLOCK_ERROR_MS ? errorMs : 0;
   if (known === undefined || Math.abs(next - known) > MEASURING_ERROR_MS) correction.setState(next, true);
 }
