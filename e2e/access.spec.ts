@@ -63,7 +63,7 @@ const CHECKS = {
   'english-day': ['axe finds no serious fault by day', seriousFaults],
   'hindi-night': ['axe finds no serious fault in Hindi by night', seriousFaults],
   'english-large-text': ['nothing is clipped in English at 200% text', layoutFaults],
-  'hindi-large-text': ['S9: nothing is clipped in Hindi at 200% text, 320 wide', layoutFaults],
+  'hindi-large-text': ['nothing is clipped in Hindi at 200% text, 320 wide', layoutFaults],
 };
 
 for (const look of LOOKS.filter(({ name }) => name in CHECKS)) {

@@ -114,3 +114,14 @@ test('notices show their range and end, are cached, hide when expired, and may b
   await app.tap('retry');
   await expect(app.text("Notices aren't available")).toBeVisible();
 });
+
+test('a truck chosen on Plan is judged at the truck’s limit, and the tab names it', async ({ app }) => {
+  await app.drivingAt(40, 'UP', 95);
+  await app.open();
+  await app.choose('plan-class', 'BUS_TRUCK');
+  await app.tap('tab-alerts', 'alerts-switch');
+  await app.drivingAt(40.1, 'UP', 95);
+  await expect(app.id('alerts-limit')).toHaveText('80 km/h');
+  await expect(app.id('alerts-verdict')).toHaveText('Over the limit');
+  await expect(app.text(/Limit for Bus\/Truck/)).toBeVisible();
+});

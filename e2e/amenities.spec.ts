@@ -61,14 +61,14 @@ test('check 6: with location denied, the list sorts by km from a chosen intercha
   await expect(app.text('No phone number is listed')).toBeVisible();
 });
 
-test('S7: says other side, behind and ahead, and holds its order under a finger', async ({ app, page }) => {
+test('says other side, behind and ahead, and holds its order under a finger', async ({ app, page }) => {
   const watches = await countGpsWatches(page);
   const rows = app.id('amenity-row');
   await app.fixAt(49.8);
   await app.open();
   await app.tap('tab-amenities', 'amenity-filter-FUEL');
   await expect(rows).toHaveCount(3);
-  await app.fixAt(50);
+  await app.drivingAt(50);
   await expect(rows.filter({ hasText: 'Fuel across' })).toContainText('ahead · other side');
   await expect(rows.filter({ hasText: 'Fuel behind' })).toContainText('behind · your side');
   await expect(rows.last()).toContainText('ahead · your side');
@@ -83,4 +83,24 @@ test('S7: says other side, behind and ahead, and holds its order under a finger'
 
   await app.tap('tab-history');
   await expect.poll(watches).toBe(0);
+});
+
+test('with GPS lost or only approximate, it sorts from the best known place, and says so', async ({
+  app,
+  page,
+}) => {
+  await page.clock.install();
+  await app.fixAt(56);
+  await app.open();
+  await app.tap('tab-amenities', 'amenity-filter-FUEL');
+  await expect(app.id('amenity-row').first()).toContainText('Fuel ahead');
+  await page.clock.fastForward('01:10');
+  await expect(app.id('amenity-origin')).toHaveText(/^From about km 56\.0, where you were 1 min ago/);
+
+  await app.fixAt(49, { accuracy: 2_000 });
+  await page.clock.setSystemTime(Date.now());
+  await app.open();
+  await app.tap('tab-amenities', 'amenity-filter-FUEL');
+  await expect(app.id('amenity-origin')).toHaveText(/^From about km 49\.0\. .*approximate/);
+  await expect(app.id('amenity-row').first()).toContainText('Fuel behind');
 });

@@ -21,3 +21,19 @@ const line = createRoadLine(shippedRoad());
 
 /** The coordinates of a km on the shipped road. */
 export const pointAtKm = (km: number) => line.pointAt(km * 1000);
+
+/** The GPS course of a vehicle at that km. */
+export const courseAtKm = (km: number, direction = 'UP') =>
+  (line.snap(pointAtKm(km))!.bearing + (direction === 'UP' ? 360 : 540)) % 360;
+
+/** At right angles to the road at this km. */
+export function besideKm(km: number, metres: number) {
+  const [here, ahead] = [pointAtKm(km), pointAtKm(km + 0.1)];
+  const squeeze = Math.cos((here.lat * Math.PI) / 180);
+  const bearing = Math.atan2((ahead.lng - here.lng) * squeeze, ahead.lat - here.lat) + Math.PI / 2;
+  const degrees = metres / 111_000;
+  return {
+    lat: here.lat + degrees * Math.cos(bearing),
+    lng: here.lng + (degrees * Math.sin(bearing)) / squeeze,
+  };
+}

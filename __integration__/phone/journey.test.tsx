@@ -73,7 +73,7 @@ describe('tolls', () => {
 });
 
 describe('SOS', () => {
-  test('check 12, S8: on a first launch offline it opens every time, and Police dials 112', async () => {
+  test('check 12: on a first launch offline it opens every time, and Police dials 112', async () => {
     phone.isConnected = false;
     phone.permissions.location = 'denied';
     await launch();

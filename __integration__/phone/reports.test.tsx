@@ -75,7 +75,7 @@ describe('reporting', () => {
     expect(filesIn('cache').map((path) => path.split('/')[1])).toEqual(['report-photos', 'report-photos']);
   });
 
-  test('check 8, Q10: a queued report outlasts a kill, an emptied cache and a moved folder, then goes', async () => {
+  test('check 8: a queued report outlasts a kill, an emptied cache and a moved folder, then goes', async () => {
     await launch();
     await fillReport('FIRE', await photos(2));
     setConnected(false);
@@ -130,7 +130,7 @@ describe('reporting', () => {
     await findText(/The camera didn't work/);
   });
 
-  test('Q14: killed behind the gallery, the draft returns, with the pick where the phone kept it', async () => {
+  test('killed behind the gallery, the draft returns, with the pick where the phone kept it', async () => {
     await launch();
     await fillReport('OBSTRUCTION', await photos(1));
     phone.galleryPicks = new Promise(() => undefined);
@@ -232,7 +232,7 @@ describe('Delete my local data', () => {
     expect(phone.shade).toEqual([]);
   }
 
-  test('Q11: during an upload, the late reply writes nothing, and the next report has a new install ID', async () => {
+  test('during an upload, the late reply writes nothing, and the next report has a new install ID', async () => {
     let releaseReply;
     phone.beforeReply = ({ method }) =>
       method === 'POST' && new Promise((resolve) => (releaseReply = resolve));
@@ -256,7 +256,7 @@ describe('Delete my local data', () => {
     expect((await submitReport()).installId).not.toBe(erased.installId);
   });
 
-  test('Q11: killed halfway, it finishes at launch, and the queued report is never sent', async () => {
+  test('killed halfway, it finishes at launch, and the queued report is never sent', async () => {
     await launch();
     await fillReport('OBSTRUCTION', await photos(1));
     setConnected(false);

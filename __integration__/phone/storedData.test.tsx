@@ -23,12 +23,14 @@ import { freshPhoneEachTest } from '../../testing/phone/freshPhoneEachTest';
 import { phone } from '../../testing/phone/phone';
 import { drawnPhoto } from '../../testing/photos';
 
-// Written by the first test, when run with RECORD_STORED_DATA=1. A release that changes a format records a
-// new file and keeps this one, which phones will still hold.
-const FIXTURE = join(__dirname, '../../testing/fixtures/phone/format-1.json');
+// The first test writes the newest when run with RECORD_STORED_DATA=1. A release that changes a format adds
+// one, and leaves the others as they are, since phones will still hold them.
+const FIXTURES = ['format-1.json', 'format-2.json'];
+const NEWEST = FIXTURES.at(-1);
+const pathOf = (fixture) => join(__dirname, '../../testing/fixtures/phone', fixture);
 
 const standIn = freshPhoneEachTest();
-const readFixture = () => JSON.parse(readFileSync(FIXTURE, 'utf8'));
+const readFixture = (fixture = NEWEST) => JSON.parse(readFileSync(pathOf(fixture), 'utf8'));
 const showsLocalPhoto = async (testId) => {
   const tile = await find(testId);
   await until(() => expect(tile.findAllByType('ExpoImage')[0]?.props.source).toMatch(/^file:/));
@@ -105,54 +107,58 @@ async function tryEveryFeature() {
 
 test('the fixture holds every kind of thing that this release stores, at its present version', async () => {
   await tryEveryFeature();
-  if (process.env.RECORD_STORED_DATA) writeFileSync(FIXTURE, `${JSON.stringify(storedData(), null, 2)}\n`);
+  if (process.env.RECORD_STORED_DATA)
+    writeFileSync(pathOf(NEWEST), `${JSON.stringify(storedData(), null, 2)}\n`);
   expect(formatsIn(storedData())).toEqual(formatsIn(readFixture()));
 });
 
-test('it opens whole offline, and its queued report then goes under its install ID', async () => {
-  const fixture = readFixture();
-  restore(fixture);
-  await launch();
-  await shows('plan-distance', '72.4 mi');
-  await shows('plan-toll', '₹355');
-  await find('saved-trip');
+test.each(FIXTURES)(
+  '%s opens whole offline, and its queued report then goes under its install ID',
+  async (name) => {
+    const fixture = readFixture(name);
+    restore(fixture);
+    await launch();
+    await shows('plan-distance', '72.4 mi');
+    await shows('plan-toll', '₹355');
+    await find('saved-trip');
 
-  await tap('tab-alerts');
-  await shows('notice-row', /Fog near Mandya/);
+    await tap('tab-alerts');
+    await shows('notice-row', /Fog near Mandya/);
 
-  await tap('tab-report');
-  expect(await find('report-description')).toHaveDisplayValue('Two cars, left lane');
-  expect(await find('report-phone')).toHaveDisplayValue('90000 00000');
-  await shows('report-place', /km 84\.0/);
-  await showsLocalPhoto('report-photo');
+    await tap('tab-report');
+    expect(await find('report-description')).toHaveDisplayValue('Two cars, left lane');
+    expect(await find('report-phone')).toHaveDisplayValue('90000 00000');
+    await shows('report-place', /km 84\.0/);
+    await showsLocalPhoto('report-photo');
 
-  await tap('tab-history');
-  await shows('incident-status', 'Queued', 'Not sent', 'Team dispatched');
-  await tapText('Team dispatched');
-  await shows('incident-note', /Crane on its way/);
-  await showsLocalPhoto('incident-photo');
-  await tap('back', 'history-all');
-  await showsCount('incident-row', 2);
-  await tapText('Submitted');
-  await shows('incident-description', 'Cattle on the road');
-  expect(storedData().files).toEqual(fixture.files);
+    await tap('tab-history');
+    await shows('incident-status', 'Queued', 'Not sent', 'Team dispatched');
+    await tapText('Team dispatched');
+    await shows('incident-note', /Crane on its way/);
+    await showsLocalPhoto('incident-photo');
+    await tap('back', 'history-all');
+    await showsCount('incident-row', 2);
+    await tapText('Submitted');
+    await shows('incident-description', 'Cattle on the road');
+    expect(storedData().files).toEqual(fixture.files);
 
-  setConnected(true);
-  await until(async () =>
-    expect((await standIn.incidents())[0]).toMatchObject({
-      type: 'FIRE',
-      installId: JSON.parse(fixture.storage.installId).data,
-      photoUrls: [expect.any(String)],
-    }),
-  );
-});
+    setConnected(true);
+    await until(async () =>
+      expect((await standIn.incidents())[0]).toMatchObject({
+        type: 'FIRE',
+        installId: JSON.parse(fixture.storage.installId).data,
+        photoUrls: [expect.any(String)],
+      }),
+    );
+  },
+);
 
 test('data from a newer version is left untouched, and the app still works', async () => {
   const fixture = readFixture();
   const asNewer = ([key, text]) =>
     key.startsWith('cache:')
-      ? [key.replace(/1$/, '2'), text]
-      : [key, JSON.stringify({ ...JSON.parse(text), version: 2 })];
+      ? [key.replace(/\d+$/, '99'), text]
+      : [key, JSON.stringify({ ...JSON.parse(text), version: 99 })];
   const newer = { ...fixture, storage: Object.fromEntries(Object.entries(fixture.storage).map(asNewer)) };
   restore(newer);
   phone.isConnected = true;

@@ -42,7 +42,7 @@ describe.each(BACKEND_KINDS)('with a %s backend', (kind) => {
     expect([device.files.full.size, device.files.small.size]).toEqual([0, 2]);
   });
 
-  test('Q2: after a lost reply the same key gives one incident, with its first reference', async () => {
+  test('after a lost reply the same key gives one incident, with its first reference', async () => {
     treatUploads('loseReply');
     const key = await report('crash', 2);
     await pass(MINUTE_MS);
@@ -52,7 +52,7 @@ describe.each(BACKEND_KINDS)('with a %s backend', (kind) => {
     expect(reportWithKey(key).receipt.ref).toBe('R1');
   });
 
-  test('Q3: a double tap makes one record, and a reconnect, Send now and the timer one request', async () => {
+  test('a double tap makes one record, and a reconnect, Send now and the timer one request', async () => {
     treatUploads({ status: 500 }, 'hang');
     await fillForm('crash', 1);
     const [key, second] = await finish(Promise.all([submitDraft(), submitDraft()]));
@@ -70,7 +70,7 @@ describe.each(BACKEND_KINDS)('with a %s backend', (kind) => {
   });
 
   test.each(['html', 'cutOff', { status: 200, message: 'ok' }, { status: 302 }])(
-    'Q4: after the reply %j it stays QUEUED, with its photos',
+    'after the reply %j it stays QUEUED, with its photos',
     async (treatment) => {
       treatUploads(treatment);
       const key = await report('crash', 2);
@@ -83,7 +83,7 @@ describe.each(BACKEND_KINDS)('with a %s backend', (kind) => {
     },
   );
 
-  test('Q10: the photos arrive after the OS empties the cache; one that is gone is marked, and the rest go', async () => {
+  test('the photos arrive after the OS empties the cache; one that is gone is marked, and the rest go', async () => {
     setOnline(false);
     const key = await report('crash', 3);
     device.files.small.clear();

@@ -21,26 +21,23 @@ describe.each(BACKEND_KINDS)('with a %s backend', (kind) => {
   test.each([
     ['on a good link', () => 'answer'],
     ['when the first reply is lost', () => (requestsOf('post').length === 1 ? 'loseReply' : 'answer')],
-  ])(
-    'Q1: a kill at each step %s leaves one incident with every photo, and no stray file',
-    async (_, treats) => {
-      const kills = await killAtEachStep(async (killAt) => {
-        const reporter = createReporter();
-        backend.treats = treats;
-        await launch(kind);
-        device.stepsToKill = killAt;
-        await reporter.report(3);
-        await pass(MINUTE_MS, () => !device.isAlive);
-        const wasKilled = !device.isAlive;
-        expect({ killAt, faults: await reporter.audit(kind) }).toEqual({ killAt, faults: [] });
-        return wasKilled;
-      });
-      expect(kills).toBeGreaterThan(40);
-    },
-  );
+  ])('a kill at each step %s leaves one incident with every photo, and no stray file', async (_, treats) => {
+    const kills = await killAtEachStep(async (killAt) => {
+      const reporter = createReporter();
+      backend.treats = treats;
+      await launch(kind);
+      device.stepsToKill = killAt;
+      await reporter.report(3);
+      await pass(MINUTE_MS, () => !device.isAlive);
+      const wasKilled = !device.isAlive;
+      expect({ killAt, faults: await reporter.audit(kind) }).toEqual({ killAt, faults: [] });
+      return wasKilled;
+    });
+    expect(kills).toBeGreaterThan(40);
+  });
 });
 
-test('Q1: a kill at each step of editing a refused report leaves it, or its draft, with every photo', async () => {
+test('a kill at each step of editing a refused report leaves it, or its draft, with every photo', async () => {
   const kills = await killAtEachStep(async (killAt) => {
     backend.treats = () => ({ status: 422 });
     await launch('textFirst');

@@ -19,7 +19,7 @@ beforeEach(newPhone);
 
 describe.each(['hang', 'drop'])('a link that is connected but makes requests %s', (treatment) => {
   test.each([1, 10, 16, 24, 26, 44, 56, 100, 200, 1000])(
-    'Q6: back after %d s, has the report SUBMITTED within 30 s',
+    'back after %d s, has the report SUBMITTED within 30 s',
     async (seconds) => {
       const key = await reportOver(treatment, 'textFirst', 4);
       await pass(seconds * SECOND_MS);
@@ -30,7 +30,7 @@ describe.each(['hang', 'drop'])('a link that is connected but makes requests %s'
   );
 
   test.each([1, 10, 16, 40, 300, 1000])(
-    'Q6: back after %d s, has a 1.2 MB POST SUBMITTED within 30 s',
+    'back after %d s, has a 1.2 MB POST SUBMITTED within 30 s',
     async (seconds) => {
       const key = await reportOver(treatment, 'singlePost', 4);
       await pass(seconds * SECOND_MS);
@@ -42,7 +42,7 @@ describe.each(['hang', 'drop'])('a link that is connected but makes requests %s'
   );
 
   test.each(BACKEND_KINDS)(
-    'Q6: dead again after one probe got through, still recovers in 30 s (%s)',
+    'dead again after one probe got through, still recovers in 30 s (%s)',
     async (kind) => {
       const key = await reportOver(treatment, kind, 4);
       await pass(MINUTE_MS);

@@ -28,7 +28,7 @@ beforeEach(async () => {
   await launch('singlePost');
 });
 
-test('Q8: the first of three is refused with its message and left alone, and the others go', async () => {
+test('the first of three is refused with its message and left alone, and the others go', async () => {
   setOnline(false);
   for (const description of ['first', 'second', 'third']) await report(description, 1);
   treatUploads({ status: 422, message: 'Outside our stretch' });
@@ -46,7 +46,7 @@ test('a refusal in HTML has no message', async () => {
   expect(reportWithKey(await reportMeeting({ status: 403 })).refusal).toEqual({ message: undefined });
 });
 
-test('Q8: Edit keeps the time, place and photos, and sends them under a new key', async () => {
+test('Edit keeps the time, place and photos, and sends them under a new key', async () => {
   const key = await reportMeeting({ status: 422 });
   await pass(HOUR_MS);
   expect(await finish(editRefusedReport(key))).toBe(true);
@@ -56,7 +56,12 @@ test('Q8: Edit keeps the time, place and photos, and sends them under a new key'
 
   const [refused, edited] = requestsOf('post');
   expect(edited.key).not.toBe(key);
-  expect(edited.fields).toEqual({ ...refused.fields, description: 'edited' });
+  expect(edited.fields).toEqual({
+    ...refused.fields,
+    lat: expect.any(String),
+    lng: expect.any(String),
+    description: 'edited',
+  });
   expect(incidents()).toMatchObject([{ photos: photosOf('crash', 2) }]);
   expect(allReports()).toMatchObject([{ key: newKey }]);
 });

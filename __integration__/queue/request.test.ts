@@ -62,7 +62,7 @@ test.each([
   ]);
 });
 
-test('Q4: a login page does not pass for a stored photo', async () => {
+test('a login page does not pass for a stored photo', async () => {
   const sender = newSender();
   const { id } = await postIncident(CONTENT, [], sender);
   await standIn.setFaults({ mode: 'html' });
@@ -85,7 +85,7 @@ test('a request that hangs ends as a time-out, or as cancelled when the caller g
 test.each([
   ['no interchanges', { interchanges: [] }],
   ['over 5 MB', { attribution: 'क'.repeat(1_700_000) }],
-])('T9: reference data with %s is unreadable', async (_, change) => {
+])('reference data with %s is unreadable', async (_, change) => {
   await standIn.setRoad({ ...shippedRoad(), ...change });
 
   await expect(getReference()).rejects.toMatchObject({ kind: 'unreadable' });

@@ -5,7 +5,7 @@ const RUNS = Number(process.env.QUEUE_RUNS ?? 1_000);
 const FIRST_SEED = Number(process.env.QUEUE_SEED ?? 1);
 
 test(
-  `Q1: over ${RUNS} random runs no report is lost or duplicated, and no photo is missing or orphaned`,
+  `over ${RUNS} random runs no report is lost or duplicated, and no photo is missing or orphaned`,
   async () => {
     const broken = [];
     const totals = { kills: 0, reports: 0, photos: 0 };

@@ -12,10 +12,12 @@ import {
 import { isUnsent, needsSending } from '@/domain/outbox/ownReport';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time';
 import { addPhotos } from '@/core/drafting/draftPhotos';
+import { keepThereAndThen } from '@/core/drafting/editDraft';
 import { submitDraft } from '@/core/drafting/submitDraft';
 import { deleteReport, retryReport, sendNow } from '@/core/outbox/reportActions';
 import { currentDraft, useDraft } from '@/stores/draft';
 import { allReports } from '@/stores/myReports';
+import { seededRandom } from '../../testing/seededRandom';
 import { backend, incidents } from './fakes/backend';
 import { pass } from './fakes/clock';
 import { device } from './fakes/device';
@@ -45,6 +47,7 @@ export function createReporter() {
   async function submit() {
     const draft = currentDraft();
     if (!draft || !device.isAlive) return;
+    keepThereAndThen();
     const photos = draft.photos.flatMap((name) => device.files.full.get(name) ?? []);
     if (await finish(submitDraft())) expectDelivery(draft, photos);
   }
@@ -106,12 +109,6 @@ export function createReporter() {
   }
 
   return { report, submit, withdraw, audit };
-}
-
-/** Park and Miller's generator, after a hash so that neighbouring seeds differ from the first draw. */
-function seededRandom(seed) {
-  let state = (Math.imul(seed, 0x9e3779b1) >>> 2) + 1;
-  return () => (state = (state * 48271) % 0x7fffffff) / 0x7fffffff;
 }
 
 /** One phone's bad day, the same for the same seed. */

@@ -29,21 +29,21 @@ beforeEach(async () => {
 });
 
 describe('storage that is full', () => {
-  test('Q9: offline, the report is not called saved and the form stays', async () => {
+  test('offline, the report is not called saved and the form stays', async () => {
     setOnline(false);
     fillStorage();
 
     expect(await report('crash', 1)).toBeUndefined();
     expect(useDraft.getState()).toMatchObject({
       draft: { description: 'crash' },
-      setback: { reason: 'noRoom' },
+      problem: { reason: 'noRoom' },
       isUnsaved: true,
     });
     expect([allReports(), requestsOf('post')]).toEqual([[], []]);
   });
 
   test.each(BACKEND_KINDS)(
-    'Q9: online, it goes directly under one key, and the form stays until it has (%s)',
+    'online, it goes directly under one key, and the form stays until it has (%s)',
     async (kind) => {
       await launch(kind);
       fillStorage();
@@ -60,7 +60,7 @@ describe('storage that is full', () => {
   );
 
   test.each(['loseReply', { status: 422 }])(
-    'Q9: a form edited after a direct send met %j goes under a new key',
+    'a form edited after a direct send met %j goes under a new key',
     async (treatment) => {
       fillStorage();
       treatUploads(treatment);
@@ -100,7 +100,7 @@ describe('stored data that cannot be opened', () => {
     ['of the wrong shape', '{"version":1,"data":{"key":7}}'],
     ['from a newer release', NEWER],
   ])(
-    'Q12: a report %s is listed as unopened and left alone, photos and all, and the other goes',
+    'a report %s is listed as unopened and left alone, photos and all, and the other goes',
     async (_, text) => {
       const key = await queueTwoReports();
       device.storage.set(`report:${key}`, text);
@@ -115,7 +115,7 @@ describe('stored data that cannot be opened', () => {
   );
 
   test.each(['getItem', 'getAllKeys'])(
-    'Q12: when %s throws the user is told, and all is sent once it works',
+    'when %s throws the user is told, and all is sent once it works',
     async (failing) => {
       await queueTwoReports();
       device.storageFails = (method) => method === failing;
@@ -131,7 +131,7 @@ describe('stored data that cannot be opened', () => {
     },
   );
 
-  test('Q12: a draft that may already be a report is not offered again while reports cannot be listed', async () => {
+  test('a draft that may already be a report is not offered again while reports cannot be listed', async () => {
     setOnline(false);
     device.storageFails = (method) => method !== 'getItem' && method !== 'setItem';
     await report('crash');
@@ -159,7 +159,7 @@ test('the 51st unsent report is refused with its form intact, and goes in once t
   setOnline(false);
   for (let number = 1; number <= 50; number++) await report(`report ${number}`);
   expect(await report('one more', 1)).toBeUndefined();
-  expect(useDraft.getState().setback).toEqual({ reason: 'queueFull' });
+  expect(useDraft.getState().problem).toEqual({ reason: 'queueFull' });
 
   await finish(deleteReport(allReports()[0].key));
   await finish(submitDraft());

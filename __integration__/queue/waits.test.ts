@@ -20,7 +20,7 @@ beforeEach(async () => {
 });
 
 test.each([500, 503, 408, 429])(
-  'Q5: after %d every time, the waits are 30 s, 2 min, then 10 min',
+  'after %d every time, the waits are 30 s, 2 min, then 10 min',
   async (status) => {
     backend.treats = () => ({ status });
     const key = await report('crash');
@@ -42,7 +42,7 @@ test.each(Object.keys(SKIPS))('%s skips the wait', async (skip) => {
   expect(postGapsInSeconds()).toEqual([10]);
 });
 
-test.each(Object.keys(SKIPS))('Q7: %s, again and again, does not skip a Retry-After', async (skip) => {
+test.each(Object.keys(SKIPS))('%s, again and again, does not skip a Retry-After', async (skip) => {
   backend.treats = rateLimit({ 'Retry-After': '120' });
   const key = await report('crash');
   for (let times = 0; times < 13; times++) {
@@ -85,7 +85,7 @@ test('time spent offline makes no request and uses no attempt', async () => {
 });
 
 describe.each([DAY_MS, -DAY_MS])('when the clock jumps by %d ms', (jumpMs) => {
-  test('Q13: each wait keeps its length, and the report does not expire', async () => {
+  test('each wait keeps its length, and the report does not expire', async () => {
     backend.treats = () => ({ status: 500 });
     const key = await report('crash');
     for (let jumps = 0; jumps < 10; jumps++) {
@@ -99,7 +99,7 @@ describe.each([DAY_MS, -DAY_MS])('when the clock jumps by %d ms', (jumpMs) => {
     expect(shownStatusOf(reportWithKey(key))).toBe('SUBMITTED');
   });
 
-  test('Q13: a Retry-After that outlives the app is no longer than was asked', async () => {
+  test('a Retry-After that outlives the app is no longer than was asked', async () => {
     backend.treats = rateLimit({ 'Retry-After': '120' });
     await report('crash');
     await pass(100);

@@ -39,9 +39,7 @@ test("the last 7 days are grouped by India's days, and filtered by type, open an
   await expectRefs(app, ['new', 'ahead']);
 });
 
-test('H4: an unknown status or type shows neutrally, and a malformed row costs only itself', async ({
-  app,
-}) => {
+test('an unknown status or type shows neutrally, and a malformed row costs only itself', async ({ app }) => {
   await serveFeed(app, [
     cannedIncident('status', { status: 'ESCALATED', createdAt: new Date(Date.now() - 1000).toISOString() }),
     cannedIncident('malformed', { createdAt: 'last night', lat: 'north' }),
@@ -55,7 +53,7 @@ test('H4: an unknown status or type shows neutrally, and a malformed row costs o
   await expect(app.id('incident-headline')).toHaveText('The control centre has updated it');
 });
 
-test('H6: a failed refresh keeps the list, which is still there 3 days later with no backend', async ({
+test('a failed refresh keeps the list, which is still there 3 days later with no backend', async ({
   app,
   page,
   standIn,
@@ -105,7 +103,7 @@ test('after the clock is set back, Refresh and coming back to the list still ask
   await expect(app.id('incident-status')).toHaveText('Team dispatched');
 });
 
-test('H7: flung during an upload, 2,000 rows keep their own content, and one change redraws one row', async ({
+test('flung during an upload, 2,000 rows keep their own content, and one change redraws one row', async ({
   app,
   page,
 }) => {

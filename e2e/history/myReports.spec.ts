@@ -126,7 +126,7 @@ test('own photos show with no backend, and 15 minutes of silence bring the advic
   await expect(app.id('incident-call')).toBeHidden();
 });
 
-test('H5: an own report that leaves the list and gives 404 stays, with its last status', async ({
+test('an own report that leaves the list and gives 404 stays, with its last status', async ({
   app,
   page,
   standIn,

@@ -52,7 +52,7 @@ test('check 10: a dispatch on the operator’s page reaches the badge, the timel
   expect(notifications()).toHaveLength(1);
 });
 
-test('H1: an older reply that lands after a newer one moves nothing back', async ({ app, standIn }) => {
+test('an older reply that lands after a newer one moves nothing back', async ({ app, standIn }) => {
   const notifications = await app.recordNotifications();
   const { id } = await startWithOwnReport(app);
   await standIn.addIncident({ type: 'ANIMAL' });
@@ -79,7 +79,7 @@ test('H1: an older reply that lands after a newer one moves nothing back', async
   expect(notifications()).toHaveLength(1);
 });
 
-test('H2: two changes between refreshes give both steps and one notification, not repeated after a restart', async ({
+test('two changes between refreshes give both steps and one notification, not repeated after a restart', async ({
   app,
   standIn,
 }) => {
@@ -106,7 +106,7 @@ test('H2: two changes between refreshes give both steps and one notification, no
   await expect(app.id('incident-row')).not.toContainText('On the way');
 });
 
-test('H8: markup and templates in a description or note show as typed', async ({ app, page }) => {
+test('markup and templates in a description or note show as typed', async ({ app, page }) => {
   const typed = '=1+1 <b>bold</b> {{x}} $t(common.back)';
   const notifications = await app.recordNotifications();
   const { ref } = await startWithOwnReport(app, { description: `${typed}!` });

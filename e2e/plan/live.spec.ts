@@ -16,7 +16,7 @@ test('"From where I am" follows the trip, and uses GPS only while it is chosen',
   const dotTop = () => app.id('strip-you').evaluate((dot) => dot.offsetTop);
   const before = await dotTop();
 
-  await app.fixAt(120);
+  await app.drivingAt(120);
   await expect(app.id('live-toll')).toHaveText('₹0');
   await expect(app.id('live-place')).toHaveText('km 120.0, towards Mysuru, 16.2 km after Mandya West');
   expect(await dotTop()).toBeGreaterThan(before);

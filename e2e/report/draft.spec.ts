@@ -1,7 +1,7 @@
 import { button, openForm, pickPhotos, receivedReport, smallPhotos } from '../support/reportSteps';
 import { expect, test } from '../support/test';
 
-test('Q14: killed behind the gallery, the draft returns with its place and photos', async ({ app, page }) => {
+test('killed behind the gallery, the draft returns with its place and photos', async ({ app, page }) => {
   await openForm(app);
   await app.tap('report-type-ACCIDENT', 'report-towards-DOWN');
   await app.id('report-description').fill('Lorry on its side');
@@ -32,7 +32,7 @@ test('an old draft asks whether its place holds, and a draft is discarded only a
   app,
   page,
 }) => {
-  const question = app.text('Is this still the right place?');
+  const question = app.text('Where and when did it happen?');
   await page.clock.install();
   await app.open();
   await app.tap('tab-report', 'report-type-BREAKDOWN');

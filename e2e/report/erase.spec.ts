@@ -12,7 +12,7 @@ const storedPhotoCount = (page) =>
     return resultOf(database.transaction('photos').objectStore('photos').count());
   });
 
-test('Q11: erased during an upload and a refresh, late replies write and notify nothing', async ({
+test('erased during an upload and a refresh, late replies write and notify nothing', async ({
   app,
   page,
   standIn,
@@ -54,7 +54,7 @@ test('Q11: erased during an upload and a refresh, late replies write and notify 
   expect(notifications()).toEqual([]);
 });
 
-test('Q11: an erase that a kill cut short finishes at launch', async ({ app, page }) => {
+test('an erase that a kill cut short finishes at launch', async ({ app, page }) => {
   const report = await startWithOwnReport(app, { photos: 1 });
   await page.evaluate(() => {
     // Nothing is removed, and the erase never gets to its end.

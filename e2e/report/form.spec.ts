@@ -50,7 +50,7 @@ test('a type is required, phrases add to the description, and it holds 500 chara
   await expect(app.id('report-type-FIRE')).toBeChecked();
 });
 
-test('Q17: a call-back number is taken as people type it, or refused beside the field', async ({ app }) => {
+test('a call-back number is taken as people type it, or refused beside the field', async ({ app }) => {
   const fault = app.text(/Enter a 10-digit mobile number/);
   await openForm(app);
   for (const typed of ['5000000000', '900abcdefg']) {
@@ -70,7 +70,7 @@ test('Q17: a call-back number is taken as people type it, or refused beside the 
   }
 });
 
-test('Q21: on a small phone with the keyboard open, the first tap on Submit works', async ({ app, page }) => {
+test('on a small phone with the keyboard open, the first tap on Submit works', async ({ app, page }) => {
   await page.setViewportSize({ width: 360, height: 640 });
   await openForm(app);
   await app.tap('report-type-ACCIDENT', 'report-phone');

@@ -41,9 +41,7 @@ async function expectCleanCopies(app, files) {
   }
 }
 
-test('Q15: a small photo with GPS tags and a large turned one arrive upright, with no EXIF', async ({
-  app,
-}) => {
+test('a small photo with GPS tags and a large turned one arrive upright, with no EXIF', async ({ app }) => {
   const tagged = drawnPhoto({ width: 640, height: 480 }).withExif({
     IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '12/1 35/1 12/1' },
   });
@@ -54,7 +52,7 @@ test('Q15: a small photo with GPS tags and a large turned one arrive upright, wi
   ]);
 });
 
-test("Q15: real phones' photos arrive upright, at 1600 px, with no EXIF", async ({ app }) => {
+test("real phones' photos arrive upright, at 1600 px, with no EXIF", async ({ app }) => {
   const folder = sampleData('photos');
   test.skip(!folder, 'The sample photos are absent');
   const names = readdirSync(folder).filter((name) => name.endsWith('.jpg'));
@@ -64,7 +62,7 @@ test("Q15: real phones' photos arrive upright, at 1600 px, with no EXIF", async 
   );
 });
 
-test('Q16: of five photos four are kept, and a PDF named .jpg costs only itself', async ({ app }) => {
+test('of five photos four are kept, and a PDF named .jpg costs only itself', async ({ app }) => {
   const photos = await smallPhotos(5);
   await openForm(app);
   await pickPhotos(app, photos);

@@ -11,7 +11,7 @@ import { expect, test } from '../support/test';
 
 test.beforeEach(({ page }) => page.clock.install());
 
-test('Q2: a report whose reply was lost goes again under its key, and keeps its first reference', async ({
+test('a report whose reply was lost goes again under its key, and keeps its first reference', async ({
   app,
   standIn,
 }) => {
@@ -34,11 +34,7 @@ test('Q2: a report whose reply was lost goes again under its key, and keeps its 
   expect(keys).toEqual([keys[0], keys[0]]);
 });
 
-test('Q3: a double tap, a reconnect and the timer together make one request', async ({
-  app,
-  page,
-  standIn,
-}) => {
+test('a double tap, a reconnect and the timer together make one request', async ({ app, page, standIn }) => {
   // With no idempotency to lean on, a second request would be a second incident.
   await standIn.setFaults({ bare: true, mode: 'error', only: 'reports' });
   const keys = recordPostedKeys(app);
@@ -66,7 +62,7 @@ test('Q3: a double tap, a reconnect and the timer together make one request', as
   await expect(app.id('incident-row')).toHaveCount(1);
 });
 
-test('Q4: a login page or cut-off JSON leaves it Queued, with its photos', async ({ app, page, standIn }) => {
+test('a login page or cut-off JSON leaves it Queued, with its photos', async ({ app, page, standIn }) => {
   await openForm(app);
   await standIn.setFaults({ mode: 'html' });
   await submitReport(app, 'ACCIDENT', { photos: 2 });
@@ -86,7 +82,7 @@ test('Q4: a login page or cut-off JSON leaves it Queued, with its photos', async
   await expect.poll(async () => (await standIn.incidents())[0]?.photoUrls.length).toBe(2);
 });
 
-test('Q6: when a dead link recovers unannounced, the queued confirmation turns into the reference', async ({
+test('when a dead link recovers unannounced, the queued confirmation turns into the reference', async ({
   app,
   page,
 }) => {

@@ -4,11 +4,7 @@ import { expect, test } from '../support/test';
 const refuseNext = (page, reply) =>
   page.route('**/api/incidents', (route) => route.fulfill({ status: 422, ...reply }), { times: 1 });
 
-test('Q8: the first of three is refused, the others go, and it can be edited', async ({
-  app,
-  page,
-  standIn,
-}) => {
+test('the first of three is refused, the others go, and it can be edited', async ({ app, page, standIn }) => {
   const keys = recordPostedKeys(app);
   await openForm(app);
   await app.setOffline(true);
@@ -42,7 +38,7 @@ test('Q8: the first of three is refused, the others go, and it can be edited', a
   await expect(app.id('incident-status')).toHaveText(['Submitted', 'Submitted', 'Submitted']);
 });
 
-test('Q8: a refused report can be retried or deleted, and so can a queued one be deleted', async ({
+test('a refused report can be retried or deleted, and so can a queued one be deleted', async ({
   app,
   page,
   standIn,

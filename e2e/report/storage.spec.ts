@@ -1,10 +1,7 @@
 import { openForm, receivedReport, submitReport } from '../support/reportSteps';
 import { expect, test } from '../support/test';
 
-test('Q9: with storage full the form stays, and the report goes directly once online', async ({
-  app,
-  page,
-}) => {
+test('with storage full the form stays, and the report goes directly once online', async ({ app, page }) => {
   await openForm(app);
   await page.evaluate(() => {
     Storage.prototype.setItem = () => {
@@ -25,7 +22,7 @@ test('Q9: with storage full the form stays, and the report goes directly once on
   expect(report.photoUrls).toHaveLength(1);
 });
 
-test('Q12: a corrupt report and a failed read cost no other report, and overwrite nothing', async ({
+test('a corrupt report and a failed read cost no other report, and overwrite nothing', async ({
   app,
   page,
 }) => {

@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { FIRST, LAST, pointAtKm } from '../../testing/roads';
+import { courseAtKm, FIRST, LAST, pointAtKm } from '../../testing/roads';
 import type { StandIn } from '../../testing/standIn';
 
 /** The app in a page, driven as a user would. */
@@ -43,7 +43,10 @@ export class App {
   }
 
   /** Allows location and gives one GPS fix, at a km on the shipped road or at a point. */
-  async fixAt(where: number | { lat: number; lng: number }, { speedKmh = 0, accuracy = 5 } = {}) {
+  async fixAt(
+    where: number | { lat: number; lng: number },
+    { speedKmh = 0, accuracy = 5, heading = undefined } = {},
+  ) {
     const { lat, lng } = typeof where === 'number' ? pointAtKm(where) : where;
     if (!this.session) {
       await this.page.context().grantPermissions(['geolocation']);
@@ -54,7 +57,13 @@ export class App {
       longitude: lng,
       accuracy,
       speed: speedKmh / 3.6,
+      heading,
     });
+  }
+
+  /** One fix from a vehicle that is driving on the shipped road. */
+  drivingAt(km: number, direction = 'UP', speedKmh = 90) {
+    return this.fixAt(km, { speedKmh, heading: courseAtKm(km, direction) });
   }
 
   /** Taps a call button, and gives the link that it hands to the dialer. The page takes no more taps after that. */

@@ -1,4 +1,4 @@
-import type { Fix } from '@/domain/road/fix';
+import type { Fix } from '@/domain/position/fix';
 import { defineDrivingTask, readAlwaysPermission, stopDrivingTask } from '@/services/device/drivingTask';
 import { isInFront } from '@/services/device/foreground';
 import { acceptFixes } from '@/core/position/readings';

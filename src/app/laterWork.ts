@@ -3,7 +3,7 @@ import { navigationRef } from '@/navigation/navigationRef';
 import { pickedBeforeKill } from '@/services/device/gallery';
 import { onNotificationTap } from '@/services/device/notifications';
 import { addPhotos } from '@/core/drafting/draftPhotos';
-import { followFirstFix } from '@/core/drafting/editDraft';
+import { placeDraftByGps } from '@/core/drafting/editDraft';
 import { finishErasing } from '@/core/erase/eraseLocalData';
 import { startQueryPersistence } from '@/core/following/persistence';
 import { startFollowingReports, startRefreshOnReturn } from '@/core/following/refresh';
@@ -20,7 +20,7 @@ export async function startLaterWork(): Promise<Stop> {
   void succeeds(pickedBeforeKill().then(addPhotos));
   return stopAll(
     ...stops,
-    followFirstFix(),
+    placeDraftByGps(),
     startStatusNotifications(),
     startFollowingReports(),
     startRefreshOnReturn(),

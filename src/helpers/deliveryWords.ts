@@ -10,7 +10,7 @@ export interface DeliveryState {
 }
 
 function progressLine({ report, job, isConnected }: DeliveryState, { t, clock }: Format): string | undefined {
-  if (report.refusal) return report.refusal.message || t('report.setback.refused');
+  if (report.refusal) return report.refusal.message || t('report.problem.refused');
   if (!needsSending(report)) return undefined;
   if (job?.part === 'photo')
     return t('report.delivery.sendingPhoto', { number: job.index + 1, total: report.photos.length });

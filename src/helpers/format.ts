@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import 'dayjs/locale/hi';
 import utc from 'dayjs/plugin/utc';
-import { dateInIndia, DAY_MS, HOUR_MS, INDIA_OFFSET_MS, MINUTE_MS } from '@/domain/time';
+import { dateInIndia, DAY_MS, HOUR_MS, INDIA_OFFSET_MS, MINUTE_MS, SECOND_MS } from '@/domain/time';
 import { translatorFor, type Language } from '@/i18n';
 import type { Translate } from '@/i18n/Translate';
 
@@ -10,7 +10,7 @@ dayjs.extend(utc);
 export const UNITS = ['km', 'miles'] as const;
 export type Units = (typeof UNITS)[number];
 
-const METRES_IN = { km: 1000, miles: 1609.344 };
+export const METRES_IN = { km: 1000, miles: 1609.344 };
 
 export interface Format {
   language: Language;
@@ -23,6 +23,8 @@ export interface Format {
   /** A km stone, which stays in km whatever the units. */
   marker: (chainageM: number) => string;
   speed: (kmh: number) => string;
+  /** A speed to stand beside its limit: rounding to miles never hides that it is over, or makes it so. */
+  speedBeside: (kmh: number, limitKmh: number | undefined) => string;
   minutes: (minutes: number) => string;
   rupees: (amount: number) => string;
   /** From YYYY-MM-DD. */
@@ -34,6 +36,8 @@ export interface Format {
   clock: (time: number) => string;
   duration: (ms: number) => string;
   ago: (time: number, now: number) => string;
+  /** Like `ago`, but in seconds under a minute, in which a vehicle covers over a km. */
+  agoExactly: (time: number, now: number) => string;
 }
 
 const tenths = (metres: number, units: Units): string =>
@@ -41,6 +45,7 @@ const tenths = (metres: number, units: Units): string =>
 
 function createFormat(language: Language, units: Units): Format {
   const t = translatorFor(language);
+  const inUnits = (kmh: number): number => Math.round((kmh * 1000) / METRES_IN[units]);
   const inIndia = (time: number): dayjs.Dayjs => dayjs.utc(time + INDIA_OFFSET_MS).locale(language);
   const inLanguage: Format['inLanguage'] = (english, hindi) => (language === 'hi' && hindi ? hindi : english);
   const date: Format['date'] = (text) => dayjs.utc(text).locale(language).format(t('common.datePattern'));
@@ -70,7 +75,11 @@ function createFormat(language: Language, units: Units): Format {
     name: ({ name, nameHi }) => inLanguage(name, nameHi),
     distance: (metres) => t(`common.distance.${units}`, { value: tenths(metres, units) }),
     marker: (chainageM) => t('road.marker', { km: tenths(chainageM, 'km') }),
-    speed: (kmh) => t(`common.speed.${units}`, { value: Math.round((kmh * 1000) / METRES_IN[units]) }),
+    speed: (kmh) => t(`common.speed.${units}`, { value: inUnits(kmh) }),
+    speedBeside(kmh, limitKmh = Infinity) {
+      const value = kmh > limitKmh ? Math.max(inUnits(kmh), inUnits(limitKmh) + 1) : inUnits(kmh);
+      return t(`common.speed.${units}`, { value });
+    },
     minutes: (minutes) => t('common.minutes', { minutes }),
     // Indian grouping: the last three digits, then pairs.
     rupees: (amount) => `₹${String(Math.round(amount)).replace(/\d(?=(\d\d)+\d$)/g, '$&,')}`,
@@ -80,6 +89,13 @@ function createFormat(language: Language, units: Units): Format {
       dateInIndia(time) === dateInIndia(now) ? clock(time) : `${day(time, now)}, ${clock(time)}`,
     clock,
     duration,
+    agoExactly: (time, now) =>
+      t('common.ago', {
+        duration:
+          now - time < MINUTE_MS
+            ? t('common.seconds', { seconds: Math.max(1, Math.round((now - time) / SECOND_MS / 10)) * 10 })
+            : duration(now - time),
+      }),
     ago: (time, now) =>
       now - time < MINUTE_MS ? t('common.justNow') : t('common.ago', { duration: duration(now - time) }),
   };

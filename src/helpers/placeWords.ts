@@ -1,9 +1,13 @@
-import type { Direction } from '@contract/fields';
+import type { Direction, LatLng } from '@contract/fields';
 import type { IncidentType } from '@contract/incidents';
 import type { RoadOutline } from '@contract/reference';
+import type { RoadPlace, Whereabouts } from '@/domain/position/whereabouts';
 import { inRoadOrder, toMetres } from '@/domain/road/chainage';
 import { landmarkFor } from '@/domain/road/landmark';
 import type { Format } from './format';
+
+/** Any less would read "0.0". */
+const LEAST_SHOWN_M = 100;
 
 /** The town that a direction leads to; without `towards`, the interchange at that end. */
 export function endName(road: RoadOutline, direction: Direction, format: Format): string {
@@ -14,34 +18,48 @@ export function endName(road: RoadOutline, direction: Direction, format: Format)
 export const towards = (road: RoadOutline, direction: Direction, format: Format): string =>
   format.t('road.towards', { place: endName(road, direction, format) });
 
-interface Spot {
-  chainageM: number;
-  direction?: Direction;
-}
+const joined = (...parts: (string | undefined)[]): string => parts.filter(Boolean).join(', ');
 
-/** "km 84.3, towards Mysuru" */
-function spotWords(road: RoadOutline, { chainageM, direction }: Spot, format: Format): string {
-  return [format.marker(chainageM), direction && towards(road, direction, format)].filter(Boolean).join(', ');
-}
-
-/** "km 84.3, towards Mysuru, 4.6 km after Maddur": a sentence to read out on the phone. */
-export function placeSentence(road: RoadOutline, spot: Spot, format: Format): string {
-  const landmark = landmarkFor(road.interchanges, spot.chainageM, spot.direction);
+function landmarkWords(
+  road: RoadOutline,
+  chainageM: number,
+  direction: Direction | undefined,
+  format: Format,
+): string {
+  const landmark = landmarkFor(road.interchanges, chainageM, direction);
   const place = format.name(landmark.place);
-  const near =
-    landmark.relation === 'between'
-      ? format.t('road.landmark.between', { place, other: format.name(landmark.other) })
-      : format.t(`road.landmark.${landmark.relation}`, {
-          place,
-          distance: format.distance(landmark.distanceM),
-        });
-  return `${spotWords(road, spot, format)}, ${near}`;
+  return landmark.relation === 'between'
+    ? format.t('road.landmark.between', { place, other: format.name(landmark.other) })
+    : format.t(`road.landmark.${landmark.relation}`, {
+        place,
+        distance: format.distance(landmark.distanceM),
+      });
+}
+
+/**
+ * A sentence to read out on the phone: "km 84.3, towards Mysuru, 4.6 km after Maddur", or
+ * "near km 40.0, 1.8 km off the expressway".
+ */
+export function placeSentence(road: RoadOutline, place: Omit<RoadPlace, 'point'>, format: Format): string {
+  const { t, marker, distance } = format;
+  const { standing, chainageM, offsetM = 0, direction } = place;
+  if (chainageM === undefined) return t('road.position.offRoad');
+  return joined(
+    standing === 'on' ? marker(chainageM) : t('road.nearMarker', { marker: marker(chainageM) }),
+    direction && towards(road, direction, format),
+    standing === 'near'
+      ? t('road.offBy', { distance: distance(Math.max(offsetM, LEAST_SHOWN_M)) })
+      : landmarkWords(road, chainageM, direction, format),
+  );
 }
 
 /** A place that is no longer current, with its age. */
-export function lastKnownWords(sentence: string, takenAt: number, now: number, format: Format): string {
-  return format.t('sos.lastKnown', { age: format.ago(takenAt, now), place: sentence });
+export function lastKnownWords(road: RoadOutline, here: Whereabouts, age: string, format: Format): string {
+  const place = here.standing === 'off' ? format.t('road.noMarker') : placeSentence(road, here, format);
+  return format.t('road.lastKnown', { age, place });
 }
+
+export const coordinateWords = ({ lat, lng }: LatLng): string => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 
 /** Where an incident is, for a row. */
 export function incidentPlace(
@@ -50,7 +68,7 @@ export function incidentPlace(
   format: Format,
 ): string {
   if (chainageKm === undefined) return format.t('road.noMarker');
-  return spotWords(road, { chainageM: toMetres(chainageKm), direction }, format);
+  return joined(format.marker(toMetres(chainageKm)), direction && towards(road, direction, format));
 }
 
 /** "Breakdown · km 84.3, towards Mysuru" */

@@ -22,3 +22,6 @@ export const useNow = (): number => useClock((time) => Math.floor(time / TICK_MS
 
 /** The calendar date in India. */
 export const useToday = (): string => useClock(dateInIndia);
+
+/** The phone's own clock, for the age of what only the phone has timed, such as a fix. */
+export const usePhoneTime = (): number => useClock(() => Math.ceil(Date.now() / TICK_MS) * TICK_MS);

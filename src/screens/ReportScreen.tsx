@@ -3,16 +3,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Confirmation } from '@/features/report/Confirmation';
 import { ReportForm } from '@/features/report/ReportForm';
-import { useFormGeneration } from '@/features/report/useFormGeneration';
 import type { TabRoutes } from '@/lib/routes';
 import { stopAll } from '@/lib/async';
+import { useDraft } from '@/stores/draft';
 import { useMyReports } from '@/stores/myReports';
 
 export function ReportScreen(): ReactElement {
   const navigation = useNavigation<BottomTabNavigationProp<TabRoutes, 'Report'>>();
   const [savedKey, setSavedKey] = useState<string>();
   const saved = useMyReports((state) => (savedKey === undefined ? undefined : state.byKey[savedKey]));
-  const generation = useFormGeneration();
+  const generation = useDraft((state) => state.generation);
 
   // The next visit, or a tap on the tab while here, starts a new report.
   useEffect(() => {

@@ -4,13 +4,22 @@ import { succeeds } from '@/lib/async';
 import { removeStored, storedFormat, writeBeforeCache } from '@/services/device/storage';
 
 const KEY = 'draft';
-const format = storedFormat(1, DraftSchema);
+
+/** Version 1 noted when the place was last set or said to hold, and not by whom. */
+function upgrade(data: unknown): unknown {
+  const { startedAt, placedAt = startedAt, point } = data as Record<string, unknown>;
+  return { ...(data as object), touchedAt: placedAt, placedBy: point ? 'held' : undefined };
+}
+
+const format = storedFormat(2, DraftSchema, upgrade);
 
 export type PhotoProblem =
   { reason: 'tooMany' } | { reason: 'notAPhoto' | 'tooLarge' | 'noRoom'; fileName?: string };
 
 export interface DraftState {
   draft?: Draft;
+  /** Grows when the draft is discarded, replaced or started again, so that the form forgets what it holds itself. */
+  generation: number;
   /** The last write failed, so the draft would not survive a kill. */
   isUnsaved: boolean;
   /** A stored draft could not be opened, and its photos must be kept. */
@@ -21,10 +30,11 @@ export interface DraftState {
   /** The draft as it was when it was last sent straight from the form. */
   sentDirectly?: Draft;
   /** Why the last Submit did not go through. */
-  setback?: { reason: 'faults' | 'queueFull' | 'noRoom' | 'refused'; message?: string };
+  problem?: { reason: 'faults' | 'queueFull' | 'noRoom' | 'refused'; message?: string };
 }
 
 export const useDraft = create<DraftState>(() => ({
+  generation: 0,
   isUnsaved: false,
   isUnopened: false,
   photosInHand: 0,
@@ -33,6 +43,9 @@ export const useDraft = create<DraftState>(() => ({
 }));
 
 export const currentDraft = (): Draft | undefined => useDraft.getState().draft;
+
+export const renewForm = (): void =>
+  useDraft.setState(({ generation }) => ({ generation: generation + 1, photoProblems: [] }));
 
 export async function loadDraft(): Promise<void> {
   const stored = await format.read(KEY);
@@ -61,13 +74,13 @@ export async function clearDraft(): Promise<boolean> {
     draft: undefined,
     sentDirectly: undefined,
     isUnsaved: false,
-    photoProblems: [],
-    setback: undefined,
+    problem: undefined,
   });
   return isUnopened || succeeds(removeStored([KEY]));
 }
 
 export async function eraseDraft(): Promise<void> {
   useDraft.setState({ isUnopened: false });
+  renewForm();
   if (!(await clearDraft())) throw new Error('The draft could not be erased');
 }

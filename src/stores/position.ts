@@ -1,54 +1,45 @@
 import { create } from 'zustand';
-import type { Direction } from '@contract/fields';
-import { isCoarse, type Fix } from '@/domain/road/fix';
-import type { Snap } from '@/domain/road/roadLine';
+import { isCurrent, type RoughPlace, type Whereabouts } from '@/domain/position/whereabouts';
 import type { Permission } from '@/services/device/permission';
-
-export interface Reading {
-  fix: Fix;
-  /** By the phone's clock. */
-  takenAt: number;
-  receivedAt: number;
-  /** When it was taken, on a clock that cannot be set. */
-  steadyMs: number;
-  /** Absent off the expressway, and for a coarse fix. */
-  snap?: Snap;
-  direction?: Direction;
-}
 
 export interface PositionState {
   /** Absent until the phone has been asked. */
   permission?: Permission;
   /** The phone's own Location switch, which Android keeps apart from the permission. */
   isSwitchedOff?: boolean;
-  /** `silent`: GPS is on, and has given nothing current in good time. */
-  signal: 'off' | 'searching' | 'live' | 'silent';
-  reading?: Reading;
+  /** `rough`: only a coarse fix is current. `silent`: GPS is on, and has given nothing current in good time. */
+  signal: 'off' | 'searching' | 'live' | 'rough' | 'silent';
+  /** The last known, however old. */
+  here?: Whereabouts;
+  rough?: RoughPlace;
 }
 
 /** In memory only. Read it by selector, so that a fix redraws only what shows it. */
 export const usePosition = create<PositionState>(() => ({ signal: 'off' }));
 
 export type PositionStatus =
-  'unasked' | 'denied' | 'switchedOff' | 'searching' | 'noFix' | 'coarse' | 'offRoad' | 'onRoad';
+  'unasked' | 'denied' | 'switchedOff' | 'searching' | 'noFix' | 'coarse' | 'located';
 
-export function selectPositionStatus({
-  permission,
-  isSwitchedOff,
-  signal,
-  reading,
-}: PositionState): PositionStatus {
+const STATUS_OF_SIGNAL = {
+  off: 'searching',
+  searching: 'searching',
+  live: 'located',
+  rough: 'coarse',
+  silent: 'noFix',
+} as const;
+
+export function selectPositionStatus({ permission, isSwitchedOff, signal }: PositionState): PositionStatus {
   if (permission === 'denied') return 'denied';
   if (permission === 'unasked' && signal !== 'searching') return 'unasked';
-  if (isSwitchedOff) return 'switchedOff';
-  if (signal === 'off' || signal === 'searching') return 'searching';
-  if (signal === 'silent' || !reading) return 'noFix';
-  if (isCoarse(reading.fix)) return 'coarse';
-  return reading.snap ? 'onRoad' : 'offRoad';
+  return isSwitchedOff ? 'switchedOff' : STATUS_OF_SIGNAL[signal];
 }
 
-/** The reading, only while it is current and precise enough to name a km. */
-export function selectUsableReading(state: PositionState): Reading | undefined {
-  const status = selectPositionStatus(state);
-  return status === 'onRoad' || status === 'offRoad' ? state.reading : undefined;
+/** Where the vehicle is, only while that is current. */
+export const selectHere = (state: PositionState): Whereabouts | undefined =>
+  selectPositionStatus(state) === 'located' ? state.here : undefined;
+
+/** For work outside React. It goes by the clock, since the timer that ends a signal stops behind other apps. */
+export function currentHere(): Whereabouts | undefined {
+  const { here } = usePosition.getState();
+  return here && isCurrent(here, Date.now()) ? here : undefined;
 }

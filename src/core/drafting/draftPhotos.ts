@@ -1,12 +1,17 @@
 import { MAX_PHOTOS } from '@contract/limits';
+import { holdsSomething } from '@/domain/report/draft';
 import { isTooBigToOpen, type PickedPhoto } from '@/domain/report/photoRules';
+import { SECOND_MS } from '@/domain/time';
 import { succeeds, whenStore } from '@/lib/async';
 import { encodePhoto } from '@/services/device/photoEncoder';
 import { discardWorkFile, keepPhoto } from '@/services/device/photoFiles';
 import { randomId } from '@/services/device/randomId';
-import { currentDraft, useDraft, type PhotoProblem } from '@/stores/draft';
+import { currentDraft, saveDraft, useDraft, type PhotoProblem } from '@/stores/draft';
 import { releasePhotos } from '../outbox/photoCleanup';
 import { editDraft } from './editDraft';
+
+/** Longer than the toast that offers Undo. */
+const UNDO_MS = 15 * SECOND_MS;
 
 const draftPhotos = (): string[] => currentDraft()?.photos ?? [];
 
@@ -17,12 +22,8 @@ function note(problem: PhotoProblem): void {
   });
 }
 
-/**
- * Call before opening the camera or gallery. Saves the draft, since the phone may kill the app behind them,
- * and gives the room that is left; at 0 the form says why.
- */
+/** Call before opening the camera or gallery. Gives the room that is left; at 0 the form says why. */
 export function makeRoomForPhotos(): number {
-  void editDraft();
   const room = Math.max(0, MAX_PHOTOS - draftPhotos().length - useDraft.getState().photosInHand);
   useDraft.setState({ photoProblems: room === 0 ? [{ reason: 'tooMany' }] : [] });
   return room;
@@ -55,22 +56,42 @@ export const photosSettled = (): Promise<void> =>
 /** One at a time, as each is decoded at full size. A file that is refused costs only itself. */
 export async function addPhotos(picks: readonly PickedPhoto[]): Promise<void> {
   if (picks.length === 0) return;
-  if (!currentDraft()) void editDraft();
-  const draftKey = currentDraft()!.key;
+  const { generation } = useDraft.getState();
   while (useDraft.getState().photosInHand > 0) await photosSettled();
 
   useDraft.setState({ photosInHand: picks.length });
+  const isWanted = useDraft.getState().generation === generation;
+  if (isWanted) void editDraft();
+  const draftKey = isWanted ? currentDraft()?.key : undefined;
   for (const picked of picks) {
-    const problem = await attach(picked, draftKey);
+    const problem = draftKey && (await attach(picked, draftKey));
     if (problem) note(problem);
     // The original still has its EXIF.
     await succeeds(discardWorkFile(picked.uri));
     useDraft.setState(({ photosInHand }) => ({ photosInHand: photosInHand - 1 }));
   }
+  // A form whose only photo was refused is empty again.
+  const draft = currentDraft();
+  if (draft && !holdsSomething(draft)) await editDraft();
 }
 
-export async function removePhoto(name: string): Promise<void> {
+/** Gives a function that puts the photo back, for as long as its report is still in the form. */
+export async function removePhoto(name: string): Promise<() => void> {
+  const { draft: before, generation } = useDraft.getState();
   useDraft.setState({ photoProblems: [] });
-  if (await editDraft({ photos: draftPhotos().filter((other) => other !== name) }))
-    await releasePhotos([name]);
+  const isSaved = await editDraft({ photos: draftPhotos().filter((other) => other !== name) });
+  let canUndo = true;
+  setTimeout(() => {
+    canUndo = false;
+    if (isSaved) void releasePhotos([name]);
+  }, UNDO_MS);
+
+  return () => {
+    const { draft, isSubmitting, generation: latest } = useDraft.getState();
+    if (!before || !canUndo || isSubmitting || latest !== generation || draft?.photos.includes(name)) return;
+    if (!draft) return void saveDraft(before);
+    if (makeRoomForPhotos() === 0) return;
+    const index = before.photos.indexOf(name);
+    void editDraft({ photos: [...draft.photos.slice(0, index), name, ...draft.photos.slice(index)] });
+  };
 }

@@ -1,24 +1,28 @@
 import { isUnsent, MAX_UNSENT_REPORTS, queuedReport, type OwnReport } from '@/domain/outbox/ownReport';
 import { beginJob, finishJob, type Job } from '@/domain/outbox/transitions';
-import { contentOf, type Draft } from '@/domain/report/draft';
-import { whenStore } from '@/lib/async';
+import { isMoving } from '@/domain/position/whereabouts';
+import { contentOf, isRecent, needsAnswer, wasLeft, type Draft } from '@/domain/report/draft';
+import { SECOND_MS } from '@/domain/time';
+import { atMost, whenStore } from '@/lib/async';
 import { randomId } from '@/services/device/randomId';
 import { useConnection } from '@/stores/connection';
-import { clearDraft, currentDraft, useDraft, type DraftState } from '@/stores/draft';
+import { clearDraft, currentDraft, renewForm, useDraft, type DraftState } from '@/stores/draft';
 import { getInstallId } from '@/stores/installId';
 import { allReports, holdReport, saveNewReport } from '@/stores/myReports';
-import { selectPositionStatus, usePosition } from '@/stores/position';
+import { currentHere, selectPositionStatus, usePosition } from '@/stores/position';
 import { currentRoad, lineOf } from '@/stores/reference';
 import { attempt } from '../outbox/attempt';
 import { photosSettled } from './draftPhotos';
 import { discardDraft, editDraft } from './editDraft';
 
-type Setback = DraftState['setback'];
+const DIRECTION_PATIENCE_MS = 3 * SECOND_MS;
+
+type Problem = DraftState['problem'];
 
 const isInForm = (key: string): boolean => currentDraft()?.key === key;
 
 /** With no room to queue it, the report goes whole, under the same key, while the form still holds it. */
-async function sendDirectly(report: OwnReport, draft: Draft): Promise<Setback> {
+async function sendDirectly(report: OwnReport, draft: Draft): Promise<Problem> {
   if (!useConnection.getState().isConnected) return { reason: 'noRoom' };
   useDraft.setState({ sentDirectly: draft });
   const job: Job = { key: report.key, part: 'whole' };
@@ -35,36 +39,51 @@ async function sendDirectly(report: OwnReport, draft: Draft): Promise<Setback> {
 async function renewKeyIfEdited(): Promise<void> {
   const { draft, sentDirectly } = useDraft.getState();
   if (!sentDirectly || draft?.key !== sentDirectly.key) return;
-  if (JSON.stringify(draft) !== JSON.stringify(sentDirectly)) await editDraft({ key: randomId() });
+  const sent = (each: Draft): string => JSON.stringify([contentOf(each, lineOf(currentRoad())), each.photos]);
+  if (sent(draft) !== sent(sentDirectly)) await editDraft({ key: randomId() });
 }
 
-async function handOver(): Promise<{ key?: string; setback?: Setback }> {
-  if (currentDraft()?.type && !currentDraft()?.point) {
-    // GPS is on its way, and stops searching by itself within seconds.
+/** GPS stops searching by itself within seconds, and a moving vehicle shows its direction in a fix or two. */
+async function waitForGps(draft: Draft | undefined): Promise<void> {
+  if (!draft?.type) return;
+  if (wasLeft(draft, Date.now()) ? isRecent(draft, Date.now()) : !draft.point) {
     await whenStore(
       usePosition,
       (state) => selectPositionStatus(state) !== 'searching' || state.signal === 'off',
     );
   }
+  const here = currentHere();
+  if (here?.chainageM !== undefined && isMoving(here) && !here.direction && !currentDraft()?.direction) {
+    await atMost(
+      DIRECTION_PATIENCE_MS,
+      whenStore(usePosition, (state) => !!state.here?.direction),
+    );
+  }
+}
+
+async function handOver(): Promise<{ key?: string; problem?: Problem }> {
+  await waitForGps(currentDraft());
   // A second pick may be waiting behind the first.
   while (useDraft.getState().photosInHand > 0) await photosSettled();
   await renewKeyIfEdited();
   const draft = currentDraft();
   const content = draft && contentOf(draft, lineOf(currentRoad()));
-  if (!draft || !content) return { setback: { reason: 'faults' } };
-  if (allReports().filter(isUnsent).length >= MAX_UNSENT_REPORTS) return { setback: { reason: 'queueFull' } };
+  if (!draft || !content || needsAnswer(draft, Date.now(), currentHere()?.point))
+    return { problem: { reason: 'faults' } };
+  if (allReports().filter(isUnsent).length >= MAX_UNSENT_REPORTS) return { problem: { reason: 'queueFull' } };
 
   const { key, photos } = draft;
   const report = queuedReport({ key, installId: await getInstallId(), savedAt: Date.now() }, content, photos);
   if (await saveNewReport(report)) {
     await clearDraft();
+    renewForm();
     return { key };
   }
 
-  const setback = await sendDirectly(report, draft);
+  const problem = await sendDirectly(report, draft);
   // The user may have deleted their data meanwhile.
   if (!isInForm(key)) return {};
-  if (setback) return { setback };
+  if (problem) return { problem };
   await discardDraft();
   return { key };
 }
@@ -72,10 +91,10 @@ async function handOver(): Promise<{ key?: string; setback?: Setback }> {
 /** Gives the report's key once it is on disk or delivered. Otherwise the form stays, and the store says why. */
 export async function submitDraft(): Promise<string | undefined> {
   if (useDraft.getState().isSubmitting) return undefined;
-  useDraft.setState({ isSubmitting: true, setback: undefined });
+  useDraft.setState({ isSubmitting: true, problem: undefined });
   try {
-    const { key, setback } = await handOver();
-    useDraft.setState({ setback });
+    const { key, problem } = await handOver();
+    useDraft.setState({ problem });
     return key;
   } finally {
     useDraft.setState({ isSubmitting: false });

@@ -1,18 +1,15 @@
 import { shownStatusOf } from '@/domain/outbox/ownReport';
-import { DRIVING_ABOVE_KMH, usableSpeedKmh } from '@/domain/speed/speedRule';
+import { DRIVING_ABOVE_KMH } from '@/domain/speed/speedRule';
 import { currentNoteOf } from '@/domain/timeline/progress';
 import type { StatusChange } from '@/lib/PushChannel';
 import { succeeds, type Stop } from '@/lib/async';
 import { currentFormat } from '@/stores/settings';
 import { selectReportWithId, useMyReports } from '@/stores/myReports';
-import { selectUsableReading, usePosition } from '@/stores/position';
+import { currentHere } from '@/stores/position';
 import { refreshOwnReports } from './refresh';
 import { pushChannel } from './pushChannel';
 
-function isDriving(): boolean {
-  const fix = selectUsableReading(usePosition.getState())?.fix;
-  return ((fix && usableSpeedKmh(fix)) ?? 0) > DRIVING_ABOVE_KMH;
-}
+const isDriving = (): boolean => (currentHere()?.speedKmh ?? 0) > DRIVING_ABOVE_KMH;
 
 function notify({ incidentId, status, note, noteHi }: StatusChange): void {
   const report = selectReportWithId(incidentId)(useMyReports.getState());

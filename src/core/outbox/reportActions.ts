@@ -34,7 +34,7 @@ export async function deleteReport(key: string): Promise<boolean> {
 
 async function moveIntoForm(report: OwnReport): Promise<boolean> {
   await discardDraft();
-  const draft = draftFrom(report.content, waitingPhotos(report), randomId(), Date.now());
+  const draft = draftFrom(report, waitingPhotos(report), randomId(), Date.now());
   if ((await saveDraft(draft)) && (await deleteReport(report.key))) return true;
   await clearDraft();
   return false;

@@ -1,4 +1,4 @@
-import { GPS_PATIENCE_MS } from '@/domain/road/fix';
+import { GPS_PATIENCE_MS } from '@/domain/position/fix';
 import { SECOND_MS } from '@/domain/time';
 import type { Stop } from '@/lib/async';
 import { isInFront, onFrontChange } from '@/services/device/foreground';

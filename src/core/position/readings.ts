@@ -1,19 +1,13 @@
-import {
-  FIX_CURRENT_FOR_MS,
-  isCoarse,
-  isCurrent,
-  showsMovement,
-  takenAtByPhone,
-  type Fix,
-} from '@/domain/road/fix';
-import { followHeading, type Heading } from '@/domain/road/heading';
-import { usePosition, type PositionState, type Reading } from '@/stores/position';
+import type { Fix } from '@/domain/position/fix';
+import { followFix, NO_TRACK } from '@/domain/position/track';
+import { currentForMs, isCurrent } from '@/domain/position/whereabouts';
+import { usePosition, type PositionState } from '@/stores/position';
 import { currentRoad, lineOf } from '@/stores/reference';
 
 const REMEMBERED_FIXES = 256;
 
 const seen = new Set<string>();
-let heading: Heading | undefined;
+let track = NO_TRACK;
 let silenceTimer: ReturnType<typeof setTimeout> | undefined;
 
 /** Sets the signal, and has it fall silent unless something newer comes within `forMs`. */
@@ -32,15 +26,23 @@ function isRepeat({ timestamp, lat, lng }: Fix): boolean {
   return false;
 }
 
-function readingOf(fix: Fix, steadyMs: number): Reading {
-  const receivedAt = Date.now();
-  const takenAt = takenAtByPhone(fix, receivedAt, usePosition.getState().reading);
-  if (isCoarse(fix)) return { fix, takenAt, receivedAt, steadyMs };
-  const snap = lineOf(currentRoad()).snap(fix);
-  if (!snap) heading = undefined;
-  else if (showsMovement(fix))
-    heading = followHeading(heading, { chainageM: snap.chainageM, at: fix.timestamp });
-  return { fix, takenAt, receivedAt, steadyMs, snap, direction: heading?.direction };
+function publish(): void {
+  const { here, rough } = track;
+  const phoneTime = Date.now();
+  const current = [here, rough].find((place) => place && isCurrent(place, phoneTime));
+  if (current) {
+    const signal = current === here ? 'live' : 'rough';
+    setSignal(
+      { here, rough, signal, isSwitchedOff: false },
+      current.takenAt + currentForMs(current) - phoneTime,
+    );
+  } else {
+    usePosition.setState(({ signal }) => ({
+      here,
+      rough,
+      signal: signal === 'searching' ? signal : 'silent',
+    }));
+  }
 }
 
 /** The one path for fixes, from the screen's watch and from the background task alike. */
@@ -48,24 +50,18 @@ export function acceptFixes(batch: readonly Fix[]): void {
   const fixes = [...batch].sort((a, b) => a.timestamp - b.timestamp);
   const steadyOffsetMs = performance.now() - (fixes[fixes.length - 1]?.timestamp ?? 0);
   for (const fix of fixes) {
-    const held = usePosition.getState().reading;
-    // A precise reading says more than a coarse one, even when all it can give is the last known km.
-    const addsNothing = isRepeat(fix) || (isCoarse(fix) && held && !isCoarse(held.fix));
-    const reading = addsNothing ? held : readingOf(fix, fix.timestamp + steadyOffsetMs);
-    const now = Date.now();
-    if (reading && isCurrent(reading.takenAt, now)) {
-      setSignal(
-        { reading, signal: 'live', isSwitchedOff: false },
-        FIX_CURRENT_FOR_MS - (now - reading.takenAt),
-      );
-    } else {
-      usePosition.setState(({ signal }) => ({ reading, signal: signal === 'live' ? 'silent' : signal }));
-    }
+    const arrival = { fix, receivedAt: Date.now(), steadyMs: fix.timestamp + steadyOffsetMs };
+    if (!isRepeat(fix)) track = followFix(track, arrival, lineOf(currentRoad()));
+    publish();
   }
 }
 
 export function forgetReadings(): void {
-  heading = undefined;
+  track = NO_TRACK;
   seen.clear();
-  usePosition.setState({ reading: undefined });
+  usePosition.setState(({ signal }) => ({
+    here: undefined,
+    rough: undefined,
+    signal: signal === 'live' || signal === 'rough' ? 'silent' : signal,
+  }));
 }

@@ -1,28 +1,25 @@
-import { isCurrent } from '@/domain/road/fix';
-import { speedLimitAt } from '@/domain/road/segments';
-import { judgeSpeed, usableSpeedKmh, type SpeedWatch } from '@/domain/speed/speedRule';
+import { isCurrent, type Whereabouts } from '@/domain/position/whereabouts';
+import { judgeSpeed, type SpeedWatch } from '@/domain/speed/speedRule';
 import { succeeds } from '@/lib/async';
 import { playAlertTone } from '@/services/device/alertTone';
 import { isInFront } from '@/services/device/foreground';
 import { willSpeedNotificationSound } from '@/services/device/notifications';
 import { currentFormat, useSettings } from '@/stores/settings';
-import { usePosition, type Reading } from '@/stores/position';
-import { useReference } from '@/stores/reference';
+import { usePosition } from '@/stores/position';
 import { pushChannel } from '../following/pushChannel';
+import { limitFor } from './speedLimit';
 
 // Outlives the switch, so that turning it off and on cannot shorten the 60 s.
 let watch: SpeedWatch = {};
 let isListening = false;
 let sounding: Promise<unknown> = Promise.resolve();
 
-function limitFor({ snap }: Reading): number | undefined {
-  const segments = useReference.getState().reference?.segments;
-  return snap && segments && speedLimitAt(segments, snap.chainageM, useSettings.getState().vehicleClass);
-}
-
 async function sound(speedKmh: number, limitKmh: number): Promise<void> {
-  const { t, speed } = currentFormat();
-  const body = t('alerts.notification.body', { speed: speed(speedKmh), limit: speed(limitKmh) });
+  const { t, speed, speedBeside } = currentFormat();
+  const body = t('alerts.notification.body', {
+    speed: speedBeside(speedKmh, limitKmh),
+    limit: speed(limitKmh),
+  });
   const notifying = succeeds(
     pushChannel.showLocal(t('alerts.notification.title'), body, { topic: 'speed', isQuiet: true }),
   );
@@ -32,16 +29,16 @@ async function sound(speedKmh: number, limitKmh: number): Promise<void> {
   await notifying;
 }
 
-function judge(reading: Reading): void {
+function judge(here: Whereabouts): void {
   if (!useSettings.getState().speedAlertsOn) {
     watch = { alertedAtSteadyMs: watch.alertedAtSteadyMs };
     return;
   }
-  if (!isCurrent(reading.takenAt, reading.receivedAt)) return;
-  const limitKmh = limitFor(reading);
-  const verdict = judgeSpeed(watch, { ...reading, limitKmh });
+  if (!isCurrent(here, Date.now())) return;
+  const { limitKmh } = limitFor(here);
+  const verdict = judgeSpeed(watch, here, limitKmh);
   watch = verdict.watch;
-  if (verdict.alerts) sounding = succeeds(sound(usableSpeedKmh(reading.fix)!, limitKmh!));
+  if (verdict.alerts) sounding = succeeds(sound(here.speedKmh!, limitKmh!));
 }
 
 /** Settles once the latest alert has been handed to the phone. */
@@ -51,5 +48,5 @@ export const alertRaised = (): Promise<unknown> => sounding;
 export function listenForSpeeding(): void {
   if (isListening) return;
   isListening = true;
-  usePosition.subscribe(({ reading }, before) => reading && reading !== before.reading && judge(reading));
+  usePosition.subscribe(({ here }, before) => here && here !== before.here && judge(here));
 }

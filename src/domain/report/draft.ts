@@ -2,23 +2,31 @@ import * as v from 'valibot';
 import { DIRECTIONS, LatLngSchema, type LatLng } from '../../../contract/fields';
 import { Description, INCIDENT_TYPES, type NewIncident } from '../../../contract/incidents';
 import { toKm } from '../road/chainage';
+import { metresBetween } from '../road/polyline';
 import type { RoadLine } from '../road/roadLine';
 import { MINUTE_MS } from '../time';
-import { readMobileNumber } from './typedNumbers';
+import { blurred, unblurred } from './blur';
+import { readMobileNumber, withoutMobileNumbers } from './typedNumbers';
 
-const PLACE_HOLDS_FOR_MS = 30 * MINUTE_MS;
-const COORDINATE_DECIMALS = 7;
+const LEFT_AFTER_MS = 5 * MINUTE_MS;
+const STILL_THERE = { withinM: 500, forMs: 30 * MINUTE_MS };
 
+/** A report that has started. Its times are by the phone's own clock. */
 export const DraftSchema = v.object({
   /** Becomes the report's key, which is its idempotency key. */
   key: v.string(),
   startedAt: v.number(),
+  /** When the user last changed it. */
+  touchedAt: v.number(),
+  /** Set once it has been left alone, which a later change does not undo. */
+  absence: v.optional(v.picklist(['unanswered', 'answered'])),
   type: v.optional(v.picklist(INCIDENT_TYPES)),
   /** Set once by GPS, then moved only by the user's hand. */
   point: v.optional(LatLngSchema),
+  /** `held`: the user asked to keep the place that GPS gave. */
+  placedBy: v.optional(v.picklist(['gps', 'held', 'hand'])),
   direction: v.optional(v.picklist(DIRECTIONS)),
-  /** When the place was last set or said to hold. */
-  placedAt: v.optional(v.number()),
+  isDirectionChosen: v.optional(v.boolean()),
   description: v.string(),
   phone: v.string(),
   /** File names, never paths: iOS moves the documents folder on update. */
@@ -26,22 +34,52 @@ export const DraftSchema = v.object({
 });
 
 export type Draft = v.InferOutput<typeof DraftSchema>;
-export type DraftField = 'type' | 'place' | 'description' | 'phone';
+export type DraftField = 'age' | 'type' | 'place' | 'description' | 'phone';
 
 export const blankDraft = (key: string, now: number): Draft => ({
   key,
   startedAt: now,
+  touchedAt: now,
   description: '',
   phone: '',
   photos: [],
 });
 
-export const isPlaceOld = ({ placedAt }: Draft, now: number): boolean =>
-  placedAt !== undefined && Math.abs(now - placedAt) > PLACE_HOLDS_FOR_MS;
+/** Whether the user has put anything into it. What GPS put there does not count. */
+export function holdsSomething({
+  type,
+  description,
+  phone,
+  photos,
+  placedBy = 'gps',
+  isDirectionChosen,
+}: Draft): boolean {
+  return !!(type || description || phone || photos.length > 0 || placedBy !== 'gps' || isDirectionChosen);
+}
+
+export const wasLeft = ({ absence, touchedAt }: Draft, now: number): boolean =>
+  absence === 'unanswered' || Math.abs(now - touchedAt) >= LEFT_AFTER_MS;
+
+export const touched = (draft: Draft, now: number): Draft => ({
+  ...draft,
+  touchedAt: now,
+  absence: wasLeft(draft, now) ? 'unanswered' : draft.absence,
+});
+
+/** Whether a fix near its place would spare the user the question. */
+export const isRecent = ({ point, startedAt }: Draft, now: number): boolean =>
+  point !== undefined && Math.abs(now - startedAt) < STILL_THERE.forMs;
+
+/** Whether the user has to choose between its place and time, and here and now. */
+export function needsAnswer(draft: Draft, now: number, here: LatLng | undefined): boolean {
+  const isStillThere =
+    here && isRecent(draft, now) && metresBetween(here, draft.point!) <= STILL_THERE.withinM;
+  return wasLeft(draft, now) && !isStillThere;
+}
 
 /** The fields that stand in the way of Submit, in the form's order. */
 export function faultsIn(draft: Draft): DraftField[] {
-  const isFaulty: Record<DraftField, boolean> = {
+  const isFaulty: Partial<Record<DraftField, boolean>> = {
     type: !draft.type,
     place: !draft.point,
     description: !v.is(Description, draft.description.trim()),
@@ -50,34 +88,36 @@ export function faultsIn(draft: Draft): DraftField[] {
   return (Object.keys(isFaulty) as DraftField[]).filter((field) => isFaulty[field]);
 }
 
-const rounded = ({ lat, lng }: LatLng): LatLng => ({
-  lat: Number(lat.toFixed(COORDINATE_DECIMALS)),
-  lng: Number(lng.toFixed(COORDINATE_DECIMALS)),
-});
-
 /** What goes to the patrol, or undefined while the draft has faults. Off the road it has no km or direction. */
 export function contentOf(draft: Draft, line: RoadLine): NewIncident | undefined {
   if (!draft.type || !draft.point || faultsIn(draft).length > 0) return undefined;
   const snap = line.snap(draft.point);
+  const { text, numbers } = withoutMobileNumbers(draft.description);
   return {
     type: draft.type,
-    ...rounded(draft.point),
+    ...blurred(draft.point, draft.key),
     chainageKm: snap && toKm(snap.chainageM),
     direction: snap && draft.direction,
-    description: draft.description.trim(),
-    callbackPhone: readMobileNumber(draft.phone),
+    description: text,
+    callbackPhone: readMobileNumber(draft.phone) ?? numbers[0],
     observedAt: new Date(draft.startedAt).toISOString(),
   };
 }
 
-/** A refused report, back in the form under a new key. */
-export function draftFrom(content: NewIncident, photos: string[], key: string, now: number): Draft {
+/** A refused report, back in the form under a new key. Its place and time are the user's own choice. */
+export function draftFrom(
+  { content, key: oldKey }: { content: NewIncident; key: string },
+  photos: string[],
+  key: string,
+  now: number,
+): Draft {
   return {
-    ...blankDraft(key, content.observedAt ? Date.parse(content.observedAt) : now),
+    ...blankDraft(key, now),
+    startedAt: content.observedAt ? Date.parse(content.observedAt) : now,
     type: content.type,
-    point: { lat: content.lat, lng: content.lng },
+    point: unblurred(content, oldKey),
+    placedBy: 'held',
     direction: content.direction,
-    placedAt: now,
     description: content.description ?? '',
     phone: content.callbackPhone ?? '',
     photos,

@@ -14,6 +14,21 @@ export function readMobileNumber(typed: string): string | undefined {
   return v.is(MobileNumber, digits) ? digits : undefined;
 }
 
+// Not part of a longer number or a decimal, and not a date or a coordinate that happens to have ten digits.
+const MOBILE_IN_TEXT =
+  /(^|[^\d.]|\D\.|^\.)((?:\(?(?:\+|00)?91\)?[ .-]{0,2})?(?:\(?0\)?[ -]?)?\(?[6-9](?!\d?\.|-\d\d?-)(?:[\s().\u2010-\u2015-]{0,3}\d){9})(?!\d)/;
+
+/** A public text with the mobile numbers that were typed into it taken out. */
+export function withoutMobileNumbers(typed: string): { text: string; numbers: string[] } {
+  const found = MOBILE_IN_TEXT.exec(withAsciiDigits(typed));
+  if (!found) return { text: typed.trim(), numbers: [] };
+  const [whole, lead, number] = found as unknown as [string, string, string];
+  const before = typed.slice(0, found.index + lead.length).replace(/[ :\u202a-\u202e]+$/, '');
+  const after = typed.slice(found.index + whole.length).replace(/^[ \u202a-\u202e]+/, '');
+  const { text, numbers } = withoutMobileNumbers(`${before}${/^[,.।]/.test(after) ? '' : ' '}${after}`);
+  return { text, numbers: [number.replace(/\D/g, '').slice(-10), ...numbers] };
+}
+
 /** Metres from a km marker: "84.3", "84,3", "km 84", or "84+300" as on the stones. */
 export function readKmMarker(typed: string): number | undefined {
   const compact = withAsciiDigits(typed).replace(/km\.?|किमी|\s/gi, '');

@@ -1,14 +1,15 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { Figure } from '@/components/ui/Figure';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Inline, Stack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
-import { speedLimitAt } from '@/domain/road/segments';
-import { isOnCarriageway, LONGEST_FIX_GAP_MS, usableSpeedKmh } from '@/domain/speed/speedRule';
+import { limitFor } from '@/core/speed/speedLimit';
+import { usableSpeedKmh } from '@/domain/speed/speedRule';
 import { useFormat } from '@/hooks/useFormat';
-import { selectPositionStatus, selectUsableReading, usePosition, type Reading } from '@/stores/position';
+import { selectHere, selectPositionStatus, usePosition } from '@/stores/position';
 import { useReference } from '@/stores/reference';
 import { useSettings } from '@/stores/settings';
+import { useTrips } from '@/stores/trips';
 import type { ColorName } from '@/theme';
 
 interface Verdict {
@@ -17,28 +18,17 @@ interface Verdict {
   color: ColorName;
 }
 
-/** A speed goes out of date much sooner than a place does. */
-function useIsRecent(reading: Reading | undefined): boolean {
-  const [lapsed, setLapsed] = useState<Reading>();
-  useEffect(() => {
-    if (!reading) return undefined;
-    const timer = setTimeout(() => setLapsed(reading), reading.takenAt + LONGEST_FIX_GAP_MS - Date.now());
-    return () => clearTimeout(timer);
-  }, [reading]);
-  return reading !== lapsed;
-}
-
 export function SpeedReadout(): ReactElement {
-  const { t, speed } = useFormat();
+  const { t, speed, speedBeside } = useFormat();
   const status = usePosition(selectPositionStatus);
-  const reading = usePosition(selectUsableReading);
-  const segments = useReference((state) => state.reference?.segments);
-  const { vehicleClass, speedAlertsOn } = useSettings();
-  const isRecent = useIsRecent(reading);
+  const here = usePosition(selectHere);
+  const { speedAlertsOn } = useSettings();
+  // The limit follows these two as well.
+  useTrips((state) => state.last.vehicleClass);
+  useReference((state) => state.reference?.segments);
 
-  const speedKmh = reading && isRecent ? usableSpeedKmh(reading.fix) : undefined;
-  const snap = isOnCarriageway(reading?.snap) ? reading.snap : undefined;
-  const limitKmh = snap && speedLimitAt(segments ?? [], snap.chainageM, vehicleClass);
+  const speedKmh = here && usableSpeedKmh(here);
+  const { limitKmh, vehicleClass } = limitFor(here);
 
   const cannotJudge = (why: string): Verdict => ({
     words: t('alerts.cannotJudge', { why }),
@@ -47,8 +37,9 @@ export function SpeedReadout(): ReactElement {
   });
   function verdict(): Verdict {
     if (!speedAlertsOn) return { words: t('alerts.isOff'), icon: 'volume-mute-outline', color: 'secondary' };
-    if (status !== 'onRoad') return cannotJudge(t(`road.position.${status}`));
-    if (!snap) return cannotJudge(t('road.position.offRoad'));
+    if (status !== 'located') return cannotJudge(t(`road.position.${status}`));
+    if (here?.standing !== 'on')
+      return cannotJudge(t(here?.standing === 'unsure' ? 'road.position.unsure' : 'road.position.offRoad'));
     if (speedKmh === undefined) return cannotJudge(t('alerts.poorGps'));
     if (limitKmh === undefined) return cannotJudge(t('alerts.noLimit'));
     return speedKmh > limitKmh
@@ -62,7 +53,7 @@ export function SpeedReadout(): ReactElement {
       <Stack gap="sm">
         <Figure
           label={t('alerts.speed')}
-          value={speedKmh === undefined ? undefined : speed(speedKmh)}
+          value={speedKmh === undefined ? undefined : speedBeside(speedKmh, limitKmh)}
           isLarge
           testID="alerts-speed"
         />

@@ -8,7 +8,6 @@ import { ChipBar } from '@/components/ui/ChipBar';
 import { Inline, Stack } from '@/components/ui/layout';
 import { Page } from '@/components/ui/Page';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { Text } from '@/components/ui/Text';
 import { nearestFirst, type Origin } from '@/domain/amenities/nearest';
 import { toMetres } from '@/domain/road/chainage';
 import { useFormat } from '@/hooks/useFormat';
@@ -20,6 +19,7 @@ import { AmenityList } from './AmenityList';
 import { AmenityMap } from './AmenityMap';
 import { AmenitySheet } from './AmenitySheet';
 import { CATEGORY_ICONS } from './amenityWords';
+import { OriginNote } from './OriginNote';
 import { useSteadyOrigin } from './useSteadyOrigin';
 
 export function AmenityFinder({ reference }: { reference: Reference }): ReactElement {
@@ -37,8 +37,8 @@ export function AmenityFinder({ reference }: { reference: Reference }): ReactEle
 
   // A new search, as on return from a call, leaves the list as it was until it has an answer.
   const [hasGps, setHasGps] = useState(true);
-  const isLocated = status === 'onRoad' || status === 'offRoad';
-  if (status !== 'searching' && hasGps !== isLocated) setHasGps(isLocated);
+  const isKnown = usePosition(({ here, rough }) => !!(here ?? rough));
+  if ((isKnown || status !== 'searching') && hasGps !== isKnown) setHasGps(isKnown);
   const from = [fromId, entryId, interchanges[0]?.id]
     .map((id) => reference.interchanges.find((place) => place.id === id))
     .find(Boolean)!;
@@ -95,9 +95,7 @@ export function AmenityFinder({ reference }: { reference: Reference }): ReactEle
         <Inline>
           <Stack fills>
             {hasGps ? (
-              <Text variant="label" color="secondary">
-                {t(status === 'onRoad' ? 'amenities.nearestFirst' : `road.position.${status}`)}
-              </Text>
+              <OriginNote />
             ) : (
               <Picker
                 icon="git-merge-outline"

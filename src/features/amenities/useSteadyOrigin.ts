@@ -1,10 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import type { LatLng } from '@contract/fields';
+import { bestKnown } from '@/domain/position/whereabouts';
 import { metresBetween } from '@/domain/road/polyline';
 import { SECOND_MS } from '@/domain/time';
 import { stopAll } from '@/lib/async';
-import { selectUsableReading, usePosition } from '@/stores/position';
+import { usePosition } from '@/stores/position';
 
 const RESORT_AFTER_M = 250;
 const HANDS_OFF_FOR_MS = 4 * SECOND_MS;
@@ -20,7 +21,7 @@ export interface ListTouches {
   onListGone: () => void;
 }
 
-/** The point that the list is sorted from. It follows GPS, but never while the list is in the user's hand. */
+/** The point that the list is sorted from. It follows the best known place, but never while the list is in the user's hand. */
 export function useSteadyOrigin(): { point?: LatLng; touches: ListTouches } {
   const [point, setPoint] = useState<LatLng>();
   const hand = useRef({ isPressing: false, isScrolledDown: false, touchedAt: -Infinity });
@@ -29,7 +30,8 @@ export function useSteadyOrigin(): { point?: LatLng; touches: ListTouches } {
     useCallback(() => {
       let sortedFrom: LatLng | undefined;
       function follow(): void {
-        const fix = selectUsableReading(usePosition.getState())?.fix;
+        const { here, rough } = usePosition.getState();
+        const fix = bestKnown(here, rough)?.point;
         const { isPressing, isScrolledDown, touchedAt } = hand.current;
         const handsOffMs = isScrolledDown ? READING_FOR_MS : HANDS_OFF_FOR_MS;
         const isInHand = isPressing || performance.now() - touchedAt < handsOffMs;

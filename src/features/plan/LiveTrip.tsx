@@ -9,31 +9,30 @@ import { estimateJourney } from '@/domain/tolls/estimate';
 import { placeSentence } from '@/helpers/placeWords';
 import { useFormat } from '@/hooks/useFormat';
 import { useGpsOnShow } from '@/hooks/useGpsOnShow';
-import { selectPositionStatus, selectUsableReading, usePosition } from '@/stores/position';
+import { selectHere, selectPositionStatus, usePosition } from '@/stores/position';
 import { EstimateFigures } from './EstimateFigures';
 import type { PlannedJourney } from './PlannedJourney';
 import { PositionTrouble } from './PositionTrouble';
 
-const useChainage = (): number | undefined =>
-  usePosition((state) => selectUsableReading(state)?.snap?.chainageM);
+const useChainage = (): number | undefined => usePosition((state) => selectHere(state)?.chainageM);
 
 /** What is left of the journey from the user's position. */
 export function LiveTrip({ result }: { result: PlannedJourney }): ReactElement | null {
   const format = useFormat();
   const { t } = format;
   const status = usePosition(selectPositionStatus);
-  const direction = usePosition((state) => state.reading?.direction);
+  const direction = usePosition((state) => state.here?.direction);
   const chainageM = useChainage();
   useGpsOnShow({ asks: true });
 
-  if (status !== 'onRoad') return <PositionTrouble status={status} />;
-  if (chainageM === undefined) return null;
+  if (status !== 'located') return <PositionTrouble status={status} />;
+  if (chainageM === undefined) return <Banner tone="warning" title={t('road.position.offRoad')} />;
 
   const { reference, question } = result;
   const planned = question.journey;
   const here = (
     <Text variant="label" color="secondary" testID="live-place">
-      {placeSentence(reference, { chainageM, direction }, format)}
+      {placeSentence(reference, { standing: 'on', chainageM, direction }, format)}
     </Text>
   );
   if (metresAhead(chainageM, planned.toM, planned.direction) <= 0) {

@@ -5,7 +5,7 @@ import { Banner } from '@/components/ui/Banner';
 import { AllowLocationButton } from '@/components/road/AllowLocationButton';
 
 /** Why there is no km to show. */
-export function PositionTrouble({ status }: { status: Exclude<PositionStatus, 'onRoad'> }): ReactElement {
+export function PositionTrouble({ status }: { status: Exclude<PositionStatus, 'located'> }): ReactElement {
   const { t } = useFormat();
   const tone = status === 'searching' || status === 'unasked' ? 'neutral' : 'warning';
   return (

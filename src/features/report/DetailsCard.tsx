@@ -3,14 +3,15 @@ import { MAX_DESCRIPTION_LENGTH } from '@contract/limits';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Inline } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { editDraft } from '@/core/drafting/editDraft';
+import { readMobileNumber, withoutMobileNumbers } from '@/domain/report/typedNumbers';
+import { formatFor } from '@/helpers/format';
 import { useFormat } from '@/hooks/useFormat';
+import { LANGUAGES } from '@/i18n';
 import { currentDraft, useDraft } from '@/stores/draft';
 import { useFault } from './useFault';
-
-/** Touching a field starts the report, so its place does not drift while the user finds the words. */
-const startDraft = (): void => void editDraft();
 
 // Each part reads its own slice of the draft, so that typing redraws only its field.
 
@@ -24,16 +25,41 @@ function DescriptionField(): ReactElement {
       multiline
       value={description}
       error={useFault('description')}
-      onFocus={startDraft}
       onChangeText={(text) => editDraft({ description: text })}
       testID="report-description"
     />
   );
 }
 
+/** Says, as it is typed, what becomes of a mobile number in the public text. */
+function NumberNote(): ReactElement | null {
+  const { t } = useFormat();
+  const number = useDraft(({ draft }) => withoutMobileNumbers(draft?.description ?? '').numbers[0]);
+  const isCallback = useDraft(
+    ({ draft }) => !draft?.phone.trim() || readMobileNumber(draft.phone) === number,
+  );
+  if (!number) return null;
+  return (
+    <Text variant="label" color="accent" role="status" testID="report-number-note">
+      {t(isCallback ? 'report.numberIsCallback' : 'report.numberLeftOut', { number })}
+    </Text>
+  );
+}
+
+const OPPOSITES = ['report.phrases.ACCIDENT.a', 'report.phrases.ACCIDENT.b'] as const;
+
+/** Each takes the other's place, in whichever language that was added. */
+function opposedTo(phrase: string): string[] {
+  const pairs = LANGUAGES.map((language) => OPPOSITES.map((key) => formatFor(language, 'km').t(key)));
+  const side = pairs.map((pair) => pair.indexOf(phrase)).find((index) => index >= 0);
+  return side === undefined ? [] : pairs.map((pair) => pair[1 - side]!);
+}
+
 function addPhrase(phrase: string): void {
   const description = currentDraft()?.description.trimEnd() ?? '';
   if (description.includes(phrase)) return;
+  const opposed = opposedTo(phrase).find((other) => description.includes(other));
+  if (opposed) return void editDraft({ description: description.replace(opposed, phrase) });
   const joint = /^$|[.।!?,]$/.test(description) ? ' ' : ', ';
   void editDraft({ description: (description + joint + phrase).trimStart() });
 }
@@ -70,7 +96,6 @@ function PhoneField(): ReactElement {
       autoComplete="tel"
       value={useDraft((state) => state.draft?.phone ?? '')}
       error={useFault('phone')}
-      onFocus={startDraft}
       onChangeText={(phone) => editDraft({ phone })}
       testID="report-phone"
     />
@@ -83,6 +108,7 @@ export function DetailsCard(): ReactElement {
     <Card title={t('report.details')}>
       <Phrases />
       <DescriptionField />
+      <NumberNote />
       <PhoneField />
     </Card>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text } from '@/components/ui/Text';
-import { lastKnownWords, placeSentence } from '@/helpers/placeWords';
-import { useNow } from '@/hooks/useClock';
+import { lastKnownWords } from '@/helpers/placeWords';
+import { usePhoneTime } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useRoad } from '@/hooks/useRoad';
 import { usePosition } from '@/stores/position';
@@ -10,13 +10,12 @@ import { usePosition } from '@/stores/position';
 export function LastKnownPlace(): ReactElement | null {
   const format = useFormat();
   const road = useRoad();
-  const now = useNow();
-  const reading = usePosition((state) => state.reading);
-  if (!reading?.snap) return null;
-  const sentence = placeSentence(road, { ...reading.snap, direction: reading.direction }, format);
+  const phoneTime = usePhoneTime();
+  const here = usePosition((state) => state.here);
+  if (here?.chainageM === undefined) return null;
   return (
     <Text variant="label" color="secondary" testID="report-last-known">
-      {lastKnownWords(sentence, reading.takenAt, now, format)}
+      {lastKnownWords(road, here, format.agoExactly(here.takenAt, phoneTime), format)}
     </Text>
   );
 }

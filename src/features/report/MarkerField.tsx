@@ -1,12 +1,12 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import type { LatLng } from '@contract/fields';
 import { TextField } from '@/components/ui/TextField';
+import type { Draft } from '@/domain/report/draft';
 import { readKmMarker } from '@/domain/report/typedNumbers';
 import type { RoadLine } from '@/domain/road/roadLine';
 import { useFormat } from '@/hooks/useFormat';
 import { editDraft, moveDraftTo } from '@/core/drafting/editDraft';
 import { currentDraft } from '@/stores/draft';
-import { useMarkerFault } from './markerFault';
+import { useMarkerFault } from './useFault';
 
 /** The first and last stones may stand a little beyond the line's ends, which are shown rounded. */
 const END_TOLERANCE_M = 100;
@@ -16,7 +16,7 @@ export function MarkerField({ line }: { line: RoadLine }): ReactElement {
   const [text, setText] = useState('');
   const [hasLeft, setHasLeft] = useState(false);
 
-  const pointBeforeTyping = useRef<LatLng>(undefined);
+  const placeBeforeTyping = useRef<Partial<Draft>>({});
 
   function onRoad(typed: string): number | undefined {
     const chainageM = readKmMarker(typed);
@@ -27,12 +27,13 @@ export function MarkerField({ line }: { line: RoadLine }): ReactElement {
   }
 
   function type(typed: string): void {
-    if (text === '') pointBeforeTyping.current = currentDraft()?.point;
+    if (text === '')
+      placeBeforeTyping.current = { point: currentDraft()?.point, placedBy: currentDraft()?.placedBy };
     setText(typed);
     setHasLeft(false);
     const chainageM = onRoad(typed);
     // "843" must not leave the place at the "84" that was typed on the way.
-    if (chainageM === undefined) void editDraft({ point: pointBeforeTyping.current });
+    if (chainageM === undefined) void editDraft(placeBeforeTyping.current);
     else moveDraftTo(line.pointAt(chainageM));
   }
 

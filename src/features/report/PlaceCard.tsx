@@ -10,13 +10,14 @@ import { Text } from '@/components/ui/Text';
 import { placeSentence } from '@/helpers/placeWords';
 import { useFormat } from '@/hooks/useFormat';
 import { useRoad } from '@/hooks/useRoad';
-import { editDraft } from '@/core/drafting/editDraft';
+import { chooseDirection } from '@/core/drafting/editDraft';
+import { useDraft } from '@/stores/draft';
 import { selectPositionStatus, usePosition } from '@/stores/position';
 import { useTheme } from '@/theme';
 import { AlreadyReported } from './AlreadyReported';
 import { LastKnownPlace } from './LastKnownPlace';
 import { PlaceCorrection } from './PlaceCorrection';
-import { useDraftPlace } from './useDraftPlace';
+import { useAsksDirection, useDraftPlace } from './useDraftPlace';
 import { useFault } from './useFault';
 
 export function PlaceCard(): ReactElement {
@@ -25,16 +26,23 @@ export function PlaceCard(): ReactElement {
   const { isLargeText } = useTheme();
   const road = useRoad();
   const place = useDraftPlace();
-  const { point, chainageM, direction } = place;
-  const status = usePosition((state) => (point ? 'onRoad' : selectPositionStatus(state)));
+  const { point, chainageM, direction, standing } = place;
+  const status = usePosition((state) => (point ? 'located' : selectPositionStatus(state)));
+  const isByHand = useDraft((state) => state.draft?.placedBy === 'hand');
+  const asksDirection = useAsksDirection();
   const [isCorrecting, setIsCorrecting] = useState(false);
   // Once GPS has failed the controls stay, or they would vanish at the first digit of a km marker.
   if (!point && status !== 'searching' && !isCorrecting) setIsCorrecting(true);
 
-  const isOffRoad = point !== undefined && chainageM === undefined;
-  let words = t('road.position.offRoad');
-  if (chainageM !== undefined) words = placeSentence(road, { chainageM, direction }, format);
-  else if (status !== 'onRoad') words = t(`road.position.${status}`);
+  let words = status === 'located' ? t('report.fault.place') : t(`road.position.${status}`);
+  let advice = status === 'searching' ? undefined : t('report.place.giveMarker');
+  if (standing === 'off' && isByHand) {
+    words = t('report.place.pinOffRoad');
+    advice = t('report.place.pinOffRoadDetail');
+  } else if (standing) {
+    words = placeSentence(road, { ...place, standing }, format);
+    advice = standing === 'off' ? t('report.place.offRoadDetail') : undefined;
+  }
 
   return (
     <Card title={t('report.place.title')}>
@@ -46,27 +54,23 @@ export function PlaceCard(): ReactElement {
           <Text isMedium testID="report-place">
             {words}
           </Text>
-          {chainageM === undefined && status !== 'searching' && (
+          {!!advice && (
             <Text variant="label" color="secondary">
-              {t(isOffRoad ? 'report.place.offRoadDetail' : 'report.place.giveMarker')}
+              {advice}
             </Text>
           )}
         </Stack>
       </Inline>
-      {!point && status === 'noFix' && <LastKnownPlace />}
+      {!point && (status === 'noFix' || status === 'coarse') && <LastKnownPlace />}
       <AllowLocationButton status={status} />
       <FieldError message={useFault('place')} />
       {isCorrecting && <PlaceCorrection {...place} />}
-      {!isOffRoad && (
+      {standing !== 'off' && !asksDirection && (
         <Stack gap="xs">
           <Text variant="label" isMedium aria-hidden>
             {t('report.place.direction')}
           </Text>
-          <DirectionSegments
-            value={direction}
-            onChange={(value) => editDraft({ direction: value })}
-            testIDPrefix="report"
-          />
+          <DirectionSegments value={direction} onChange={chooseDirection} testIDPrefix="report" />
         </Stack>
       )}
       {!isCorrecting && (
@@ -74,10 +78,7 @@ export function PlaceCard(): ReactElement {
           kind="link"
           icon="create-outline"
           label={t(point ? 'report.place.correct' : 'report.place.enter')}
-          onPress={() => {
-            void editDraft();
-            setIsCorrecting(true);
-          }}
+          onPress={() => setIsCorrecting(true)}
           testID="report-place-correct"
         />
       )}

@@ -7,30 +7,36 @@ import { useInterchangeOptions } from '@/components/pickers/useInterchangeOption
 import { Button } from '@/components/ui/Button';
 import { Inline } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
+import type { RoadPlace } from '@/domain/position/whereabouts';
 import { toMetres } from '@/domain/road/chainage';
+import { METRES_IN } from '@/helpers/format';
 import { useFormat } from '@/hooks/useFormat';
 import { useRoad } from '@/hooks/useRoad';
-import { editDraft, moveDraftTo, placeByGps } from '@/core/drafting/editDraft';
-import { selectUsableReading, usePosition } from '@/stores/position';
+import { moveDraftTo, moveDraftToGps } from '@/core/drafting/editDraft';
+import { selectHere, usePosition } from '@/stores/position';
 import { lineOf } from '@/stores/reference';
 import { makeStyles, radius, size } from '@/theme';
 import { MarkerField } from './MarkerField';
-import type { DraftPlace } from './useDraftPlace';
 
-const STEPS_BACK_M = [500, 1000, 2000, 3000];
+const STEPS_BACK = { km: [0.5, 1, 2, 3], miles: [0.25, 0.5, 1, 2] };
 const PIN_SPAN_M = 3_000;
 
 /** Every way to move the place by hand. None needs a signal; the map needs a place to start from. */
-export function PlaceCorrection({ point, chainageM, direction }: DraftPlace): ReactElement {
-  const { t } = useFormat();
+export function PlaceCorrection({ point, chainageM, direction }: Partial<RoadPlace>): ReactElement {
+  const { t, units } = useFormat();
   const styles = useStyles();
   const road = useRoad();
   const line = lineOf(road);
   const interchanges = useInterchangeOptions();
-  const hasFix = usePosition((state) => selectUsableReading(state) !== undefined);
+  const hasFix = usePosition((state) => selectHere(state) !== undefined);
   const [isChoosing, setIsChoosing] = useState(false);
   // A move by any other control empties the marker field, which would no longer be true.
   const [otherMoves, setOtherMoves] = useState(0);
+
+  const stepsBack = STEPS_BACK[units].map((count) => ({
+    count,
+    metres: Math.round(count * METRES_IN[units]),
+  }));
 
   function moveTo(target: LatLng): void {
     moveDraftTo(target);
@@ -41,10 +47,8 @@ export function PlaceCorrection({ point, chainageM, direction }: DraftPlace): Re
     if (place) moveTo(line.pointAt(toMetres(place.chainageKm)));
   }
   function moveToGps(): void {
-    const here = placeByGps();
-    if (!here?.point) return;
-    moveTo(here.point);
-    if (here.direction) void editDraft({ direction: here.direction });
+    moveDraftToGps();
+    setOtherMoves(otherMoves + 1);
   }
 
   return (
@@ -69,14 +73,10 @@ export function PlaceCorrection({ point, chainageM, direction }: DraftPlace): Re
         )}
         {chainageM !== undefined &&
           direction &&
-          STEPS_BACK_M.map((metres) => (
+          stepsBack.map(({ count, metres }) => (
             <Button
               key={metres}
-              label={
-                metres < 1000
-                  ? t('report.place.metresBack', { metres })
-                  : t('report.place.kmBack', { km: metres / 1000 })
-              }
+              label={t('report.place.back', { distance: t(`common.distance.${units}`, { value: count }) })}
               onPress={() => moveTo(line.pointAt(chainageM + (direction === 'UP' ? -metres : metres)))}
               style={styles.stepBack}
               testID={`report-back-${metres}`}

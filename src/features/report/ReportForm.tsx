@@ -2,22 +2,23 @@ import { useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, type ScrollView } from 'react-native';
 import { Stack } from '@/components/ui/layout';
 import { Page } from '@/components/ui/Page';
+import { needsAnswer } from '@/domain/report/draft';
 import { useGpsOnShow } from '@/hooks/useGpsOnShow';
 import { succeeds } from '@/lib/async';
 import { submitDraft } from '@/core/drafting/submitDraft';
 import { pushChannel } from '@/core/following/pushChannel';
 import { useDraft } from '@/stores/draft';
+import { currentHere } from '@/stores/position';
 import { useTheme } from '@/theme';
 import { DetailsCard } from './DetailsCard';
 import { DiscardDraft } from './DiscardDraft';
 import { EmergencyOffer } from './EmergencyOffer';
-import { useMarkerFault } from './markerFault';
-import { OldDraftQuestion } from './OldDraftQuestion';
+import { LeftDraftQuestion } from './LeftDraftQuestion';
 import { PhotosCard } from './PhotosCard';
 import { PlaceCard } from './PlaceCard';
 import { SubmitBar } from './SubmitBar';
 import { TypeTiles } from './TypeTiles';
-import { selectFaults } from './useFault';
+import { selectFaults, useMarkerFault } from './useFault';
 
 /** Takes its children ready made, so that Submit does not redraw the whole form. */
 function LockedWhileSubmitting({ children }: { children: ReactNode }): ReactElement {
@@ -46,10 +47,13 @@ export function ReportForm({ onSaved }: { onSaved: (reportKey: string) => void }
       void succeeds(pushChannel.register());
       return;
     }
-    const [fault] = selectFaults(useDraft.getState());
-    if (fault === 'type' || fault === 'place')
-      page.current?.scrollTo({ y: fault === 'type' ? 0 : placeTop.current });
-    else if (fault) page.current?.scrollToEnd();
+    const state = useDraft.getState();
+    if (state.problem?.reason !== 'faults') return;
+    const isLeft = state.draft && needsAnswer(state.draft, Date.now(), currentHere()?.point);
+    const [fault] = selectFaults(state);
+    if (isLeft || fault === 'type') page.current?.scrollTo({ y: 0 });
+    else if (fault === 'place') page.current?.scrollTo({ y: placeTop.current });
+    else page.current?.scrollToEnd();
   }
 
   const submitBar = <SubmitBar isPinned={isPinned} onSubmit={submit} />;
@@ -58,7 +62,7 @@ export function ReportForm({ onSaved }: { onSaved: (reportKey: string) => void }
       <LockedWhileSubmitting>
         <Page ref={page}>
           <Stack gap="lg" onLayout={({ nativeEvent }) => (placeTop.current = nativeEvent.layout.height)}>
-            <OldDraftQuestion />
+            <LeftDraftQuestion />
             <TypeTiles />
             <EmergencyOffer />
           </Stack>

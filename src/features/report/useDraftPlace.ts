@@ -1,24 +1,27 @@
 import { useMemo } from 'react';
-import type { Direction, LatLng } from '@contract/fields';
+import { create } from 'zustand';
+import { placeOf, type RoadPlace } from '@/domain/position/whereabouts';
 import { useRoad } from '@/hooks/useRoad';
 import { useDraft } from '@/stores/draft';
-import { selectUsableReading, usePosition } from '@/stores/position';
+import { selectHere, usePosition } from '@/stores/position';
 import { lineOf } from '@/stores/reference';
 
-export interface DraftPlace {
-  point?: LatLng;
-  /** Absent with no point, and off the expressway. */
-  chainageM?: number;
-  direction?: Direction;
+/** The draft's frozen place. An empty form holds none, and shows where the vehicle is. */
+export function useDraftPlace(): Partial<RoadPlace> {
+  const road = useRoad();
+  const hasStarted = useDraft((state) => state.draft !== undefined);
+  const point = useDraft((state) => state.draft?.point);
+  const direction = useDraft((state) => state.draft?.direction);
+  const here = usePosition((state) => (hasStarted ? undefined : selectHere(state)));
+  const frozen = useMemo(() => point && placeOf(point, lineOf(road).snap(point)), [road, point]);
+  return here ?? { ...frozen, direction };
 }
 
-/** The draft's frozen place. Until the form is touched, it follows GPS. */
-export function useDraftPlace(): DraftPlace {
-  const road = useRoad();
-  const frozen = useDraft((state) => state.draft?.point);
-  const chosenDirection = useDraft((state) => state.draft?.direction);
-  const live = usePosition((state) => (frozen ? undefined : selectUsableReading(state)));
-  const point = frozen ?? live?.fix;
-  const chainageM = useMemo(() => point && lineOf(road).snap(point)?.chainageM, [road, point]);
-  return { point, chainageM, direction: chosenDirection ?? live?.direction };
+export const useAnsweredBySubmit = create<boolean>(() => false);
+
+/** Whether the choice of carriageway stands by Submit: while the report lacks it, and once it is made there. */
+export function useAsksDirection(): boolean {
+  const { standing } = useDraftPlace();
+  const isAnsweredHere = useAnsweredBySubmit();
+  return useDraft(({ draft }) => !!draft && standing !== 'off' && (!draft.direction || isAnsweredHere));
 }

@@ -1,25 +1,38 @@
 import { useState, type ReactElement } from 'react';
+import type { Direction } from '@contract/fields';
 import { DirectionSegments } from '@/components/road/DirectionSegments';
 import { Sheet } from '@/components/sheets/Sheet';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { Inline } from '@/components/ui/layout';
 import { Segments } from '@/components/ui/Segments';
 import { Text } from '@/components/ui/Text';
+import {
+  changePretence,
+  startPretending,
+  stopPretending,
+  usePretence,
+  type Pretence,
+} from '@/core/position/pretendDrive';
+import { opposite } from '@/domain/road/chainage';
 import { useFormat } from '@/hooks/useFormat';
-import { changePositionSource } from '@/core/position/gpsDemand';
-import { pretendDrive, type Drive } from '@/core/position/pretendDrive';
+import { currentRoad, lineOf } from '@/stores/reference';
 
 const STARTS = { early: 0.04, middle: 0.5, late: 0.85 };
 const SPEEDS_KMH = ['0', '80', '130'] as const;
 
-function DriveChoices({ onClose }: { onClose: () => void }): ReactElement {
+function StartChoices({ onClose }: { onClose: () => void }): ReactElement {
   const format = useFormat();
   const { t } = format;
   const [start, setStart] = useState<keyof typeof STARTS>('middle');
-  const [direction, setDirection] = useState<Drive['direction']>('UP');
+  const [direction, setDirection] = useState<Direction>('UP');
   const [speed, setSpeed] = useState<(typeof SPEEDS_KMH)[number]>('80');
 
-  function finish(drive?: Drive): void {
-    void changePositionSource(drive && pretendDrive(drive));
+  function begin(): void {
+    const { startM, endM } = lineOf(currentRoad());
+    const share = direction === 'UP' ? STARTS[start] : 1 - STARTS[start];
+    startPretending(startM + share * (endM - startM), { direction, pace: Number(speed), hasGps: true });
     onClose();
   }
 
@@ -47,19 +60,57 @@ function DriveChoices({ onClose }: { onClose: () => void }): ReactElement {
       <Button
         kind="primary"
         label={t('settings.tryPosition.start')}
-        onPress={() => finish({ share: STARTS[start], direction, speedKmh: Number(speed) })}
+        onPress={begin}
         testID="try-position-start"
       />
-      <Button label={t('settings.tryPosition.stop')} onPress={() => finish()} />
     </>
+  );
+}
+
+function Controls({ direction, pace, hasGps }: Pretence): ReactElement {
+  const { t, speed } = useFormat();
+  const paces = [
+    ...[80, 130].map((kmh) => ({ pace: kmh, label: speed(kmh) })),
+    { pace: 0, label: t('settings.tryPosition.halt') },
+    { pace: 'walking' as const, label: t('settings.tryPosition.walk') },
+  ];
+  return (
+    <Card title={t('settings.tryPosition.running')}>
+      <Inline wraps>
+        {paces.map((each) => (
+          <Chip
+            key={each.pace}
+            label={each.label}
+            isOn={each.pace === pace}
+            onPress={() => changePretence({ pace: each.pace })}
+            testID={`try-pace-${each.pace}`}
+          />
+        ))}
+        <Chip
+          icon="return-down-back-outline"
+          label={t('settings.tryPosition.turn')}
+          onPress={() => changePretence({ direction: opposite(direction) })}
+          testID="try-turn"
+        />
+        <Chip
+          label={t('settings.tryPosition.loseGps')}
+          isOn={!hasGps}
+          onPress={() => changePretence({ hasGps: !hasGps })}
+          testID="try-lose-gps"
+        />
+      </Inline>
+      <Button label={t('settings.tryPosition.stop')} onPress={stopPretending} />
+    </Card>
   );
 }
 
 /** The demo's visitor is not on the expressway, and can pretend to be. */
 export function TryPosition(): ReactElement {
   const { t } = useFormat();
+  const pretence = usePretence();
   const [isOpen, setIsOpen] = useState(false);
   const close = (): void => setIsOpen(false);
+  if (pretence) return <Controls {...pretence} />;
   return (
     <>
       <Button
@@ -71,7 +122,7 @@ export function TryPosition(): ReactElement {
       />
       {isOpen && (
         <Sheet title={t('settings.tryPosition.title')} onClose={close}>
-          <DriveChoices onClose={close} />
+          <StartChoices onClose={close} />
         </Sheet>
       )}
     </>

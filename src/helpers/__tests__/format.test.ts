@@ -48,7 +48,7 @@ test.each([
 
 test('a place is a sentence to read out, named after the end interchanges when the road has no "towards"', () => {
   const road = shippedRoad();
-  const spot = { chainageM: 84_300, direction: 'DOWN' };
+  const spot = { standing: 'on', chainageM: 84_300, direction: 'DOWN' };
   expect(placeSentence(road, spot, english)).toBe('km 84.3, towards Bengaluru, 10.0 km after Mandya East');
   expect(placeSentence(road, { ...spot, direction: 'UP' }, hindi)).toBe(
     'किमी 84.3, मैसूरु की ओर, मद्दूर से 4.6 किमी आगे',
@@ -56,4 +56,9 @@ test('a place is a sentence to read out, named after the end interchanges when t
   expect(placeSentence({ ...road, towards: undefined }, spot, english)).toContain(
     'towards Bengaluru (NICE Road, Kengeri)',
   );
+});
+
+test('in miles, a speed just over the limit still shows above it', () => {
+  const { speed, speedBeside } = formatFor('en', 'miles');
+  expect([speed(80), speedBeside(80, 80), speedBeside(81, 80)]).toEqual(['50 mph', '50 mph', '51 mph']);
 });

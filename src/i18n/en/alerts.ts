@@ -2,7 +2,7 @@ export const alerts = {
   switch: 'Speed alerts',
   speed: 'Your speed',
   limit: 'Limit here',
-  classUsed: 'Limit for {{vehicle}}. Change the class in Settings.',
+  classUsed: 'Limit for {{vehicle}}. Of the classes on Plan and in Settings, the lower limit counts.',
   isOff: 'Switch on to hear a tone when you stay over the limit.',
   within: 'Within the limit',
   over: 'Over the limit',

@@ -32,6 +32,7 @@ export const common = {
   justNow: 'just now',
   ago: '{{duration}} ago',
   underAMinute: 'under a minute',
+  seconds: '{{seconds}} s',
   minutes: '{{minutes}} min',
   hours: '{{hours}} h',
   days_one: '{{count}} day',

@@ -12,11 +12,12 @@ export const report = {
     title: 'Is anyone hurt or in danger? Call first.',
     detail: 'This report will still be here.',
   },
-  old: {
-    title: 'Is this still the right place?',
+  left: {
+    title: 'Where and when did it happen?',
     detail: 'You started this report {{age}} ({{place}}).',
-    keep: 'Same place',
-    drop: 'New place',
+    noPlace: 'no place yet',
+    then: 'There and then',
+    now: 'Here and now',
   },
   already: {
     title: 'Already reported',
@@ -35,9 +36,11 @@ export const report = {
     markerRange: 'Enter a number from {{from}} to {{to}}',
     interchange: 'At an interchange',
     here: 'Where I am now',
-    metresBack: '{{metres}} m back',
-    kmBack: '{{km}} km back',
-    backNeedsDirection: 'Passed it already? Choose your direction below, then move the place back.',
+    back: '{{distance}} back',
+    backNeedsDirection: 'Passed it already? Choose your direction, then move the place back.',
+    whichSide: 'Which side? The patrol cannot cross the median.',
+    pinOffRoad: 'The pin is over 2 km from the expressway',
+    pinOffRoadDetail: "The report goes with the pin's place and no km.",
     map: 'Tap the map to move the pin',
   },
   photos: {
@@ -62,6 +65,8 @@ export const report = {
   },
   details: 'Anything to add?',
   description: 'Description (optional)',
+  numberIsCallback: '{{number}} is left out of the public text, and goes as your call-back number.',
+  numberLeftOut: '{{number}} is left out, since this text may be public.',
   phone: 'Call-back number (optional)',
   phoneHint: '10-digit mobile',
   phrases: {
@@ -97,6 +102,7 @@ export const report = {
     },
   },
   fault: {
+    age: 'Choose where and when it happened',
     type: 'Choose what happened',
     place: 'The report needs a place',
     description: 'Keep it to 500 characters',
@@ -104,7 +110,7 @@ export const report = {
   },
   publicNote: 'Text and photos may be public; your number is not.',
   submit: 'Submit report',
-  setback: {
+  problem: {
     draftUnsaved: "The phone isn't keeping this draft. Stay here until it is sent.",
     queueFull: '{{max}} reports are already waiting. Send or delete one in History first.',
     noRoom: 'Not sent. The phone has no room to keep it. Try again with a signal, or use SOS.',

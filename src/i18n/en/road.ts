@@ -29,6 +29,9 @@ export const road = {
     'Demo data. Fares are from published tables, and amenities are samples. Do not rely on them on the road.',
   marker: 'km {{km}}',
   noMarker: 'Off the expressway',
+  nearMarker: 'near {{marker}}',
+  offBy: '{{distance}} off the expressway',
+  lastKnown: 'Last known, {{age}}: {{place}}',
   towards: 'towards {{place}}',
   landmark: {
     at: 'at {{place}}',
@@ -44,6 +47,7 @@ export const road = {
     searching: 'Finding your position…',
     noFix: "GPS can't find you right now",
     coarse: 'Your location is only approximate',
+    unsure: "The app can't tell if you are on the expressway here",
     offRoad: 'You appear to be off the expressway',
   },
   allowLocation: 'Allow location',

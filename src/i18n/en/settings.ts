@@ -45,6 +45,11 @@ export const settings = {
     middle: 'Halfway',
     late: 'Near the end',
     start: 'Start driving',
+    running: 'Pretend drive',
+    halt: 'Stop',
+    walk: 'Walk back',
+    turn: 'Turn round',
+    loseGps: 'Lose GPS',
     stop: 'Use my real location',
   },
 } as const;

@@ -11,6 +11,7 @@ export const sos = {
   dialFailed: "The dialer didn't open. Dial {{number}} yourself.",
   readOut: 'Read this out when you call.',
   lookForStone: 'Tell them the number on the nearest km stone.',
-  coordinates: 'Your coordinates: {{lat}}, {{lng}}',
-  lastKnown: 'Last known, {{age}}: {{place}}',
+  coordinates: 'Coordinates',
+  roughCoordinates: 'Coordinates, within {{distance}}',
+  oldCoordinates: 'Coordinates, {{age}}',
 } as const;

@@ -34,6 +34,7 @@ export const common: Strings['common'] = {
   justNow: 'अभी-अभी',
   ago: '{{duration}} पहले',
   underAMinute: 'कुछ सेकंड',
+  seconds: '{{seconds}} सेकंड',
   minutes: '{{minutes}} मिनट',
   hours: '{{hours}} घं.',
   days_one: '{{count}} दिन',

@@ -30,6 +30,9 @@ export const road: Strings['road'] = {
   demoNote: 'डेमो डेटा। टोल प्रकाशित दरों से है और सुविधाएँ सिर्फ़ नमूने हैं। सड़क पर इनके भरोसे न रहें।',
   marker: 'किमी {{km}}',
   noMarker: 'एक्सप्रेसवे से बाहर',
+  nearMarker: '{{marker}} के पास',
+  offBy: 'एक्सप्रेसवे से {{distance}} दूर',
+  lastKnown: 'पिछली जगह, {{age}}: {{place}}',
   towards: '{{place}} की ओर',
   landmark: {
     at: '{{place}} पर',
@@ -45,6 +48,7 @@ export const road: Strings['road'] = {
     searching: 'आपकी जगह ढूँढ रहे हैं…',
     noFix: 'GPS अभी आपकी जगह नहीं ढूँढ पा रहा',
     coarse: 'आपकी लोकेशन सटीक नहीं है',
+    unsure: 'यहाँ ऐप नहीं बता सकता कि आप एक्सप्रेसवे पर हैं या नहीं',
     offRoad: 'लगता है आप एक्सप्रेसवे से बाहर हैं',
   },
   allowLocation: 'लोकेशन की अनुमति दें',

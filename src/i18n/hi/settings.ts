@@ -47,6 +47,11 @@ export const settings: Strings['settings'] = {
     middle: 'बीच में',
     late: 'आखिर में',
     start: 'चलना शुरू करें',
+    running: 'नकली सफ़र',
+    halt: 'रुकें',
+    walk: 'पैदल पीछे चलें',
+    turn: 'वापस मुड़ें',
+    loseGps: 'GPS बंद करें',
     stop: 'मेरी असली लोकेशन लें',
   },
 };

@@ -13,6 +13,7 @@ export const sos: Strings['sos'] = {
   dialFailed: 'डायलर नहीं खुला। खुद {{number}} मिलाएँ।',
   readOut: 'कॉल पर यही जगह बताएँ।',
   lookForStone: 'सबसे पास के किलोमीटर पत्थर का नंबर बताएँ।',
-  coordinates: 'आपकी GPS लोकेशन: {{lat}}, {{lng}}',
-  lastKnown: 'पिछली जगह, {{age}}: {{place}}',
+  coordinates: 'GPS लोकेशन',
+  roughCoordinates: 'GPS लोकेशन, {{distance}} के दायरे में',
+  oldCoordinates: 'GPS लोकेशन, {{age}}',
 };

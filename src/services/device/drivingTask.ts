@@ -1,7 +1,7 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { AppState } from 'react-native';
-import type { Fix } from '@/domain/road/fix';
+import type { Fix } from '@/domain/position/fix';
 import type { Permission } from '@/services/device/permission';
 import { fixFrom, isGpsSwitchedOn } from './gps';
 import { phonePermission } from './permission';

@@ -1,5 +1,5 @@
 import * as Location from 'expo-location';
-import type { Fix } from '@/domain/road/fix';
+import type { Fix } from '@/domain/position/fix';
 import type { Stop } from '@/lib/async';
 import { phonePermission } from './permission';
 
@@ -9,6 +9,7 @@ export function fixFrom({ coords, timestamp }: Location.LocationObject): Fix {
     lng: coords.longitude,
     accuracyM: coords.accuracy,
     speedMps: coords.speed,
+    courseDeg: coords.heading,
     timestamp,
   };
 }

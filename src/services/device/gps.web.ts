@@ -1,4 +1,4 @@
-import type { Fix } from '@/domain/road/fix';
+import type { Fix } from '@/domain/position/fix';
 import type { Permission } from '@/services/device/permission';
 import type { Stop } from '@/lib/async';
 
@@ -43,6 +43,7 @@ export function watchGps(onFix: (fix: Fix) => void, onBroken: () => void): Stop 
       lng: coords.longitude,
       accuracyM: coords.accuracy,
       speedMps: coords.speed,
+      courseDeg: coords.heading,
       timestamp,
     });
     // A browser says nothing while it stands still, which would read as lost GPS.

@@ -5,7 +5,7 @@ test.each([
   [3000, 4000, { height: 1600 }],
   [1600, 1600, undefined],
   [640, 480, undefined],
-])('Q15: %d × %d is resized to %j', (width, height, size) => {
+])('%d × %d is resized to %j', (width, height, size) => {
   expect(shrinkTo({ width, height }, PHOTO_LONG_SIDE_PX)).toEqual(size);
 });
 

@@ -13,7 +13,7 @@ test('a reply replaces the list, keeping the newest 2,000 once each', () => {
   expect(feed).toEqual(ids(reply.slice(1).reverse()));
 });
 
-test('H1: a row does not step back, and stays the same object until it changes', () => {
+test('a row does not step back, and stays the same object until it changes', () => {
   const fields = { status: 'TEAM_DISPATCHED', updatedAt: minutesPastNoon(5) };
   const known = row(fields);
   const after = (change) => replaceFeed([known], [incident({ ...fields, ...change })])[0];

@@ -66,13 +66,13 @@ describe('a report that is acknowledged, then has a team dispatched', () => {
     { status: 'TEAM_DISPATCHED', note: 'On the way' },
   ]);
 
-  test('H1: an older reply that lands late is no step back and no news', () => {
+  test('an older reply that lands late is no step back and no news', () => {
     const { progress, told } = hear([dispatched, acknowledged, submitted]);
     expect([statusOf(progress), told.length]).toEqual(['TEAM_DISPATCHED', 1]);
     expect(detailOf(acknowledged, detailOf(dispatched))).toEqual(detailOf(dispatched));
   });
 
-  test('H2: two changes between refreshes give both steps and one notification', () => {
+  test('two changes between refreshes give both steps and one notification', () => {
     const { timeline, told } = hear([submitted, dispatched, dispatched]);
     expect(timeline.happened.map(({ note }) => note).slice(2)).toEqual(['Seen', 'On the way']);
     expect(told).toHaveLength(1);
@@ -90,7 +90,7 @@ test("a new note under the same status is news, but not the backend's note on re
   expect(hear(repliesFor([{ status: 'SUBMITTED', note: 'Which side?' }])).told).toHaveLength(1);
 });
 
-test('H4: an unknown status shows as unknown, unless the incident is already closed', () => {
+test('an unknown status shows as unknown, unless the incident is already closed', () => {
   expect(statusOf(hear(repliesFor([{ status: 'ON_HOLD' }])).progress)).toBe('UNKNOWN');
   expect(statusOf(hear(repliesFor([{ status: 'RESOLVED' }, { status: 'ARCHIVED' }])).progress)).toBe(
     'RESOLVED',

@@ -9,7 +9,7 @@ const facts = (fields) => ({
   progress: progressOf(incident(fields)),
 });
 
-test('H3: actions in different offsets are ordered by their real time', () => {
+test('actions in different offsets are ordered by their real time', () => {
   const actions = [
     { status: 'TEAM_DISPATCHED', at: '2026-06-01T18:45:00Z' },
     { status: 'ACKNOWLEDGED', at: '2026-06-02T00:10:00+05:30' },
