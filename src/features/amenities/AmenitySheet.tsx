@@ -8,6 +8,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import type { Origin } from '@/domain/amenities/nearest';
 import { toMetres } from '@/domain/road/chainage';
+import { numberToDial } from '@/domain/road/numberToDial';
 import { useFormat } from '@/hooks/useFormat';
 import { openRoute } from '@/services/device/mapsApp';
 import { AmenityDistance, AmenityFacts } from './AmenitySummary';
@@ -40,7 +41,7 @@ export function AmenitySheet({
         testID="amenity-route"
       />
       <FieldError message={hasFailed ? t('amenities.routeFailed') : undefined} />
-      {amenity.phone ? (
+      {amenity.phone && numberToDial(amenity.phone) ? (
         <CallButton label={t('amenities.call')} number={amenity.phone} testID="amenity-call" />
       ) : (
         <Text variant="label" color="secondary" isCentred>
