@@ -66,7 +66,7 @@ const noReact = {
 const noOtherTranslation = { regex: '^react-i18next$', message: 'Translate with useFormat.' };
 const noAliases = {
   regex: '^(@/|@contract/)',
-  message: 'The expressway command runs this file without a bundler, so its imports are relative.',
+  message: 'Node runs this file without the app’s aliases, so its imports are relative.',
 };
 const forbid = (files, patterns, ignores = []) => ({
   files,
@@ -99,6 +99,11 @@ module.exports = defineConfig([
     files: ['src/**'],
     ignores: [...TESTS, 'src/services/api/request.ts', 'src/services/device/**'],
     rules: { 'no-restricted-globals': ['error', { name: 'fetch', message: 'Use services/api.' }] },
+  },
+  {
+    files: ['cli/**'],
+    ignores: [...TESTS, 'cli/packageRoot.ts'],
+    rules: { 'no-restricted-globals': ['error', { name: '__dirname', message: 'Use PACKAGE_ROOT.' }] },
   },
   { files: ['**/*.js', ...TESTS], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
   { files: ['cli/standIn/operator/page/*.js'], languageOptions: { globals: globals.browser } },

@@ -38,7 +38,7 @@ module.exports = {
       ...shared,
       displayName: 'node',
       testEnvironment: 'node',
-      testMatch: ['<rootDir>/{contract,src/domain,cli,config,__integration__/queue}/**/*.test.ts'],
+      testMatch: ['<rootDir>/{contract,src/domain,cli,config,scripts,__integration__/queue}/**/*.test.ts'],
       moduleNameMapper: ALIASES,
     },
     phone('ios'),

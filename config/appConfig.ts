@@ -7,6 +7,7 @@ import { BRAND } from './brand';
 import { isReleaseBuild } from './isReleaseBuild';
 import { libraryPlugins } from './libraryPlugins';
 import { withLargerAsyncStorage } from './plugins/withLargerAsyncStorage';
+import { withoutAddedDependencies } from './plugins/withoutAddedDependencies';
 import { withoutDeviceTransfer } from './plugins/withoutDeviceTransfer';
 import { withoutLocalNetwork } from './plugins/withoutLocalNetwork';
 import { withoutPushEntitlement } from './plugins/withoutPushEntitlement';
@@ -59,6 +60,7 @@ export function appConfig(projectRoot: string, env: NodeJS.ProcessEnv, argv: str
   // Expo runs the plugins that were applied first last, so these correct what the libraries' plugins wrote.
   return [
     withLargerAsyncStorage,
+    withoutAddedDependencies,
     withoutDeviceTransfer,
     withoutScannerDownload,
     withoutPushEntitlement,

@@ -6,7 +6,7 @@ import sharp from 'sharp';
 import { App } from './support/App';
 import { LOOKS, wear, type Look } from './support/looks';
 import { tour } from './support/tour';
-import { currentWebBuild } from '../cli/demo/webBuild';
+import { currentWebBuild } from '../cli/webBuild/webBuild';
 import { chromiumLaunchOptions } from '../testing/chromium';
 import { startStandIn } from '../testing/standIn';
 

@@ -1,6 +1,6 @@
 import { resolve } from 'node:path';
 import { Command } from 'commander';
-import { buildWeb, forStandIn, WEB_ROOT } from '../cli/demo/webBuild';
+import { buildWeb, forStandIn, WEB_ROOT } from '../cli/webBuild/webBuild';
 import { runCommand } from '../cli/runCommand';
 
 runCommand(

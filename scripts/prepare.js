@@ -1,4 +1,5 @@
-// Puts the web build into a package. npm also runs `prepare` after each install in a checkout, which needs none.
+// Puts the web build and the compiled command into a package. npm also runs `prepare` after each install in a
+// checkout, which needs neither.
 const { execSync } = require('node:child_process');
 const { realpathSync } = require('node:fs');
 const { join } = require('node:path');
@@ -12,8 +13,10 @@ const isPacking = command === 'pack' || command === 'publish';
 const isDependency = realpathSync(installingInto) !== realpathSync(project);
 
 if (isPacking || isDependency) {
-  execSync('npm run --silent --no-global build:web -- --demo', {
-    cwd: project,
-    stdio: ['ignore', process.stderr, process.stderr],
-  });
+  for (const script of ['build:web -- --demo', 'build:cli']) {
+    execSync(`npm run --silent --no-global ${script}`, {
+      cwd: project,
+      stdio: ['ignore', process.stderr, process.stderr],
+    });
+  }
 }

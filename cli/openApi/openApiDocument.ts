@@ -12,9 +12,10 @@ import {
 import { MESSAGES_FEATURE, PHOTO_UPLOAD_FEATURE } from '../../contract/reference';
 import { version } from '../../package.json';
 import { MINUTE_MS, SECOND_MS } from '../../src/domain/time';
+import { PACKAGE_ROOT } from '../packageRoot';
 import { addition, componentSchemas, JPEG, schemaRef } from './schemas';
 
-export const OPENAPI_PATH = join(__dirname, '../../docs/openapi.json');
+export const OPENAPI_PATH = join(PACKAGE_ROOT, 'docs/openapi.json');
 
 const UUID = { type: 'string', format: 'uuid' };
 const listOf = (name: string) => ({ type: 'array', items: schemaRef(name) });

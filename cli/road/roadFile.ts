@@ -2,10 +2,11 @@ import { existsSync, readFileSync, realpathSync, renameSync, rmSync, statSync, w
 import path from 'node:path';
 import * as v from 'valibot';
 import { ReferenceSchema, type Reference } from '../../contract/reference';
+import { PACKAGE_ROOT } from '../packageRoot';
 import { UserError } from '../UserError';
 import { fileFailure } from './fileFailure';
 
-export const DEFAULT_ROAD_PATH = path.join(__dirname, '../../roads/bengaluru-mysuru.json');
+export const DEFAULT_ROAD_PATH = path.join(PACKAGE_ROOT, 'roads/bengaluru-mysuru.json');
 
 /** The road that builds bundle and the demo serves. */
 export const chosenRoadPath = (env: NodeJS.ProcessEnv): string => env.EXPRESSWAY_ROAD || DEFAULT_ROAD_PATH;

@@ -1,4 +1,4 @@
-import { currentWebBuild } from '../../cli/demo/webBuild';
+import { currentWebBuild } from '../../cli/webBuild/webBuild';
 
 export default function setup(): void {
   // As an operator's .env would. Every test fails if the build takes it for its backend.

@@ -4,7 +4,7 @@ import { createServer } from 'node:http';
 import { getRequestListener } from '@hono/node-server';
 import { Hono } from 'hono';
 import { startStandIn } from '../../../testing/standIn';
-import { expressway } from '../../demo/__tests__/expressway';
+import { expressway } from '../../__tests__/expressway';
 import { DEFAULT_ROAD_PATH, readRoadFile } from '../../road/roadFile';
 import { jpeg } from '../../standIn/__tests__/asPhone';
 import { Backend } from '../Backend';

@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { startStandIn } from '../../../testing/standIn';
-import { precompress } from '../../demo/precompress';
+import { precompress } from '../../webBuild/precompress';
 import { getJson } from './asPhone';
 
 const SCRIPT = 'index-0123456789abcdef0123456789abcdef.js';

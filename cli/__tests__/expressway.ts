@@ -4,7 +4,7 @@ import { join } from 'node:path';
 
 /** Starts the real command. `ended` gives its exit code and all that it printed. */
 export function expressway(args, cwd?) {
-  const child = spawn(process.execPath, [join(__dirname, '../../../bin/expressway.js'), ...args], {
+  const child = spawn(process.execPath, [join(__dirname, '../../bin/expressway.js'), ...args], {
     cwd,
     env: { ...process.env, EXPRESSWAY_ROAD: '' },
   });

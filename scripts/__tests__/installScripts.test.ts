@@ -8,7 +8,11 @@ let project;
 const MANIFEST = {
   name: 'tiny',
   version: '1.0.0',
-  scripts: { prepare: 'node scripts/prepare.js', 'build:web': 'echo built > built.txt' },
+  scripts: {
+    prepare: 'node scripts/prepare.js',
+    'build:web': 'echo web > built.txt',
+    'build:cli': 'echo cli >> built.txt',
+  },
 };
 
 function write(path, json) {
@@ -34,7 +38,7 @@ const INSTALLED = { status: 0, stdout: '', stderr: expect.stringContaining('Inst
 beforeEach(() => {
   project = mkdtempSync(join(tmpdir(), 'tiny-project-'));
   for (const script of ['scripts/install.js', 'scripts/prepare.js']) {
-    cpSync(join(__dirname, '../../..', script), join(project, script));
+    cpSync(join(__dirname, '../..', script), join(project, script));
   }
   write('part/package.json', { name: 'part', version: '1.0.0' });
   write('package.json', { ...MANIFEST, devDependencies: { part: 'file:part' } });
@@ -51,9 +55,9 @@ it('installs once, and again only when what is installed differs from the lockfi
   expect(install()).toMatchObject(INSTALLED);
 });
 
-it('builds the demo’s web app for a package, and not for a plain install', () => {
+it('builds the demo’s web app and the command for a package, and not for a plain install', () => {
   expect(run('npm ci').status).toBe(0);
   expect(has('built.txt')).toBe(false);
   expect(run('npm pack').status).toBe(0);
-  expect(readFileSync(join(project, 'built.txt'), 'utf8')).toContain('--demo');
+  expect(readFileSync(join(project, 'built.txt'), 'utf8')).toMatch(/--demo\s+cli/);
 });
