@@ -3,6 +3,7 @@ const { join } = require('node:path');
 const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 const globals = require('globals');
+const hermesRules = require('./config/hermesRules');
 
 // A layer may import only from itself and from the layers below it.
 const LAYERS = [
@@ -64,6 +65,11 @@ const noReact = {
   message: 'This layer holds no React.',
 };
 const noOtherTranslation = { regex: '^react-i18next$', message: 'Translate with useFormat.' };
+const noBareControls = {
+  regex: '^react-native$',
+  importNamePattern: '^(Button|Pressable|Switch|Touchable.*)$',
+  message: 'Use Touchable or Toggle from components/ui, which take a double tap as one.',
+};
 const noAliases = {
   regex: '^(@/|@contract/)',
   message: 'Node runs this file without the app’s aliases, so its imports are relative.',
@@ -90,8 +96,12 @@ module.exports = defineConfig([
   { ignores: TESTS, rules: { 'import/no-restricted-paths': ['error', { zones }] } },
   forbid(
     ['src/**'],
-    [noDeviceModules, noOtherTranslation],
+    [noDeviceModules, noOtherTranslation, noBareControls],
     ['src/services/device/**', 'src/components/{map,camera}/**', 'src/hooks/useFormat.ts'],
+  ),
+  forbid(
+    ['src/components/ui/{Touchable,Toggle}.tsx', 'src/components/sheets/sheetParts.tsx'],
+    [noDeviceModules, noOtherTranslation],
   ),
   forbid(['src/core/**'], [noDeviceModules, noReact]),
   forbid(['src/domain/**', 'contract/**', 'cli/**'], [noDeviceModules, noReact, noAliases]),
@@ -105,6 +115,7 @@ module.exports = defineConfig([
     ignores: [...TESTS, 'cli/packageRoot.ts'],
     rules: { 'no-restricted-globals': ['error', { name: '__dirname', message: 'Use PACKAGE_ROOT.' }] },
   },
+  { files: ['src/**', 'contract/**', 'index.ts'], ignores: [...TESTS, '**/*.web.*'], rules: hermesRules },
   { files: ['**/*.js', ...TESTS], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
   { files: ['cli/standIn/operator/page/*.js'], languageOptions: { globals: globals.browser } },
   {
