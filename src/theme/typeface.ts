@@ -1,6 +1,6 @@
 import { loadAsync } from 'expo-font';
 import { useWindowDimensions, type TextStyle } from 'react-native';
-import { FONT_FILES, fontName, type Script } from './fonts';
+import { fontFiles, fontName, type Script } from './fonts';
 
 export interface Typeface {
   script: Script;
@@ -19,7 +19,7 @@ export const useFontScale = (): number => useWindowDimensions().fontScale;
 
 /** Text drawn before its font has loaded stays in the system font, so the first screen waits for this. */
 export async function loadFonts(): Promise<void> {
-  await loadAsync(FONT_FILES);
+  await loadAsync(fontFiles());
 }
 
 export const useHasIconFont = (): boolean => true;

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import type { TextStyle } from 'react-native';
 import { create } from 'zustand';
-import { FONT_FILES, fontName, ICON_FONT } from './fonts';
+import { fontFiles, fontName, ICON_FONT } from './fonts';
 import type { Typeface } from './typeface';
 
 const ROOT_PX = 16;
@@ -30,7 +30,7 @@ export const useHasIconFont = create(() => false);
 /** The first frame is drawn in the system's font in any case, and decoding these would hold it up. */
 export function loadLaterFonts(): void {
   // In a web build, a font's import is its address.
-  for (const [name, url] of Object.entries(FONT_FILES)) {
+  for (const [name, url] of Object.entries(fontFiles())) {
     const font = new FontFace(name, `url("${url}")`, { display: 'swap' });
     document.fonts.add(font);
     if (name === ICON_FONT)

@@ -1,11 +1,11 @@
-import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
+import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 import { iconSize, makeStyles, radius, size, tones, useTheme, type ColorName, type Tone } from '@/theme';
 import { ICON_FONT } from '@/theme/fonts';
 import { useHasIconFont } from '@/theme/typeface';
 
-export type IconName = keyof typeof glyphs;
+export type IconName = keyof typeof Ionicons.glyphMap;
 
 interface Props {
   name: IconName;
@@ -14,8 +14,8 @@ interface Props {
 }
 
 /**
- * Decoration only: the words beside it, or its button's label, carry the meaning. The glyph is drawn directly,
- * since the library's component brings a button and a font watcher that slow the first screen.
+ * Decoration only: the words beside it, or its button's label, carry the meaning. The glyph is drawn directly:
+ * the library's component would load its font, and in a browser its code, before the first screen.
  */
 export function Icon({ name, color = 'text', size = 'medium' }: Props): ReactElement {
   const { colors } = useTheme();
@@ -31,7 +31,7 @@ export function Icon({ name, color = 'text', size = 'medium' }: Props): ReactEle
   };
   return (
     <Text style={style} allowFontScaling={false} selectable={false} aria-hidden>
-      {hasFont && String.fromCodePoint(glyphs[name])}
+      {hasFont && String.fromCodePoint(Ionicons.glyphMap[name] as number)}
     </Text>
   );
 }
