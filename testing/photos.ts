@@ -22,3 +22,10 @@ export function grainyPhoto() {
     .jpeg({ quality: 70 })
     .toBuffer();
 }
+
+export const clearPicture = () =>
+  sharp({ create: { width: 800, height: 600, channels: 4, background: 'transparent' } });
+
+/** The lowest value of any colour in any pixel, from 0 to 255. */
+export const darkestIn = async (file) =>
+  Math.min(...(await sharp(file).stats()).channels.map(({ min }) => min));

@@ -14,7 +14,7 @@ import {
 } from '@/services/device/photoFiles';
 import { emptyCache, File, filesIn, writeWorkFile } from '../../testing/phone/fakes/fileSystem';
 import { phone, resetPhone } from '../../testing/phone/phone';
-import { drawnPhoto } from '../../testing/photos';
+import { clearPicture, darkestIn, drawnPhoto } from '../../testing/photos';
 import { startStandIn } from '../../testing/standIn';
 
 const picked = (contents) => writeWorkFile('ImagePicker', contents);
@@ -107,6 +107,21 @@ describe('the encoder', () => {
       }
     },
   );
+
+  test('a photo too large to hold in memory is decoded small, and no copy stays in the image cache', async () => {
+    const create = { width: 6000, height: 4500, channels: 3, background: 'grey' };
+    const original = picked(await sharp({ create }).jpeg().toBuffer());
+    const { fullUri } = await encodePhoto(original);
+    expect(await factsOf(fullUri)).toMatchObject({ width: 1600, height: 1200 });
+    expect(filesIn('cache/image-cache')).toEqual([]);
+  });
+
+  test.each(['png', 'gif'])('a %s with a clear background comes out on white', async (format) => {
+    const { fullUri, smallUri } = await encodePhoto(picked(await clearPicture().toFormat(format).toBuffer()));
+    for (const uri of [fullUri, smallUri]) {
+      expect(await darkestIn(Buffer.from(new File(uri).bytesSync()))).toBeGreaterThan(250);
+    }
+  });
 
   test('a photo over 2 MB at 70% is saved at a lower quality, and the first try is deleted', async () => {
     const sizes = jest.spyOn(File.prototype, 'size', 'get').mockReturnValueOnce(2_000_001);

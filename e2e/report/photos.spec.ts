@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import sharp from 'sharp';
-import { drawnPhoto } from '../../testing/photos';
+import { clearPicture, drawnPhoto } from '../../testing/photos';
 import { sampleData } from '../../testing/roads';
 import {
   button,
@@ -15,7 +15,13 @@ import { expect, test } from '../support/test';
 
 /** A few grey pixels that say which way up a picture is. */
 const sketchOf = (image) =>
-  sharp(image).autoOrient().resize(8, 8, { fit: 'fill' }).greyscale().raw().toBuffer();
+  sharp(image)
+    .autoOrient()
+    .flatten({ background: 'white' })
+    .resize(8, 8, { fit: 'fill' })
+    .greyscale()
+    .raw()
+    .toBuffer();
 
 /** Reports with these files, and checks each photo that the backend then holds against its original. */
 async function expectCleanCopies(app, files) {
@@ -41,7 +47,7 @@ async function expectCleanCopies(app, files) {
   }
 }
 
-test('a small photo with GPS tags and a large turned one arrive upright, with no EXIF', async ({ app }) => {
+test('a tagged, a turned and a clear picture arrive upright, on white, with no EXIF', async ({ app }) => {
   const tagged = drawnPhoto({ width: 640, height: 480 }).withExif({
     IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '12/1 35/1 12/1' },
   });
@@ -49,6 +55,7 @@ test('a small photo with GPS tags and a large turned one arrive upright, with no
   await expectCleanCopies(app, [
     { name: 'tagged.jpg', mimeType: 'image/jpeg', buffer: await tagged.toBuffer() },
     { name: 'turned.jpg', mimeType: 'image/jpeg', buffer: await turned.toBuffer() },
+    { name: 'clear.png', mimeType: 'image/png', buffer: await clearPicture().png().toBuffer() },
   ]);
 });
 

@@ -11,6 +11,7 @@ jest.mock('expo-camera', () => require('./fakes/camera'));
 jest.mock('expo-constants', () => require('./fakes/constants'));
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-file-system', () => require('./fakes/fileSystem'));
+jest.mock('expo-image', () => require('./fakes/image'));
 jest.mock('expo-image-manipulator', () => require('./fakes/imageManipulator'));
 jest.mock('expo-image-picker', () => require('./fakes/imagePicker'));
 jest.mock('expo-location', () => require('./fakes/location'));
@@ -25,12 +26,6 @@ jest.mock(
 );
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageCode: require('./phone').phone.language }],
-}));
-jest.mock('expo-image', () => ({
-  Image: Object.assign((props) => require('react').createElement('ExpoImage', props), {
-    clearMemoryCache: async () => true,
-    clearDiskCache: async () => true,
-  }),
 }));
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = (height) => () => ({ x: 0, y: 0, width: 400, height });

@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
+import { orElse } from '@/lib/async';
 import { photoUri } from '@/services/device/photoFiles';
 import { makeStyles, space } from '@/theme';
 import { Icon } from '../ui/Icon';
@@ -28,10 +29,7 @@ function useLocalUri(name: string | undefined, isFullSize: boolean): string | nu
     const [first, second] = isFullSize ? (['full', 'small'] as const) : (['small', 'full'] as const);
     const find = async (): Promise<string | undefined> =>
       (await photoUri(name, first)) ?? photoUri(name, second);
-    find().then(
-      (found) => setUri(found ?? null),
-      () => setUri(null),
-    );
+    void orElse(find(), null).then((found) => setUri(found ?? null));
   }, [name, isFullSize]);
   return uri;
 }
@@ -63,7 +61,7 @@ export function Photo({ name, url, label, isFullSize = false, checkedAt }: Props
           source={uri}
           accessibilityLabel={uri === layers.at(-1) ? label : ''}
           contentFit={isFullSize ? 'contain' : 'cover'}
-          cachePolicy={uri === url ? 'disk' : 'none'}
+          cachePolicy={uri === url ? 'memory' : 'none'}
           style={StyleSheet.absoluteFill}
           onError={() => setFailedAt((others) => ({ ...others, [uri]: checkedAt }))}
         />

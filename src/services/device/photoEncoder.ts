@@ -5,8 +5,9 @@ import {
   shrinkTo,
   SMALL_COPY_LONG_SIDE_PX,
 } from '@/domain/report/photoRules';
+import { succeeds } from '@/lib/async';
 import { discardWorkFile, workFileBytes } from './photoFiles';
-import { openPicture, type Picture } from './picture';
+import { forgetOpenedPictures, openPicture, type Picture } from './picture';
 
 export interface EncodedPhoto {
   fullUri: string;
@@ -29,7 +30,7 @@ async function shrunk(image: Picture, longSidePx: number): Promise<Picture> {
  * lowest quality is still over the limit, and rejects what is not a picture.
  */
 export async function encodePhoto(uri: string): Promise<EncodedPhoto | undefined> {
-  let image = await shrunk(await openPicture(uri), PHOTO_LONG_SIDE_PX);
+  let image = await shrunk(await openPicture(uri, PHOTO_LONG_SIDE_PX), PHOTO_LONG_SIDE_PX);
   try {
     for (const quality of PHOTO_QUALITIES) {
       const fullUri = await image.saveJpeg(quality);
@@ -42,5 +43,6 @@ export async function encodePhoto(uri: string): Promise<EncodedPhoto | undefined
     return undefined;
   } finally {
     image.release();
+    await succeeds(forgetOpenedPictures());
   }
 }

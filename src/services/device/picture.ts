@@ -1,3 +1,5 @@
+import { requireOptionalNativeModule } from 'expo';
+import { Image, type ImageRef as DecodedRef } from 'expo-image';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import type { Size } from '@/domain/report/photoRules';
 
@@ -5,12 +7,22 @@ import type { Size } from '@/domain/report/photoRules';
 export interface Picture extends Size {
   /** Give one side, and the other follows. */
   resized(size: Partial<Size>): Promise<Picture>;
-  /** Gives the URI of a work file. */
+  /** Gives the URI of a work file, in which whatever was clear is white. */
   saveJpeg(quality: number): Promise<string>;
   release(): void;
 }
 
-async function render(source: string | ImageRef, size?: Partial<Size>): Promise<Picture> {
+/** In modules/white-ground, for Android alone: iOS lays a JPEG on white by itself. */
+const whiteGround = requireOptionalNativeModule<{ paintBehind(image: ImageRef): Promise<void> }>(
+  'WhiteGround',
+);
+
+async function saveJpeg(image: ImageRef, compress: number): Promise<string> {
+  await whiteGround?.paintBehind(image);
+  return (await image.saveAsync({ format: SaveFormat.JPEG, compress })).uri;
+}
+
+async function render(source: string | DecodedRef | ImageRef, size?: Partial<Size>): Promise<Picture> {
   const context = ImageManipulator.manipulate(source);
   try {
     const image = await (size ? context.resize(size) : context).renderAsync();
@@ -18,7 +30,7 @@ async function render(source: string | ImageRef, size?: Partial<Size>): Promise<
       width: image.width,
       height: image.height,
       resized: (smaller) => render(image, smaller),
-      saveJpeg: async (compress) => (await image.saveAsync({ format: SaveFormat.JPEG, compress })).uri,
+      saveJpeg: (quality) => saveJpeg(image, quality),
       release: () => image.release(),
     };
   } finally {
@@ -26,5 +38,19 @@ async function render(source: string | ImageRef, size?: Partial<Size>): Promise<
   }
 }
 
-/** Rejects what is not a picture. */
-export const openPicture = (uri: string): Promise<Picture> => render(uri);
+/**
+ * Decodes no more than is needed for that long side: the manipulator's own loader would take 800 MB for 200
+ * megapixels. Rejects what is not a picture.
+ */
+export async function openPicture(uri: string, longSidePx: number): Promise<Picture> {
+  const decoded = await Image.loadAsync(uri, { maxWidth: longSidePx, maxHeight: longSidePx });
+  try {
+    // Android's manipulator refuses a decoded animation, and takes its first frame from the file.
+    return await render(decoded).catch(() => render(uri));
+  } finally {
+    decoded.release();
+  }
+}
+
+/** expo-image keeps on disk what it decodes. On iOS that is the original, with its EXIF. */
+export const forgetOpenedPictures = (): Promise<unknown> => Image.clearDiskCache();

@@ -5,7 +5,11 @@ import type { Picture } from './picture';
 async function saveJpeg(bitmap: ImageBitmap, quality: number): Promise<string> {
   const { width, height } = bitmap;
   const canvas = Object.assign(document.createElement('canvas'), { width, height });
-  canvas.getContext('2d')!.drawImage(bitmap, 0, 0);
+  const context = canvas.getContext('2d')!;
+  // A JPEG would turn clear pixels black.
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, width, height);
+  context.drawImage(bitmap, 0, 0);
   const jpeg = await new Promise<Blob | null>((resolve) => canvas.toBlob(resolve, 'image/jpeg', quality));
   if (!jpeg) throw new Error('The picture could not be encoded');
   return URL.createObjectURL(jpeg);
@@ -24,3 +28,5 @@ async function render(source: Blob | ImageBitmap, options?: ImageBitmapOptions):
 }
 
 export const openPicture = async (uri: string): Promise<Picture> => render(await (await fetch(uri)).blob());
+
+export const forgetOpenedPictures = async (): Promise<void> => undefined;

@@ -1,12 +1,23 @@
 import { Buffer } from 'node:buffer';
+import { Platform } from 'react-native';
 import sharp from 'sharp';
 import { nativeCall, phone } from '../phone';
 import { File, writeWorkFile } from './fileSystem';
 
 export const SaveFormat = { JPEG: 'jpeg' };
 
+/** What a cheap phone can spare for one picture. */
+const MOST_BYTES = 40_000_000;
+const isAndroid = Platform.OS === 'android';
+
 /** Pixels alone, as in a Bitmap or a UIImage. It cannot be used after its release. */
-class ImageRef {
+export class ImageRef {
+  static async of(image) {
+    const pixels = await image.raw().toBuffer({ resolveWithObject: true });
+    if (pixels.data.length > MOST_BYTES) throw new Error('OutOfMemoryError');
+    return new ImageRef(pixels);
+  }
+
   constructor({ data, info: { width, height, channels } }) {
     Object.assign(this, { data, width, height, channels });
     phone.imagesInMemory += 1;
@@ -19,6 +30,7 @@ class ImageRef {
 
   saveAsync = nativeCall(async ({ format, compress = 1 }) => {
     const contents = await this.pixels()
+      .flatten({ background: isAndroid && !this.isOnWhite ? 'black' : 'white' })
       .toFormat(format, { quality: Math.round(compress * 100) })
       .toBuffer();
     return { uri: writeWorkFile('ImageManipulator', contents) };
@@ -30,10 +42,15 @@ class ImageRef {
   }
 }
 
-const upright = (uri) => sharp(Buffer.from(new File(uri).bytesSync())).rotate();
+export const upright = (uri) => sharp(Buffer.from(new File(uri).bytesSync())).rotate();
+
+/** The app's own module, in modules/white-ground. */
+if (isAndroid)
+  globalThis.expo.modules.WhiteGround = { paintBehind: nativeCall((image) => void (image.isOnWhite = true)) };
 
 export const ImageManipulator = {
   manipulate(source) {
+    if (source.isBitmap === false) throw new Error('The drawable cannot be converted to a bitmap');
     let size;
     return {
       // The real one enlarges, and stretches when given both sides.
@@ -42,9 +59,12 @@ export const ImageManipulator = {
         return this;
       },
       renderAsync: nativeCall(async () => {
-        const image = typeof source === 'string' ? upright(source) : source.pixels();
+        // A file is decoded whole, before any resizing.
+        const whole = typeof source === 'string' && (await ImageRef.of(upright(source)));
+        const image = (whole || source).pixels();
+        if (whole) whole.release();
         if (size) image.resize(size.width && size.height ? size : { ...size, fit: 'inside' });
-        return new ImageRef(await image.raw().toBuffer({ resolveWithObject: true }));
+        return ImageRef.of(image);
       }),
       release() {},
     };
