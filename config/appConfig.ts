@@ -6,13 +6,16 @@ import type { BuildSettings } from '../src/services/device/buildSettings';
 import { BRAND } from './brand';
 import { isReleaseBuild } from './isReleaseBuild';
 import { libraryPlugins } from './libraryPlugins';
+import { withBackgroundModes } from './plugins/withBackgroundModes';
 import { withLargerAsyncStorage } from './plugins/withLargerAsyncStorage';
 import { withoutAddedDependencies } from './plugins/withoutAddedDependencies';
 import { withoutDeviceTransfer } from './plugins/withoutDeviceTransfer';
+import { withoutDiskCaches } from './plugins/withoutDiskCaches';
+import { withoutDocumentsBackup } from './plugins/withoutDocumentsBackup';
 import { withoutLocalNetwork } from './plugins/withoutLocalNetwork';
 import { withoutPushEntitlement } from './plugins/withoutPushEntitlement';
 import { withoutScannerDownload } from './plugins/withoutScannerDownload';
-import { withSpeedAlertBackgroundModes } from './plugins/withSpeedAlertBackgroundModes';
+import { withOwnHttpClient } from './plugins/withOwnHttpClient';
 import { readRoadOutline } from './readRoadOutline';
 import { requireHttpsBackend } from './requireHttpsBackend';
 import { systemText } from './systemText';
@@ -61,10 +64,13 @@ export function appConfig(projectRoot: string, env: NodeJS.ProcessEnv, argv: str
   return [
     withLargerAsyncStorage,
     withoutAddedDependencies,
+    withOwnHttpClient,
+    withoutDiskCaches,
     withoutDeviceTransfer,
+    withoutDocumentsBackup,
     withoutScannerDownload,
     withoutPushEntitlement,
-    withSpeedAlertBackgroundModes,
+    withBackgroundModes,
     ...(release ? [withoutLocalNetwork] : []),
   ].reduce((result, plugin) => plugin(result), config);
 }

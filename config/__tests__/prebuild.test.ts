@@ -36,13 +36,15 @@ const readManifest = async (file) => (await AndroidConfig.Manifest.readAndroidMa
 const manifestOf = (project) => readManifest(project.path(`${ANDROID_MAIN}/AndroidManifest.xml`));
 const metaData = async (project, name) =>
   (await manifestOf(project)).application[0]['meta-data'].find(({ $ }) => $['android:name'] === name)?.$;
+const librarySource = (file) => readFileSync(join(ROOT, 'node_modules', file), 'utf8');
 const usageKeys = (text) => text.match(/NS\w+UsageDescription/g).sort();
 
+const linked = {};
 function autolinking(command) {
   const cli = require.resolve('expo/bin/autolinking');
-  return JSON.parse(
+  return (linked[command] ??= JSON.parse(
     execFileSync(process.execPath, [cli, command, '--platform', 'android', '--json'], { cwd: ROOT }),
-  );
+  ));
 }
 
 /** The manifests that Gradle merges into the app's, as far as they are in node_modules. */
@@ -93,6 +95,36 @@ describe('Android', () => {
     }
   });
 
+  test('sets up an HTTP/1.1 client with no cache, and empties the old caches, before React Native loads', () => {
+    const application = release.read(`${ANDROID_MAIN}/java/org/expresswayassist/app/MainApplication.kt`);
+    const [atLaunch] = application.match(/super\.onCreate\(\).*loadReactNative\(this\)/s);
+    expect(atLaunch).toMatch(/setOkHttpClientFactory \{.*createClientBuilder\(\).*HTTP_1_1/s);
+    expect(atLaunch).toMatch(/"http-cache", "image_manager_disk_cache".*deleteRecursively/s);
+  });
+
+  test('the libraries still get their client and keep their cache where that code expects', () => {
+    const provider = librarySource(
+      'react-native/ReactAndroid/src/main/java/com/facebook/react/modules/network/OkHttpClientProvider.kt',
+    );
+    expect(provider).toContain('fun setOkHttpClientFactory(');
+    expect(provider).toContain('File(context.cacheDir, "http-cache")');
+    expect(librarySource('expo/android/src/main/java/expo/modules/fetch/ExpoFetchModule.kt')).toContain(
+      'OkHttpClientProvider.createClient(',
+    );
+  });
+
+  test('can see speech engines and SMS apps', async () => {
+    const queries = JSON.stringify((await libraryManifests()).map((manifest) => manifest.queries));
+    expect(queries).toContain('android.intent.action.TTS_SERVICE');
+    expect(queries).toMatch(/android.intent.action.SENDTO.*"smsto"/);
+  });
+
+  test("links the app's own module, which lays a clear picture on white", () => {
+    expect(JSON.stringify(autolinking('resolve').modules)).toContain(
+      'expo.modules.whiteground.WhiteGroundModule',
+    );
+  });
+
   test('adds no media service and allows no plain http', async () => {
     const [application] = (await manifestOf(release)).application;
     expect(application.service).toBeUndefined();
@@ -137,10 +169,24 @@ describe('iOS', () => {
     for (const line of strings.split('\n')) expect(line).toMatch(wellFormed);
   });
 
-  test('runs in the background only for location and the alert tone', () => {
+  test('runs in the background only for location, alerts and its one task', () => {
     const [, modes] = infoPlist().match(/UIBackgroundModes<\/key>\s*<array>(.*?)<\/array>/s);
-    expect(modes.match(/(?<=<string>)[^<]+/g)).toEqual(['location', 'audio']);
+    expect(modes.match(/(?<=<string>)[^<]+/g)).toEqual(['location', 'audio', 'processing']);
+    expect(infoPlist()).toMatch(
+      /BGTaskSchedulerPermittedIdentifiers<\/key>\s*<array>\s*<string>com.expo.modules.backgroundtask.processing<\/string>\s*<\/array>/,
+    );
     expect(release.read(`${IOS_APP}.xcodeproj/project.pbxproj`)).toContain('speed_alert.wav in Resources');
+  });
+
+  test('keeps documents out of backups, and replies and photos out of caches, before React Native loads', () => {
+    const [atLaunch] = release
+      .read(`${IOS_APP}/AppDelegate.swift`)
+      .match(/didFinishLaunching.*startReactNative/s);
+    expect(atLaunch).toMatch(
+      /\.documentDirectory.*setResourceValue\(true, forKey: \.isExcludedFromBackupKey/s,
+    );
+    expect(atLaunch).toMatch(/removeAllCachedResponses.*URLCache\(memoryCapacity: 0, diskCapacity: 0/s);
+    expect(atLaunch).toMatch(/removeItem.*SDImageCache/);
   });
 
   test('has no entitlement, for push or anything else, and no barcode scanner', () => {
