@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { CalendarDate, DIRECTIONS, Finite, Id, LatLngSchema, maybe, rowsThatParse } from './fields';
+import { CalendarDate, DIRECTIONS, Finite, Id, LatLngSchema, maybe } from './fields';
 
 export const VEHICLE_CLASSES = ['CAR', 'LCV', 'BUS_TRUCK', 'THREE_AXLE', 'HCM_EME', 'OVERSIZED'] as const;
 export type VehicleClass = (typeof VEHICLE_CLASSES)[number];
@@ -23,8 +23,8 @@ export const SIDES = ['LHS', 'RHS', 'BOTH'] as const;
 export const PHOTO_UPLOAD_FEATURE = 'photoUpload';
 export const MESSAGES_FEATURE = 'messages';
 
-const Rupees = v.pipe(Finite, v.minValue(0));
-const Positive = v.pipe(Finite, v.gtValue(0));
+export const Rupees = v.pipe(Finite, v.minValue(0));
+export const Positive = v.pipe(Finite, v.gtValue(0));
 const placeOnRoad = {
   id: Id,
   name: v.string(),
@@ -106,45 +106,6 @@ export const ReferenceSchema = v.object({
   amenities: v.array(AmenitySchema),
   contacts: v.array(ContactSchema),
   line: maybe(v.array(LatLngSchema)),
-});
-
-// What can still be read of a bad rate row. A part that cannot be read could mean any plaza or class.
-const BadRateSchema = v.fallback(
-  v.object({
-    plazaId: v.fallback(v.optional(Id), undefined),
-    vehicleClass: v.fallback(v.optional(v.pipe(v.string(), v.regex(/^[A-Z0-9_]+$/))), undefined),
-  }),
-  {},
-);
-
-/** Drops a bad row with all its plaza's rates for that class, so that an older fare never stands in for it. */
-function trustworthyRates(rows: unknown[]): Rate[] {
-  const rates: Rate[] = [];
-  const spoiled = new Set<string>();
-  const pair = (plazaId = '', vehicleClass = ''): string => `${vehicleClass} ${plazaId}`;
-  for (const row of rows) {
-    const parsed = v.safeParse(RateSchema, row);
-    if (parsed.success) {
-      rates.push(parsed.output);
-    } else {
-      const { plazaId, vehicleClass } = v.parse(BadRateSchema, row);
-      spoiled.add(pair(plazaId, vehicleClass));
-    }
-  }
-  if (spoiled.size === 0) return rates;
-  return rates.filter(({ plazaId, vehicleClass }) =>
-    [pair(plazaId, vehicleClass), pair(plazaId), pair(undefined, vehicleClass), pair()].every(
-      (key) => !spoiled.has(key),
-    ),
-  );
-}
-
-/** GET /reference as the app reads it: one bad rate, amenity or contact does not cost the rest. */
-export const ReferenceReplySchema = v.object({
-  ...ReferenceSchema.entries,
-  rates: v.nullish(v.pipe(v.array(v.unknown()), v.transform(trustworthyRates)), []),
-  amenities: v.nullish(rowsThatParse(AmenitySchema), []),
-  contacts: v.nullish(rowsThatParse(ContactSchema), []),
 });
 
 /** What a build bundles, so that SOS and reporting work before the first download. Never the rates. */

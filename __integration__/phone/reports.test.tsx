@@ -226,7 +226,7 @@ describe('Delete my local data', () => {
 
   async function expectNothingLeft() {
     await settle();
-    expect(storedKeys().filter((key) => !key.startsWith('cache:'))).toEqual(['reference', 'settings']);
+    expect(storedKeys().filter((key) => !/^(cache|road):/.test(key))).toEqual(['reference', 'settings']);
     expect([...phone.storage.values()].join()).not.toMatch(/OBSTRUCTION|EX-\d/);
     expect([...filesIn('documents'), ...filesIn('cache')]).toEqual([]);
     expect(phone.shade).toEqual([]);

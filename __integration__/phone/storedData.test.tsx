@@ -57,7 +57,8 @@ function restore({ recordedAt, storage, files }) {
 const formatsIn = ({ storage, files }) =>
   [
     ...Object.entries(storage).map(
-      ([key, text]) => `${key.replace(/^report:.*/, 'report')} ${JSON.parse(text).version}`,
+      ([key, text]) =>
+        `${key.replace(/^report:.*/, 'report').replace(/^road:[^:]+/, 'road')} ${JSON.parse(text).version}`,
     ),
     ...Object.keys(files).flatMap((path) => (files[path] ? path.replace(/[^/]+$/, '') : [])),
   ].sort();

@@ -3,10 +3,10 @@ import { MAX_REFERENCE_BYTES } from '../../contract/limits';
 import {
   MESSAGES_FEATURE,
   PHOTO_UPLOAD_FEATURE,
-  ReferenceReplySchema,
   ReferenceSchema,
   type Reference,
 } from '../../contract/reference';
+import { ReferenceReplySchema } from '../../contract/replies/reference';
 import { checkRoad } from '../road/checkRoad';
 import type { Backend } from './Backend';
 import type { Say } from './Findings';

@@ -14,6 +14,7 @@ const BAD_REPLIES = {
 test('a bad reply leaves the cache and its age as they were', async ({ app, page }) => {
   await app.open();
   await app.plan();
+  await expect.poll(() => stored(page)).not.toBeNull();
   const before = await stored(page);
   await page.clock.setSystemTime(Date.now() + 31 * 24 * HOUR);
 
@@ -28,6 +29,10 @@ test('a bad reply leaves the cache and its age as they were', async ({ app, page
   }
 
   await page.unrouteAll();
+  await app.cutBackend();
+  await app.tap('retry');
+  await expect(app.text('Retry failed. Check your signal')).toBeVisible();
+  await app.cutBackend(false);
   await app.tap('retry');
   await expect(app.text('Rates may be outdated')).toHaveCount(0);
 });
@@ -47,9 +52,18 @@ test('with no cache, a reply that takes over 8 s gives the retry state on all th
   await app.tap('tab-plan', 'plan-toll-details');
   await expect(app.text('Rates unavailable offline')).toBeVisible();
 
+  await page.route('**/api/reference', (route) => route.fulfill({ status: 500 }));
+  await app.tap('retry');
+  await expect(app.text(/^Retry failed.*server has a problem/)).toBeVisible();
+  await expect(app.text(/signal/)).toHaveCount(0);
+
+  await page.unrouteAll();
   await standIn.setFaults({});
+  await standIn.setRoad({ ...shippedRoad(), amenities: [null, ...shippedRoad().amenities] });
   await app.tap('retry');
   await expect(app.id('toll-entry')).toBeVisible();
+  await app.tap('back', 'tab-amenities');
+  await expect(app.text("1 place couldn't be read")).toBeVisible();
 });
 
 test('asks at most every 6 h, and a removed interchange clears the choice with a message', async ({

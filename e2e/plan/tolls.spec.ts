@@ -95,6 +95,8 @@ test('a road with entry–exit fares: paid at the exit, both singles for a retur
   await app.choose('toll-exit', 'maddur');
   await expect(app.text(/^Rate unavailable for Bengaluru.* to Maddur/)).toBeVisible();
   await expect(app.id('toll-total')).toHaveCount(0);
+  await app.tap('retry');
+  await expect(app.text(/^Checked again/)).toBeVisible();
   await standIn.setRoad({ ...road, pairRates: [...road.pairRates, fare('maddur', FIRST, 260)] });
   await app.tap('retry');
   await expect(app.id('toll-total')).toHaveText('₹260');

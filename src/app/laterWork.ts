@@ -10,11 +10,13 @@ import { startFollowingReports, startRefreshOnReturn } from '@/core/following/re
 import { openOutbox } from '@/core/outbox/openOutbox';
 import { startStatusNotifications } from '@/core/following/statusNotifications';
 import { startSpeedAlerts } from '@/core/speed/speedSwitch';
+import { loadRestOfRoad } from '@/stores/reference';
 
 export { laterParts } from '@/navigation/laterParts';
 
 /** Starts the long-running work. The other screens open only after this, so they never see half-loaded stores. */
 export async function startLaterWork(): Promise<Stop> {
+  void loadRestOfRoad();
   await finishErasing();
   const stops = await Promise.all([openOutbox(), startQueryPersistence(), startSpeedAlerts()]);
   void succeeds(pickedBeforeKill().then(addPhotos));

@@ -1,20 +1,26 @@
-const SLICE_MS = 3;
+import { mapStepwise, type Steps } from '@contract/replies/stepwise';
+
+const SLICE_MS = 2;
+
+/** Lets whatever is waiting run first, such as a tap. */
+export const nextTask = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
 
 /**
- * Maps a long list a few milliseconds at a time, so that a tap on SOS is heard in between. Phones have no JIT,
+ * Does long work a few milliseconds at a time, so that a tap on SOS is heard in between. Phones have no JIT,
  * and checking a large road or feed in one go would take them a tenth of a second or more.
  */
-export async function mapInSlices<Item, Result>(
-  items: readonly Item[],
-  convert: (item: Item) => Result,
-): Promise<Result[]> {
-  const results: Result[] = [];
+export async function inSlices<Result>(steps: Steps<Result>): Promise<Result> {
   let sliceEndsAt = performance.now() + SLICE_MS;
-  for (const item of items) {
-    results.push(convert(item));
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
     if (performance.now() < sliceEndsAt) continue;
-    await new Promise((resolve) => setTimeout(resolve));
+    await nextTask();
     sliceEndsAt = performance.now() + SLICE_MS;
   }
-  return results;
 }
+
+export const mapInSlices = <Item, Result>(
+  items: readonly Item[],
+  convert: (item: Item) => Result,
+): Promise<Result[]> => inSlices(mapStepwise(items, (item) => convert(item)));

@@ -24,10 +24,7 @@ export function TollInfoScreen(): ReactElement {
   const route = useRouteChoice(trip);
   const date = useToday();
 
-  const lacksRateTable =
-    !reference ||
-    (reference.rates.length === 0 && !reference.pairRates?.length && reference.plazas.length > 0);
-  if (lacksRateTable) {
+  if (!reference) {
     return (
       <Page>
         <ReferenceMissing title={t('tolls.unavailableOffline')} />

@@ -224,7 +224,10 @@ describe('a server that is wrong on purpose', () => {
   });
 
   it.each([
-    ['amenities.0.category', serving({ amenities: [{ ...road.amenities[0], category: 'SPA' }] })],
+    [
+      'amenities.0.category',
+      serving({ amenities: [{ ...road.amenities[0], category: 'SPA' }, road.amenities[1]] }),
+    ],
     ['neutrally', publishing({ type: 'FLOOD' })],
     ['timeline is empty', publishing({ status: 'RESOLVED' })],
     ['no-store', sending({ 'Cache-Control': 'max-age=5' })],

@@ -13,7 +13,7 @@ function MissingBanner({ lines }: { lines: TollLine[] }): ReactElement {
   const plaza = lines.map((line) => lineName(line, format)).join(', ');
   return (
     <Banner tone="warning" title={format.t('tolls.rateUnavailable', { plaza })}>
-      {!isOutdated && <RetryRoad kind="raised" />}
+      {!isOutdated && <RetryRoad kind="raised" ifNoBetter={format.t('tolls.stillNoRate')} />}
     </Banner>
   );
 }

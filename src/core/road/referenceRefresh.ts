@@ -1,24 +1,43 @@
+import type { ReferenceReply } from '@contract/replies/reference';
 import { isRefreshDue } from '@/domain/road/referenceAge';
+import { chargesByPair } from '@/domain/tolls/tariff';
 import { stopAll, type Stop } from '@/lib/async';
+import { logError } from '@/lib/logger';
 import { getReference } from '@/services/api/reference';
+import { RequestFailure } from '@/services/api/RequestFailure';
+import { now, onClockCorrected } from '@/services/clock';
 import { onFrontChange } from '@/services/device/foreground';
 import { onReconnect } from '@/stores/connection';
-import { saveReference, useReference } from '@/stores/reference';
+import { loadRestOfRoad, takeReference, useReference } from '@/stores/reference';
+
+const isLackOfSignal = (error: unknown): boolean =>
+  error instanceof RequestFailure && (error.kind === 'network' || error.kind === 'timeout');
+
+/** A road that charges by entry and exit need list no plazas, so a reply that lost its fares reads as a free road. */
+function hasLostItsFares(reply: ReferenceReply): boolean {
+  const { reference } = useReference.getState();
+  return !!reference && chargesByPair(reference) && !reply.pairRates && reply.rates.length === 0;
+}
 
 /** Downloads now, whatever the cache's age. A failure leaves the cache and its age as they were. */
 export async function refreshReference(): Promise<void> {
   if (useReference.getState().download === 'running') return;
   useReference.setState({ download: 'running' });
   try {
-    await saveReference(await getReference(), Date.now());
-    useReference.setState({ download: 'idle' });
-  } catch {
-    useReference.setState({ download: 'failed' });
+    const reply = await getReference();
+    if (hasLostItsFares(reply)) throw new Error('The reply has none of the road’s fares');
+    const { stored } = await takeReference(reply, now());
+    await Promise.all([stored, loadRestOfRoad()]);
+    useReference.setState({ download: 'idle', failure: undefined });
+  } catch (error) {
+    if (!(error instanceof RequestFailure)) logError(error);
+    useReference.setState({ download: 'idle', failure: isLackOfSignal(error) ? 'signal' : 'server' });
   }
 }
 
 function refreshIfDue(): void {
-  if (isRefreshDue(useReference.getState().syncedAt, Date.now())) void refreshReference();
+  const { syncedAt, amenities } = useReference.getState();
+  if (amenities === 'lost' || isRefreshDue(syncedAt, now())) void refreshReference();
 }
 
 export function startReferenceRefresh(): Stop {
@@ -26,5 +45,9 @@ export function startReferenceRefresh(): Stop {
   return stopAll(
     onFrontChange((inFront) => inFront && refreshIfDue()),
     onReconnect(refreshIfDue),
+    onClockCorrected(refreshIfDue),
+    useReference.subscribe(
+      ({ amenities }, before) => amenities === 'lost' && before.amenities !== 'lost' && refreshIfDue(),
+    ),
   );
 }

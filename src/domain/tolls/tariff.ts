@@ -1,6 +1,13 @@
 import type { PairRate, Plaza, Rate, Reference, VehicleClass } from '../../../contract/reference';
 
-export type Tariff = Pick<Reference, 'plazas' | 'rates' | 'pairRates'>;
+/** One entry's rows, from a road that keeps them packed until they are needed. Undefined if they cannot be read. */
+export type PairRatesByEntry = (entryId: string) => readonly PairRate[] | undefined;
+
+export interface Tariff extends Pick<Reference, 'plazas' | 'rates'> {
+  pairRates?: readonly PairRate[] | PairRatesByEntry;
+  /** Plazas that were served with a rate that could not be read, and so are known to charge. */
+  spoiltPlazaIds?: readonly string[];
+}
 
 /** Groups a list the first time that it is asked about. */
 function groupedBy<Row>(keyOf: (row: Row) => string): (rows: readonly Row[], key: string) => Row[] {
@@ -34,17 +41,23 @@ export function pairRatesBetween(
   exitId: string,
   vehicleClass: VehicleClass,
 ): { own: PairRate[]; reverse: PairRate[] } {
-  const between = (fromId: string, toId: string): PairRate[] =>
-    pairRatesTo(pairRatesFrom(pairRates, fromId), toId).filter((rate) => rate.vehicleClass === vehicleClass);
-  return { own: between(entryId, exitId), reverse: between(exitId, entryId) };
+  const [own, reverse] = [[entryId, exitId] as const, [exitId, entryId] as const].map(([fromId, toId]) => {
+    const rows = typeof pairRates === 'function' ? pairRates(fromId) : pairRatesFrom(pairRates, fromId);
+    return rows && pairRatesTo(rows, toId).filter((rate) => rate.vehicleClass === vehicleClass);
+  });
+  // The reverse must not stand in for rows that could not be read.
+  return own && reverse ? { own, reverse } : { own: [], reverse: [] };
 }
 
-export const chargesByPair = ({ pairRates }: Tariff): boolean => !!pairRates?.length;
+export const chargesByPair = ({ pairRates }: Tariff): boolean =>
+  typeof pairRates === 'function' || !!pairRates?.length;
 
 /** Where fares go by entry and exit, a plaza with no rates of its own is only the booth that collects them. */
 export const chargingPlazas = (tariff: Tariff): Plaza[] =>
   chargesByPair(tariff)
-    ? tariff.plazas.filter(({ id }) => ratesAt(tariff.rates, id).length > 0)
+    ? tariff.plazas.filter(
+        ({ id }) => ratesAt(tariff.rates, id).length > 0 || tariff.spoiltPlazaIds?.includes(id),
+      )
     : tariff.plazas;
 
 /** How the road as a whole charges. */

@@ -1,5 +1,10 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { AMENITY_CATEGORIES, type Amenity, type AmenityCategory, type Reference } from '@contract/reference';
+import {
+  AMENITY_CATEGORIES,
+  type Amenity,
+  type AmenityCategory,
+  type RoadOutline,
+} from '@contract/reference';
 import { Picker } from '@/components/pickers/Picker';
 import { useInterchangeOptions } from '@/components/pickers/useInterchangeOptions';
 import { ListControls } from '@/components/ui/CardList';
@@ -22,7 +27,13 @@ import { CATEGORY_ICONS } from './amenityWords';
 import { OriginNote } from './OriginNote';
 import { useSteadyOrigin } from './useSteadyOrigin';
 
-export function AmenityFinder({ reference }: { reference: Reference }): ReactElement {
+export function AmenityFinder({
+  reference,
+  listed,
+}: {
+  reference: RoadOutline;
+  listed: Amenity[];
+}): ReactElement {
   const { t } = useFormat();
   const { isLargeText } = useTheme();
   const status = usePosition(selectPositionStatus);
@@ -47,8 +58,8 @@ export function AmenityFinder({ reference }: { reference: Reference }): ReactEle
     [hasGps, point, from],
   );
   const amenities = useMemo(
-    () => (origin ? nearestFirst(reference.amenities, origin, category) : []),
-    [reference, origin, category],
+    () => (origin ? nearestFirst(listed, origin, category) : []),
+    [listed, origin, category],
   );
 
   function results(): ReactElement {

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, type ReactElement } from 'react';
 import type { Amenity } from '@contract/reference';
 import { DemoNote } from '@/components/road/DemoNote';
+import { Banner } from '@/components/ui/Banner';
 import { useCardStyles } from '@/components/ui/Card';
 import { CardList } from '@/components/ui/CardList';
 import { Stack } from '@/components/ui/layout';
@@ -8,6 +9,7 @@ import { Row } from '@/components/ui/Row';
 import { StateMessage } from '@/components/ui/StateMessage';
 import type { Origin } from '@/domain/amenities/nearest';
 import { useFormat } from '@/hooks/useFormat';
+import { useReference } from '@/stores/reference';
 import { space } from '@/theme';
 import { AmenityDistance, AmenityFacts } from './AmenitySummary';
 import { CATEGORY_ICONS } from './amenityWords';
@@ -22,11 +24,15 @@ interface Props {
 
 const keyOf = (amenity: Amenity): string => amenity.id;
 const snug = { paddingVertical: space.md };
+const header = { paddingBottom: space.md };
 const footer = { paddingTop: space.md };
 
 export function AmenityList({ amenities, origin, touches, onOpen }: Props): ReactElement {
   const { t, name } = useFormat();
   const { card } = useCardStyles();
+  const unreadable = useReference(({ amenities }) =>
+    typeof amenities === 'object' ? amenities.unreadable : 0,
+  );
   useEffect(() => touches.onListGone, [touches]);
   const renderItem = useCallback(
     ({ item }: { item: Amenity }) => (
@@ -54,10 +60,16 @@ export function AmenityList({ amenities, origin, touches, onOpen }: Props): Reac
         ListEmptyComponent={
           <StateMessage
             icon="search-outline"
-            title={t('amenities.none')}
+            title={t(unreadable > 0 ? 'amenities.noneReadable' : 'amenities.none')}
             detail={t('amenities.noneDetail')}
           />
         }
+        ListHeaderComponent={
+          unreadable > 0 ? (
+            <Banner tone="warning" title={t('amenities.unreadable', { count: unreadable })} />
+          ) : null
+        }
+        ListHeaderComponentStyle={unreadable > 0 && header}
         ListFooterComponent={DemoNote}
         ListFooterComponentStyle={footer}
       />

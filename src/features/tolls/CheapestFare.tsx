@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import type { Reference } from '@contract/reference';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/FieldError';
@@ -10,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { adviseCommute, MOST_ROUND_TRIPS, readRoundTrips, type CommuteAdvice } from '@/domain/tolls/commute';
 import type { TollQuestion } from '@/domain/tolls/quote';
 import { useFormat } from '@/hooks/useFormat';
+import type { Road } from '@/stores/reference';
 import { optionDetail, verdictWords } from './commuteWords';
 
 const WORKING_DAYS = 22;
@@ -53,7 +53,7 @@ export function CheapestFare({
   reference,
   question,
 }: {
-  reference: Reference;
+  reference: Road;
   question: TollQuestion;
 }): ReactElement | null {
   const { t } = useFormat();

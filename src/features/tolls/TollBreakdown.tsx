@@ -1,5 +1,4 @@
 import { memo, useDeferredValue, type ReactElement } from 'react';
-import type { Reference } from '@contract/reference';
 import { MissingRates } from '@/components/road/MissingRates';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
@@ -21,10 +20,10 @@ import type { Format } from '@/helpers/format';
 import { fareWords, lineName } from '@/helpers/tollWords';
 import { useNow } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
-import { useReference } from '@/stores/reference';
+import { useReference, type Road } from '@/stores/reference';
 
 interface Props {
-  reference: Reference;
+  reference: Road;
   question: TollQuestion;
   tripType: TripType;
 }

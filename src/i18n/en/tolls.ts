@@ -2,6 +2,12 @@ export const tolls = {
   unavailableOffline: 'Rates unavailable offline',
   outdated: 'Rates may be outdated',
   rateUnavailable: 'Rate unavailable for {{plaza}}',
+  stillNoRate: 'Checked again. The expressway has still not given this rate.',
+  serverTrouble: "The expressway's server isn't answering properly. SOS and Report work now.",
+  retryFailed: {
+    signal: 'Retry failed. Check your signal and try again.',
+    server: "Retry failed. The expressway's server has a problem, so try again later.",
+  },
   noRate: 'No rate',
   lastChecked: 'Last checked: {{when}}',
   appliesFrom: 'Rates apply from {{date}}',

@@ -1,7 +1,12 @@
 import { MAX_REFERENCE_BYTES } from '@contract/limits';
-import { ReferenceReplySchema, type Reference } from '@contract/reference';
+import { readReference, ServedReferenceSchema, type ReferenceReply } from '@contract/replies/reference';
+import { inSlices, nextTask } from '@/lib/inSlices';
 import { request } from './request';
 
-export function getReference(): Promise<Reference> {
-  return request('/reference', ReferenceReplySchema, { maxBytes: MAX_REFERENCE_BYTES });
+/** Throws a RequestFailure, or UnusableReference. */
+export async function getReference(): Promise<ReferenceReply> {
+  const served = await request('/reference', ServedReferenceSchema, { maxBytes: MAX_REFERENCE_BYTES });
+  // Parsing the JSON has taken long enough.
+  await nextTask();
+  return inSlices(readReference(served));
 }

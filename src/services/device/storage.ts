@@ -77,7 +77,13 @@ export async function dropCache(): Promise<void> {
   await removeStored(await storedKeys(CACHE_PREFIX));
 }
 
-/** Tells whether it was written. If storage is full the cache goes, and whatever the value has become is tried again. */
+/** The pages of the stored road. They can be downloaded again too, and are the last thing to give way. */
+export const ROAD_PREFIX = 'road:';
+
+/**
+ * Tells whether it was written. If storage is full the cache goes, and then the road, and after each whatever
+ * the value has become is tried again.
+ */
 export async function writeBeforeCache<T>(
   format: StoredFormat<T>,
   key: string,
@@ -87,5 +93,7 @@ export async function writeBeforeCache<T>(
     const value = latest();
     return value !== undefined && succeeds(format.write(key, value));
   };
-  return (await attempt()) || ((await succeeds(dropCache())) && attempt());
+  if ((await attempt()) || ((await succeeds(dropCache())) && (await attempt()))) return true;
+  const needsRoom = latest() !== undefined && !keysToLeaveAlone.has(key);
+  return needsRoom && (await succeeds(storedKeys(ROAD_PREFIX).then(removeStored))) && attempt();
 }

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { ReferenceReplySchema } from '../../../../contract/reference';
+import { ReferenceReplySchema } from '../../../../contract/replies/reference';
 import { FIRST, LAST, shippedRoad } from '../../../../testing/roads';
 import { testWithSample } from '../../__tests__/support';
 import { chooseRoute } from '../../road/journey';
