@@ -104,7 +104,7 @@ test('the strip’s labels stay apart with 30 plazas in a row', async ({ app, st
   boxes.slice(1).forEach((box, index) => expect(box.top).toBeGreaterThanOrEqual(boxes[index].bottom - 0.5));
 });
 
-test('up to five trips are saved, each one tap away, and a trip is shared as text', async ({
+test('up to five trips are saved, each one tap away or removed with an undo, and a trip is shared as text', async ({
   app,
   page,
   context,
@@ -130,6 +130,10 @@ test('up to five trips are saved, each one tap away, and a trip is shared as tex
   await expect(app.id('saved-trip')).toHaveCount(5);
   await app.id('saved-trip').first().click();
   await expect(app.id('plan-toll')).toHaveText('₹355');
+  await app.id('saved-remove').nth(1).click();
+  await expect(app.id('saved-trip')).toHaveText([/Mysuru/, /Ramanagara/, /Channapatna/, /Mandya/]);
+  await app.text('Undo').click();
+  await expect(app.id('saved-trip')).toHaveText([/Mysuru/, /Maddur/, /Ramanagara/, /Channapatna/, /Mandya/]);
   await app.tap('plan-save');
   await expect(app.id('saved-trip')).toHaveCount(4);
 });

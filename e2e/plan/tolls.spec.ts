@@ -22,6 +22,11 @@ test('check 3: the total and each plaza’s line follow the class and trip type'
   await expect(app.id('toll-total')).toHaveText('₹850');
   await expect(app.id('toll-line')).toHaveText([/Kaniminike.*₹430/, /Gananguru.*₹420/]);
   await expect(app.text(/Rates apply from 1 Apr 2026/)).toBeVisible();
+
+  await app.choose('toll-exit', 'maddur');
+  await app.tap('back');
+  await expect(app.id('plan-exit')).toContainText('Maddur');
+  await expect(app.id('plan-toll')).toHaveText('₹285');
 });
 
 test('check 4: results in airplane mode, with the banner once the cache is over 30 days old', async ({

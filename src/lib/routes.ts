@@ -1,5 +1,4 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import type { Trip } from '@/domain/road/trip';
 
 export type TabRoutes = {
   Plan: undefined;
@@ -15,7 +14,7 @@ export type IncidentLink = { reportKey: string } | { incidentId: string };
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  TollInfo: Trip;
+  TollInfo: undefined;
   Incident: IncidentLink;
   Settings: undefined;
 };

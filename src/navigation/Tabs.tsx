@@ -10,7 +10,8 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 function PlanTab(): ReactElement {
-  return <PlanScreen Details={useLaterParts((state) => state.parts?.JourneyDetails)} />;
+  const parts = useLaterParts((state) => state.parts);
+  return <PlanScreen Details={parts?.JourneyDetails} SavedTrips={parts?.SavedTrips} />;
 }
 
 export function Tabs(): ReactElement {

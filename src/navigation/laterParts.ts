@@ -1,6 +1,7 @@
 import { SwipeSheet } from '@/components/sheets/SwipeSheet';
 import { ToastHost } from '@/components/toasts';
 import { JourneyDetails } from '@/features/plan/JourneyDetails';
+import { SavedTrips } from '@/features/plan/SavedTrips';
 import { TryPosition } from '@/features/settings/TryPosition';
 import { AlertsScreen } from '@/screens/AlertsScreen';
 import { AmenitiesScreen } from '@/screens/AmenitiesScreen';
@@ -22,6 +23,7 @@ export const laterParts = {
     Settings: SettingsScreen,
   },
   JourneyDetails,
+  SavedTrips,
   SwipeSheet,
   ToastHost,
   TryPosition,

@@ -10,9 +10,9 @@ import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { Columns } from '@/components/ui/layout';
 import { Page } from '@/components/ui/Page';
+import type { Trip } from '@/domain/road/trip';
 import { PlanHero } from '@/features/plan/PlanHero';
 import type { PlannedJourney } from '@/features/plan/PlannedJourney';
-import { SavedTrips } from '@/features/plan/SavedTrips';
 import { usePlan } from '@/features/plan/usePlan';
 import { useFormat } from '@/hooks/useFormat';
 import { useReference } from '@/stores/reference';
@@ -20,9 +20,10 @@ import { useReference } from '@/stores/reference';
 interface Props {
   /** The strip map and what goes with it load after the first screen. */
   Details?: ComponentType<{ result: PlannedJourney }>;
+  SavedTrips?: ComponentType<{ current: Trip }>;
 }
 
-export function PlanScreen({ Details }: Props): ReactElement {
+export function PlanScreen({ Details, SavedTrips }: Props): ReactElement {
   const { t } = useFormat();
   const navigation = useNavigation();
   const hasReference = useReference((state) => state.reference !== undefined);
@@ -39,7 +40,6 @@ export function PlanScreen({ Details }: Props): ReactElement {
           {result && result.estimate.minutes === undefined && (
             <Banner tone="warning" title={t('plan.timeUnavailable')} />
           )}
-          <SavedTrips current={trip} />
           <TripPickers trip={trip} onChange={change} testIDPrefix="plan" />
           <FieldError message={fault && t(`road.${fault}`)} />
         </>
@@ -53,10 +53,11 @@ export function PlanScreen({ Details }: Props): ReactElement {
         <Button
           kind="raised"
           label={t('plan.tollDetails')}
-          onPress={() => navigation.navigate('TollInfo', trip)}
+          onPress={() => navigation.navigate('TollInfo')}
           testID="plan-toll-details"
         />
       </Columns>
+      {SavedTrips && hasReference && <SavedTrips current={trip} />}
       {Details && result && detailed && <Details result={detailed} />}
       <DemoNote />
     </Page>

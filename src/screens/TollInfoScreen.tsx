@@ -1,4 +1,3 @@
-import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { TripPickers } from '@/components/pickers/TripPickers';
 import { DemoNote } from '@/components/road/DemoNote';
@@ -12,14 +11,14 @@ import { CheapestFare } from '@/features/tolls/CheapestFare';
 import { TollBreakdown } from '@/features/tolls/TollBreakdown';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
-import { useRouteChoice } from '@/hooks/usePlannedTrip';
-import type { StackRoutes } from '@/lib/routes';
+import { usePlannedTrip, useRouteChoice } from '@/hooks/usePlannedTrip';
 import { useReference } from '@/stores/reference';
+import { changePlannedTrip } from '@/stores/trips';
 
 export function TollInfoScreen(): ReactElement {
   const { t } = useFormat();
   const reference = useReference((state) => state.reference);
-  const [trip, setTrip] = useState(useRoute<RouteProp<StackRoutes, 'TollInfo'>>().params);
+  const trip = usePlannedTrip();
   const [tripType, setTripType] = useState<TripType>('single');
   const route = useRouteChoice(trip);
   const date = useToday();
@@ -36,7 +35,7 @@ export function TollInfoScreen(): ReactElement {
   return (
     <Page>
       <TripWarnings trip={trip} />
-      <TripPickers trip={trip} onChange={(change) => setTrip({ ...trip, ...change })} testIDPrefix="toll" />
+      <TripPickers trip={trip} onChange={changePlannedTrip} testIDPrefix="toll" />
       <Segments
         label={t('tolls.tripType')}
         options={TRIP_TYPES.map((value) => ({

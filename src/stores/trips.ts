@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { TripSchema } from '@/domain/road/trip';
+import { TripSchema, type Trip } from '@/domain/road/trip';
 import { createPreferenceStore } from './createPreferenceStore';
 
 const TripsSchema = v.object({
@@ -20,3 +20,7 @@ export const {
   hasCalculated: false,
   saved: [],
 });
+
+/** Plan and Toll Info share one trip. */
+export const changePlannedTrip = (part: Partial<Trip>): void =>
+  void changeTrips({ last: { ...useTrips.getState().last, ...part } });

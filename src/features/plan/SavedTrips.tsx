@@ -1,40 +1,68 @@
-import type { ReactElement } from 'react';
-import { Chip } from '@/components/ui/Chip';
-import { ChipBar } from '@/components/ui/ChipBar';
-import { Stack } from '@/components/ui/layout';
+import { Fragment, memo, type ReactElement } from 'react';
+import { IconButton } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Inline, Stack } from '@/components/ui/layout';
+import { Divider, Row } from '@/components/ui/Row';
 import { chooseRoute } from '@/domain/road/journey';
 import { isSameTrip, type Trip } from '@/domain/road/trip';
 import { useFormat } from '@/hooks/useFormat';
 import { useRoad } from '@/hooks/useRoad';
 import { changeTrips, useTrips } from '@/stores/trips';
-import { useTheme } from '@/theme';
 import { shortName } from './planWords';
+import { unsaveTrip } from './unsaveTrip';
+
+const SavedTrip = memo(function SavedTrip(props: {
+  trip: Trip;
+  ends: string;
+  isChosen: boolean;
+}): ReactElement {
+  const { trip, ends, isChosen } = props;
+  const format = useFormat();
+  const vehicle = format.t(`road.vehicle.${trip.vehicleClass}`);
+  return (
+    <Inline gap="xs">
+      <Stack fills>
+        <Row
+          role="checkbox"
+          aria-checked={isChosen}
+          icon={isChosen ? 'star' : 'star-outline'}
+          title={ends}
+          detail={vehicle}
+          onPress={() => changeTrips({ last: trip, hasCalculated: true })}
+          testID="saved-trip"
+        />
+      </Stack>
+      <IconButton
+        icon="close"
+        color="muted"
+        label={format.t('plan.removeSaved', { ends, vehicle })}
+        onPress={() => unsaveTrip(trip, format)}
+        testID="saved-remove"
+      />
+    </Inline>
+  );
+});
 
 export function SavedTrips({ current }: { current: Trip }): ReactElement | null {
   const format = useFormat();
   const { interchanges } = useRoad();
-  const { isLargeText } = useTheme();
   const saved = useTrips((state) => state.saved);
 
-  const chips = saved.flatMap((trip) => {
+  const shown = saved.flatMap((trip) => {
     const route = chooseRoute(interchanges, trip);
     if (route.state !== 'ready') return [];
-    const ends = format.t('plan.fromTo', {
-      entry: shortName(route.entry, format),
-      exit: shortName(route.exit, format),
-    });
-    return (
-      <Chip
-        key={`${trip.entryId} ${trip.exitId} ${trip.vehicleClass}`}
-        icon="star-outline"
-        label={`${ends} · ${format.t(`road.vehicle.${trip.vehicleClass}`)}`}
-        isOn={isSameTrip(trip, current)}
-        onPress={() => changeTrips({ last: trip, hasCalculated: true })}
-        testID="saved-trip"
-      />
-    );
+    const [entry, exit] = [shortName(route.entry, format), shortName(route.exit, format)];
+    return { trip, ends: format.t('plan.fromTo', { entry, exit }) };
   });
-  if (chips.length === 0) return null;
-  // With large text one trip is wider than the screen.
-  return isLargeText ? <Stack gap="sm">{chips}</Stack> : <ChipBar>{chips}</ChipBar>;
+  if (shown.length === 0) return null;
+  return (
+    <Card holdsRows role="group" aria-label={format.t('plan.savedTrips')}>
+      {shown.map(({ trip, ends }, index) => (
+        <Fragment key={`${trip.entryId} ${trip.exitId} ${trip.vehicleClass}`}>
+          {index > 0 && <Divider />}
+          <SavedTrip trip={trip} ends={ends} isChosen={isSameTrip(trip, current)} />
+        </Fragment>
+      ))}
+    </Card>
+  );
 }

@@ -8,22 +8,20 @@ import { useFormat } from '@/hooks/useFormat';
 import { changeTrips, useTrips } from '@/stores/trips';
 import type { PlannedJourney } from './PlannedJourney';
 import { tripMessage } from './planWords';
+import { unsaveTrip } from './unsaveTrip';
 
 export function TripActions({ result }: { result: PlannedJourney }): ReactElement {
   const format = useFormat();
   const { t } = format;
   const { trip, reference } = result;
   const saved = useTrips((state) => state.saved);
-  const others = saved.filter((other) => !isSameTrip(other, trip));
-  const isSaved = others.length < saved.length;
+  const isSaved = saved.some((other) => isSameTrip(other, trip));
 
-  async function toggleSaved(): Promise<void> {
+  async function save(): Promise<void> {
     // A trip whose interchange has left the road is not on show, so it must not use up a place.
-    const shown = others.filter((other) => !hasLostInterchange(other, reference.interchanges));
-    if (!isSaved && shown.length >= MAX_SAVED_TRIPS)
-      return showToast(t('plan.tooManySaved', { max: MAX_SAVED_TRIPS }));
-    if (!(await changeTrips({ saved: isSaved ? others : [...others, trip] })))
-      showToast(t('common.saveFailed'));
+    const shown = saved.filter((other) => !hasLostInterchange(other, reference.interchanges));
+    if (shown.length >= MAX_SAVED_TRIPS) return showToast(t('plan.tooManySaved', { max: MAX_SAVED_TRIPS }));
+    if (!(await changeTrips({ saved: [...saved, trip] }))) showToast(t('common.saveFailed'));
   }
 
   return (
@@ -32,7 +30,7 @@ export function TripActions({ result }: { result: PlannedJourney }): ReactElemen
         kind="raised"
         icon={isSaved ? 'star' : 'star-outline'}
         label={t(isSaved ? 'plan.unsave' : 'plan.save')}
-        onPress={toggleSaved}
+        onPress={isSaved ? () => unsaveTrip(trip, format) : save}
         testID="plan-save"
       />
       <Button

@@ -4,7 +4,7 @@ import { estimateJourney } from '@/domain/tolls/estimate';
 import { useToday } from '@/hooks/useClock';
 import { usePlannedTrip, useRouteChoice } from '@/hooks/usePlannedTrip';
 import { useReference } from '@/stores/reference';
-import { changeTrips, useTrips } from '@/stores/trips';
+import { changePlannedTrip, changeTrips, useTrips } from '@/stores/trips';
 import type { PlannedJourney } from './PlannedJourney';
 
 interface Plan {
@@ -14,8 +14,6 @@ interface Plan {
   change: (change: Partial<Trip>) => void;
   calculate: () => void;
 }
-
-const change: Plan['change'] = (part) => void changeTrips({ last: { ...useTrips.getState().last, ...part } });
 
 export function usePlan(): Plan {
   const reference = useReference((state) => state.reference);
@@ -37,7 +35,7 @@ export function usePlan(): Plan {
     trip,
     result,
     fault: route.state !== 'ready' && showsFault ? route.state : undefined,
-    change,
+    change: changePlannedTrip,
     calculate() {
       setPresses(presses + 1);
       if (route.state === 'ready') void changeTrips({ hasCalculated: true });
