@@ -1,17 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import * as v from 'valibot';
-import {
-  FeedReplySchema,
-  IncidentReplySchema,
-  PublicIncidentSchema,
-  type Incident,
-} from '../../contract/incidents';
 import { FEED_DAYS, SINCE_STEP_MS } from '../../contract/limits';
 import { DAY_MS, MINUTE_MS } from '../../src/domain/time';
 import type { Backend } from './Backend';
 import { checkCaching, checkClock } from './checkHeaders';
+import { checkRecord, sayDepartures } from './departures';
 import type { Say } from './Findings';
-import { expectSuccess, jsonOf, misfit, readAs, sayHowItArrived, shortened } from './replies';
+import { INCIDENT, type Incident } from './recordKinds';
+import { expectSuccess, jsonOf, listOf, readableRows, readAs, sayHowItArrived, shortened } from './replies';
 
 const PRIVATE_FIELD = /^(install_?id|callback_?phone)$/i;
 
@@ -21,10 +16,10 @@ export const feedPath = (sinceMs: number): string =>
   `/incidents?since=${encodeURIComponent(new Date(sinceMs).toISOString().replace(/\.\d+/, ''))}`;
 
 export const feedSince = async (backend: Backend, sinceMs: number): Promise<Incident[]> =>
-  readAs(FeedReplySchema, jsonOf(await backend.call(feedPath(sinceMs))));
+  readableRows(INCIDENT.tolerant, listOf(await backend.call(feedPath(sinceMs))));
 
 export const incidentOf = async (backend: Backend, id: string): Promise<Incident> =>
-  readAs(IncidentReplySchema, jsonOf(await backend.call(incidentPath(id))));
+  readAs(INCIDENT.tolerant, jsonOf(await backend.call(incidentPath(id))));
 
 function privateFieldsIn(json: unknown): string[] {
   if (typeof json !== 'object' || json === null) return [];
@@ -44,7 +39,8 @@ async function checkSince(say: Say, backend: Backend, feed: Incident[], weekAgo:
   // A backend may filter on either time, so only an incident that is too old by both proves anything.
   const olderThan = (sinceMs: number, incidents: Incident[]): Incident | undefined =>
     incidents.find(
-      ({ createdAt, updatedAt }) => Math.max(Date.parse(createdAt), Date.parse(updatedAt)) < sinceMs,
+      ({ createdAt, updatedAt = createdAt }) =>
+        Math.max(Date.parse(createdAt), Date.parse(updatedAt)) < sinceMs,
     );
 
   const tomorrow = Date.now() + DAY_MS;
@@ -61,20 +57,19 @@ async function checkSince(say: Say, backend: Backend, feed: Incident[], weekAgo:
 export async function checkFeed(say: Say, backend: Backend): Promise<Incident[]> {
   const weekAgo = Math.floor((Date.now() - FEED_DAYS * DAY_MS) / SINCE_STEP_MS) * SINCE_STEP_MS;
   const reply = await backend.call(feedPath(weekAgo));
-  const json = jsonOf(reply);
+  const rows = listOf(reply);
   sayHowItArrived(say, reply);
   checkCaching(say, reply);
   checkClock(say, reply);
-  const feed = readAs(FeedReplySchema, json);
+  sayDepartures(say, 'incidents', rows, INCIDENT);
 
-  const unreadable = misfit(v.array(IncidentReplySchema), json);
-  const unfamiliar = misfit(v.array(PublicIncidentSchema), json);
-  if (unreadable) say('FAIL', `The app drops incidents that it cannot read: ${unreadable}`);
-  else if (unfamiliar) say('WARN', `The app shows these neutrally, or skips them: ${unfamiliar}`);
-  else if (feed.length > 0) say('ok', `The app reads every incident (${feed.length}).`);
-  else say('note', `No incidents in ${FEED_DAYS} days, so their shape, privacy and "since" are unchecked.`);
-
-  if (unreadable || feed.length > 0) checkPrivacy(say, json);
+  const feed = readableRows(INCIDENT.tolerant, rows);
+  if (rows.length === 0) {
+    say('note', `No incidents in ${FEED_DAYS} days, so their shape, privacy and "since" are unchecked.`);
+  } else {
+    if (feed.length === rows.length) say('ok', `The app reads every incident (${feed.length}).`);
+    checkPrivacy(say, rows);
+  }
   if (feed.length > 0) await checkSince(say, backend, feed, weekAgo);
   return feed;
 }
@@ -83,10 +78,8 @@ export async function checkFeed(say: Say, backend: Backend): Promise<Incident[]>
 export async function checkIncident(say: Say, backend: Backend, id: string): Promise<Incident> {
   const json = jsonOf(await backend.call(incidentPath(id)));
   checkPrivacy(say, json);
-  const incident = readAs(IncidentReplySchema, json);
-  const unfamiliar = misfit(PublicIncidentSchema, json);
+  const incident = checkRecord(say, 'incident', json, INCIDENT);
   if (incident.id !== id) say('FAIL', `Asked for ${id}, but got ${incident.id}.`);
-  else if (unfamiliar) say('WARN', `The app shows these neutrally, or skips them: ${unfamiliar}`);
   else say('ok', `The app reads ${incident.ref}.`);
   if (incident.status !== 'SUBMITTED' && incident.actions.length === 0) {
     say('WARN', `${incident.ref} has moved on from SUBMITTED but has no actions, so its timeline is empty.`);

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { IDEMPOTENCY_HEADER, INSTALL_ID_HEADER } from '../../contract/incidents';
-import { MessageReceiptSchema } from '../../contract/messages';
 import { HOUR_MS } from '../../src/domain/time';
 import type { Backend, Reply } from './Backend';
 import { feedPath, incidentPath } from './checkIncidents';
+import { checkRecord } from './departures';
 import type { Say } from './Findings';
+import { MESSAGE_RECEIPT } from './recordKinds';
 import { jsonOf, readAs } from './replies';
 import { TEST_TEXT } from './testReport';
 
@@ -25,8 +26,8 @@ export async function checkMessages(
     });
 
   const key = randomUUID();
-  const first = readAs(MessageReceiptSchema, jsonOf(await post(installId, key)));
-  const second = readAs(MessageReceiptSchema, jsonOf(await post(installId, key)));
+  const first = checkRecord(say, 'receipt', jsonOf(await post(installId, key)), MESSAGE_RECEIPT);
+  const second = readAs(MESSAGE_RECEIPT.tolerant, jsonOf(await post(installId, key)));
   if (second.id === first.id) say('ok', 'Takes a message, and stores it once for its key.');
   else say('FAIL', `${IDEMPOTENCY_HEADER} is ignored, so a lost reply doubles a message.`);
 

@@ -1,16 +1,12 @@
-import * as v from 'valibot';
 import { MAX_REFERENCE_BYTES } from '../../contract/limits';
-import {
-  MESSAGES_FEATURE,
-  PHOTO_UPLOAD_FEATURE,
-  ReferenceSchema,
-  type Reference,
-} from '../../contract/reference';
+import { MESSAGES_FEATURE, PHOTO_UPLOAD_FEATURE, type Reference } from '../../contract/reference';
 import { ReferenceReplySchema } from '../../contract/replies/reference';
 import { checkRoad } from '../road/checkRoad';
 import type { Backend } from './Backend';
+import { checkRecord, sayDepartures } from './departures';
 import type { Say } from './Findings';
-import { jsonOf, misfit, readAs, sayHowItArrived } from './replies';
+import { REFERENCE, REFERENCE_LISTS } from './recordKinds';
+import { jsonOf, readAs, sayHowItArrived } from './replies';
 
 const ROAD_FAULTS_SHOWN = 10;
 
@@ -48,16 +44,16 @@ export async function checkReference(say: Say, backend: Backend): Promise<Refere
   const reply = await backend.call('/reference', { maxBytes: MAX_REFERENCE_BYTES });
   const json = jsonOf(reply);
   sayHowItArrived(say, reply);
+  const served = checkRecord(say, 'reference', json, REFERENCE);
+  for (const [list, kind] of Object.entries(REFERENCE_LISTS)) {
+    sayDepartures(say, list, served[list as keyof typeof REFERENCE_LISTS] ?? [], kind);
+  }
   const road = readAs(ReferenceReplySchema, json);
+  const fares = road.rates.length + (road.pairRates?.length ?? 0);
   say(
     'ok',
-    `The app reads ${road.interchanges.length} interchanges, ${road.plazas.length} plazas and ${road.rates.length} rates.`,
+    `The app reads ${road.interchanges.length} interchanges, ${road.plazas.length} plazas and ${fares} rates.`,
   );
-
-  const badRates = misfit(v.pick(ReferenceSchema, ['rates']), json);
-  if (badRates) say('FAIL', `The app shows no toll where a rate is bad: ${badRates}`);
-  const badRows = misfit(v.pick(ReferenceSchema, ['amenities', 'contacts']), json);
-  if (badRows) say('WARN', `The app leaves out what it cannot read: ${badRows}`);
 
   const { errors, warnings } = checkRoad(road);
   sayRoadFaults(say, 'FAIL', errors);

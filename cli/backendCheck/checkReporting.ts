@@ -1,17 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import {
-  IDEMPOTENCY_HEADER,
-  INSTALL_ID_HEADER,
-  ReceiptReplySchema,
-  type Incident,
-  type Receipt,
-} from '../../contract/incidents';
+import { IDEMPOTENCY_HEADER, INSTALL_ID_HEADER } from '../../contract/incidents';
 import { TOLERATED_CLOCK_ERROR_MS } from '../../contract/limits';
 import { MESSAGES_FEATURE, PHOTO_UPLOAD_FEATURE, type Reference } from '../../contract/reference';
 import type { Backend } from './Backend';
 import { checkIncident, feedSince, incidentOf, incidentPath } from './checkIncidents';
 import { checkMessages } from './checkMessages';
+import { checkRecord } from './departures';
 import type { Findings, Say } from './Findings';
+import { RECEIPT, type Incident, type Receipt } from './recordKinds';
 import { expectSuccess, jsonOf, readAs, shortened } from './replies';
 import { formOf, greyPhoto, testReport, type TestReport } from './testReport';
 
@@ -84,12 +80,10 @@ export async function checkReporting(findings: Findings, backend: Backend, road:
     headers: { ...asReporter, [IDEMPOTENCY_HEADER]: randomUUID() },
     body: formOf(report, features.includes(PHOTO_UPLOAD_FEATURE) ? undefined : photo),
   };
-  const post = async (): Promise<Receipt> =>
-    readAs(ReceiptReplySchema, jsonOf(await backend.call('/incidents', request)));
+  const post = async (): Promise<unknown> => jsonOf(await backend.call('/incidents', request));
 
   const first = await findings.about('POST /incidents', async (say) => {
-    const receipt = await post();
-    if (receipt.status === 'UNKNOWN') say('WARN', 'The status in the reply is not one that the app knows.');
+    const receipt = checkRecord(say, 'receipt', await post(), RECEIPT);
     say('ok', `Stored the test report as ${receipt.ref}. Reject it in the back office.`);
     return receipt;
   });
@@ -99,7 +93,7 @@ export async function checkReporting(findings: Findings, backend: Backend, road:
     const listed = (await feedSince(backend, Date.now() - TOLERATED_CLOCK_ERROR_MS)).find(
       ({ id }) => id === first.id,
     );
-    sayIfExactlyOnce(say, first, await post(), whyUnrecognised(listed, report));
+    sayIfExactlyOnce(say, first, readAs(RECEIPT.tolerant, await post()), whyUnrecognised(listed, report));
   });
   if (features.includes(PHOTO_UPLOAD_FEATURE)) {
     const put = { method: 'PUT', headers: asReporter, body: photo };

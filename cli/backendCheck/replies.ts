@@ -1,10 +1,10 @@
 import * as v from 'valibot';
 import { ErrorReplySchema } from '../../contract/fields';
+import { readRow } from '../../contract/replies/fields';
 import type { Reply } from './Backend';
 import { CallFailure, type Say } from './Findings';
 
 const QUOTED_CHARACTERS = 120;
-const FAULTS_NAMED = 3;
 
 export const shortened = (text: string): string =>
   text.length > QUOTED_CHARACTERS ? `${text.slice(0, QUOTED_CHARACTERS)}…` : text;
@@ -31,24 +31,21 @@ export function jsonOf(reply: Reply): unknown {
   throw new CallFailure(`The reply is not JSON. It starts: "${shortened(reply.body.toString())}"`);
 }
 
-/** Where a value first departs from a schema, or undefined if it fits. */
-export function misfit(schema: v.GenericSchema, value: unknown): string | undefined {
-  const { issues } = v.safeParse(schema, value, { abortPipeEarly: true });
-  if (!issues) return undefined;
-  const named = issues.slice(0, FAULTS_NAMED).map((issue) => {
-    const where = v.getDotPath(issue) ?? 'the reply';
-    return issue.input === undefined ? `${where} is missing` : `${where}: ${shortened(issue.message)}`;
-  });
-  const others = issues.length - named.length;
-  return named.join('; ') + (others > 0 ? ` (and ${others} more)` : '');
-}
+export const faultOf = (issue: v.BaseIssue<unknown>): string =>
+  issue.input === undefined ? 'Missing' : shortened(issue.message);
 
 /** What the app would read from a reply's JSON. */
 export function readAs<S extends v.GenericSchema>(schema: S, json: unknown): v.InferOutput<S> {
-  const parsed = v.safeParse(schema, json);
+  const parsed = v.safeParse(schema, json, { abortEarly: true });
   if (parsed.success) return parsed.output;
-  throw new CallFailure(`The app cannot read it: ${misfit(schema, json)}`);
+  const [issue] = parsed.issues;
+  throw new CallFailure(`The app cannot use it: ${v.getDotPath(issue) ?? 'the reply'}: ${faultOf(issue)}.`);
 }
+
+export const listOf = (reply: Reply): unknown[] => readAs(v.array(v.unknown()), jsonOf(reply));
+
+export const readableRows = <S extends v.GenericSchema>(schema: S, rows: unknown[]): v.InferOutput<S>[] =>
+  rows.map((row) => readRow(schema, row)).filter((row) => row !== undefined);
 
 export function sayHowItArrived(say: Say, reply: Reply): void {
   say('ok', `Answered in ${reply.elapsedMs} ms with ${(reply.body.length / 1000).toFixed(1)} KB.`);

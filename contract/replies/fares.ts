@@ -6,8 +6,8 @@ import { mapStepwise, type Steps } from './stepwise';
 
 const Fare = looseNumber(Rupees);
 const everyFare = { vehicleClass: looseEnum(VEHICLE_CLASSES), single: Fare, effectiveFrom: LooseDate };
-const RATE_FIELDS = { ...everyFare, plazaId: LooseId, returnTrip: Fare, monthly: Fare };
-const PAIR_RATE_FIELDS = {
+export const RATE_FIELDS = { ...everyFare, plazaId: LooseId, returnTrip: Fare, monthly: Fare };
+export const PAIR_RATE_FIELDS = {
   ...everyFare,
   entryId: LooseId,
   exitId: LooseId,

@@ -45,22 +45,22 @@ const keyedByEnum = <S extends v.GenericSchema>(schema: S) =>
     schema as v.GenericSchema<unknown, v.InferOutput<S>>,
   );
 
-const InterchangeReply = v.object({ ...place, order: looseNumber(v.pipe(v.number(), v.integer())) });
-const PlazaReply = v.object({ ...place, direction: orBlank(looseEnum([...DIRECTIONS, 'BOTH'])) });
-const PointReply = v.object(looseLatLng);
-const SegmentReply = v.object({
+export const InterchangeReply = v.object({ ...place, order: looseNumber(v.pipe(v.number(), v.integer())) });
+export const PlazaReply = v.object({ ...place, direction: orBlank(looseEnum([...DIRECTIONS, 'BOTH'])) });
+export const PointReply = v.object(looseLatLng);
+export const SegmentReply = v.object({
   fromChainage: LooseFinite,
   toChainage: LooseFinite,
   speedLimitKmh: keyedByEnum(v.object(v.entriesFromList(VEHICLE_CLASSES, orBlank(Speed)))),
   avgSpeedKmh: Speed,
 });
-const AmenityReply = v.object({
+export const AmenityReply = v.object({
   ...place,
   category: looseEnum(AMENITY_CATEGORIES),
   side: looseEnum(SIDES),
   phone: orBlank(LooseText),
 });
-const ContactReply = v.object({
+export const ContactReply = v.object({
   role: looseEnum(CONTACT_ROLES),
   label: v.fallback(LooseText, ''),
   labelHi: orBlank(LooseText),

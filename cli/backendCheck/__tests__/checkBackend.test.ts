@@ -177,17 +177,25 @@ describe('a server that is wrong on purpose', () => {
   });
 
   it.each([
-    ['version is missing', serving({ version: undefined })],
+    ['version: Missing', serving({ version: undefined })],
     ['over the limit of 5 MB', serving({ attribution: 'x'.repeat(5_000_000) })],
-    ['rates.0.single', serving({ rates: [{ ...road.rates[0], single: '165' }] })],
+    ['rates.single: Invalid type', serving({ rates: [{ ...road.rates[0], single: 'Rs 165' }] })],
+    ['pairRates.exitId: Missing', serving({ pairRates: [{ ...road.rates[0], entryId: 'a' }] })],
+    [
+      'amenities.category in 1 of 2, first at index 1',
+      serving({ amenities: [road.amenities[0], { ...road.amenities[1], category: 'SPA' }] }),
+    ],
+    ['reference.smsNumber: Invalid type', serving({ smsNumber: ['1033'] })],
+    ['notices.title: Missing', { notices: [{ id: 'fog' }] }],
+    ['incidents.actions', publishing({ actions: [7] })],
     ['segment', serving({ segments: [] })],
     ['Anyone can read installId', publishing({ installId: 'abc' })],
     [
       'Anyone can read callback_phone',
       { detail: (incident) => ({ ...incident, by: { callback_phone: '9000000000' } }) },
     ],
-    ['0.createdAt: Not an ISO 8601 time', publishing({ createdAt: new Date().toUTCString() })],
-    ['The app cannot read it: the reply', { feed: (incidents) => ({ incidents }) }],
+    ['incidents.createdAt: Not an ISO 8601 time', publishing({ createdAt: new Date().toUTCString() })],
+    ['The app cannot use it: the reply', { feed: (incidents) => ({ incidents }) }],
     ['"since" is ignored', { feed: (incidents) => incidents }],
     ['"since" hides R1', { feed: (incidents, since) => SOUND.feed(incidents, since.replace('Z', '-05:30')) }],
     ['but got other', { detail: (incident) => ({ ...incident, id: 'other' }) }],
@@ -208,7 +216,7 @@ describe('a server that is wrong on purpose', () => {
         return SOUND.takeMessage(c, incident);
       }),
     ],
-    ['ref is missing', { receipt: ({ id, status }) => ({ id, status }) }],
+    ['ref: Missing', { receipt: ({ id, status }) => ({ id, status }) }],
     ['blank chainage came back as 0', { store: (form) => ({ ...SOUND.store(form), chainageKm: 0 }) }],
     [
       'Hindi text came back as',
@@ -224,11 +232,13 @@ describe('a server that is wrong on purpose', () => {
   });
 
   it.each([
+    ['but received "3". The app reads it as 3.', serving({ version: '3' })],
     [
-      'amenities.0.category',
-      serving({ amenities: [{ ...road.amenities[0], category: 'SPA' }, road.amenities[1]] }),
+      'rates.single in 18 of 18',
+      serving({ rates: road.rates.map((rate) => ({ ...rate, single: `${rate.single}` })) }),
     ],
-    ['neutrally', publishing({ type: 'FLOOD' })],
+    ['but received "". The app does without it.', serving({ monthlyTripCap: '' })],
+    ['The app reads it as "OTHER".', publishing({ type: 'FLOOD' })],
     ['timeline is empty', publishing({ status: 'RESOLVED' })],
     ['no-store', sending({ 'Cache-Control': 'max-age=5' })],
     ['may keep it for 30 s', sending({ 'CDN-Cache-Control': 'max-age=30' })],
@@ -237,7 +247,6 @@ describe('a server that is wrong on purpose', () => {
     ['keeps the file until the incident lists it', serving({ features: ['photoUpload'] })],
     ['only the feed can prevent a duplicate', IGNORING_KEY],
     ['its lat changed, so the app cannot find it', ROUNDING],
-    ['drops notices', { notices: [{ id: 'fog' }] }],
     ['should answer 404', { notices: {} }],
     ['and 0 are listed', publishing({ photoUrls: [] })],
   ])('only warns with: %s', async (text, flaw) => {
