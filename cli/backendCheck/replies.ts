@@ -31,8 +31,14 @@ export function jsonOf(reply: Reply): unknown {
   throw new CallFailure(`The reply is not JSON. It starts: "${shortened(reply.body.toString())}"`);
 }
 
-export const faultOf = (issue: v.BaseIssue<unknown>): string =>
-  issue.input === undefined ? 'Missing' : shortened(issue.message);
+export function faultOf({ kind, input, expected, message }: v.BaseIssue<unknown>): string {
+  if (input === undefined) return 'Missing';
+  if (kind === 'transformation') return shortened(message);
+  const got = `Got ${shortened(JSON.stringify(input))}`;
+  return kind === 'schema' && expected !== 'unknown'
+    ? `${got}, not ${expected}`
+    : `${got}. ${shortened(message)}`;
+}
 
 /** What the app would read from a reply's JSON. */
 export function readAs<S extends v.GenericSchema>(schema: S, json: unknown): v.InferOutput<S> {

@@ -179,13 +179,16 @@ describe('a server that is wrong on purpose', () => {
   it.each([
     ['version: Missing', serving({ version: undefined })],
     ['over the limit of 5 MB', serving({ attribution: 'x'.repeat(5_000_000) })],
-    ['rates.single: Invalid type', serving({ rates: [{ ...road.rates[0], single: 'Rs 165' }] })],
+    ['rates.single: Got "Rs 165", not number', serving({ rates: [{ ...road.rates[0], single: 'Rs 165' }] })],
     ['pairRates.exitId: Missing', serving({ pairRates: [{ ...road.rates[0], entryId: 'a' }] })],
     [
       'amenities.category in 1 of 2, first at index 1',
       serving({ amenities: [road.amenities[0], { ...road.amenities[1], category: 'SPA' }] }),
     ],
-    ['reference.smsNumber: Invalid type', serving({ smsNumber: ['1033'] })],
+    [
+      'reference.smsNumber: Got ["1033"], not string. The app cannot read it.',
+      serving({ smsNumber: ['1033'] }),
+    ],
     ['notices.title: Missing', { notices: [{ id: 'fog' }] }],
     ['incidents.actions', publishing({ actions: [7] })],
     ['segment', serving({ segments: [] })],
@@ -194,7 +197,7 @@ describe('a server that is wrong on purpose', () => {
       'Anyone can read callback_phone',
       { detail: (incident) => ({ ...incident, by: { callback_phone: '9000000000' } }) },
     ],
-    ['incidents.createdAt: Not an ISO 8601 time', publishing({ createdAt: new Date().toUTCString() })],
+    ['GMT". Not an ISO 8601 time', publishing({ createdAt: new Date().toUTCString() })],
     ['The app cannot use it: the reply', { feed: (incidents) => ({ incidents }) }],
     ['"since" is ignored', { feed: (incidents) => incidents }],
     ['"since" hides R1', { feed: (incidents, since) => SOUND.feed(incidents, since.replace('Z', '-05:30')) }],
@@ -232,12 +235,12 @@ describe('a server that is wrong on purpose', () => {
   });
 
   it.each([
-    ['but received "3". The app reads it as 3.', serving({ version: '3' })],
+    ['Got "3", not number. The app reads it as 3.', serving({ version: '3' })],
     [
       'rates.single in 18 of 18',
       serving({ rates: road.rates.map((rate) => ({ ...rate, single: `${rate.single}` })) }),
     ],
-    ['but received "". The app does without it.', serving({ monthlyTripCap: '' })],
+    ['Got "", not number. The app does without it.', serving({ monthlyTripCap: '' })],
     ['The app reads it as "OTHER".', publishing({ type: 'FLOOD' })],
     ['timeline is empty', publishing({ status: 'RESOLVED' })],
     ['no-store', sending({ 'Cache-Control': 'max-age=5' })],
