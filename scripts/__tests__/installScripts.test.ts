@@ -2,6 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { cpSync, existsSync, mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
+import { pathToFileURL } from 'node:url';
 
 // A tiny project with the real scripts, run by the real npm. Its one dependency is a folder, so no network is used.
 let project;
@@ -60,4 +61,22 @@ it('builds the demo’s web app and the command for a package, and not for a pla
   expect(has('built.txt')).toBe(false);
   expect(run('npm pack').status).toBe(0);
   expect(readFileSync(join(project, 'built.txt'), 'utf8')).toMatch(/--demo\s+cli/);
+});
+
+it('installs globally from git, or says how to, and never leaves a dead link', () => {
+  write('package.json', MANIFEST);
+  run(
+    'git init && git add package.json scripts && git -c user.name=test -c user.email=test@example.org commit -m Tiny',
+  );
+  const prefix = `--prefix "${join(project, 'global')}"`;
+  const installWith = (flag) => run(`npm install -g ${prefix} ${flag} "git+${pathToFileURL(project)}"`);
+
+  const plain = installWith('--no-install-links');
+  if (plain.status !== 0) {
+    expect(plain.stderr).toContain('without --install-links');
+    installWith('--install-links');
+  }
+  expect(readFileSync(join(run(`npm root -g ${prefix}`).stdout.trim(), 'tiny/built.txt'), 'utf8')).toContain(
+    'cli',
+  );
 });

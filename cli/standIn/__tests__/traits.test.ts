@@ -1,14 +1,30 @@
 import { randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { DAY_MS } from '../../../src/domain/time';
 import { shippedRoad } from '../../../testing/roads';
 import { startStandIn } from '../../../testing/standIn';
-import { getBytes, getJson, jpeg, newReport, postMessage, putPhoto } from './asPhone';
+import { openStore } from '../store/openStore';
+import { getBytes, getJson, jpeg, newReport, postMessage, putPhoto, REPORT } from './asPhone';
 
 const NOTICE = { id: '12', title: 'Fog', body: 'Slow down.', validUntil: '2030-01-01T00:00:00Z' };
 
+const dataDir = mkdtempSync(join(tmpdir(), 'stand-in-data-'));
+
 let standIn;
-beforeAll(async () => (standIn = await startStandIn({ notices: [NOTICE] })));
+beforeAll(async () => {
+  openStore(dataDir).incidents.add(
+    { fields: { ...REPORT, description: 'Old' }, photos: [] },
+    Date.now() - 8 * DAY_MS,
+  );
+  standIn = await startStandIn({ dataDir, notices: [NOTICE] });
+});
 afterEach(() => standIn.setFaults({ bare: false, loose: false, undated: false }));
-afterAll(() => standIn.stop());
+afterAll(async () => {
+  await standIn.stop();
+  rmSync(dataDir, { recursive: true });
+});
 
 const report = (fields?, options?) => newReport(standIn, fields, options);
 const fieldsOf = (...rows) => [...new Set(rows.flatMap(Object.keys))].sort().join(' ');
@@ -78,6 +94,14 @@ describe('bare', () => {
     expect((await fetch(`${standIn.apiUrl}/notices`)).status).toBe(404);
     expect((await putPhoto(standIn, first.id, 1, await jpeg())).status).toBe(404);
     expect((await postMessage(standIn, first.id)).status).toBe(404);
+  });
+
+  it('lists nothing older than 7 days, whatever is asked', async () => {
+    const everything = async () =>
+      JSON.stringify(await getJson(standIn, '/incidents?since=2000-01-01T00:00:00Z'));
+    expect(await everything()).not.toContain('"Old"');
+    await standIn.setFaults({ bare: false });
+    expect(await everything()).toContain('"Old"');
   });
 
   it('sends only the headers of any web server', async () => {
