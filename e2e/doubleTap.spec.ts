@@ -20,6 +20,10 @@ test('a double tap picks, swaps, removes and confirms nothing unseen', async ({ 
   await expect(app.id('report-photo')).toHaveCount(3);
   await doubleTap(button(app, 'Remove photo 1'));
   await expect(app.id('report-photo')).toHaveCount(2);
+  // The toast leaves Submit free.
+  await app.id('report-submit').click({ trial: true });
+  await button(app, 'Undo').click();
+  await expect(app.id('report-photo')).toHaveCount(3);
 
   await app.tap('tab-plan');
   const entry = await middleOf(app.id('plan-entry'));

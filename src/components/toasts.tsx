@@ -26,7 +26,7 @@ function Toast({ message, action }: ToastProps): ReactElement {
         <Touchable
           style={styles.action}
           onPress={() => {
-            toast.dismiss(message);
+            hideToast(message);
             action.onPress();
           }}
         >
@@ -39,15 +39,22 @@ function Toast({ message, action }: ToastProps): ReactElement {
   );
 }
 
-/** The same message replaces itself instead of stacking. */
-export function showToast(message: string, action?: ToastProps['action']): void {
+/** The same message replaces itself instead of stacking. `top` is for a screen whose main button is at its foot. */
+export function showToast(
+  message: string,
+  action?: ToastProps['action'],
+  edge: 'top' | 'bottom' = 'bottom',
+): void {
   toast.custom(<Toast message={message} action={action} />, {
     id: message,
+    position: `${edge}-center`,
     duration: action ? SHOWN_WITH_ACTION_MS : SHOWN_MS,
   });
   // iOS ignores the library's live region.
   AccessibilityInfo.announceForAccessibility(message);
 }
+
+export const hideToast = (message: string): void => void toast.dismiss(message);
 
 /** At the bottom, above the tabs: the library's own position would cover SOS. */
 export function ToastHost(): ReactElement {

@@ -1,8 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { MAX_PHOTOS } from '@contract/limits';
 import { CameraCapture } from '@/components/camera/CameraCapture';
 import { PhotoGrid } from '@/components/photos/PhotoGrid';
-import { showToast } from '@/components/toasts';
+import { hideToast, showToast } from '@/components/toasts';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/FieldError';
@@ -24,13 +24,23 @@ export function PhotosCard(): ReactElement {
   const problems = useDraft((state) => state.photoProblems);
   const [cameraPermission, askForCamera] = usePermission(readCameraPermission, requestCameraPermission);
   const [isCameraOpen, setIsCameraOpen] = useState(false);
+  const removed = t('report.photos.removed');
+  // Once the form is sent or discarded, there is nothing to undo.
+  useEffect(() => () => hideToast(removed), [removed]);
 
   async function openCamera(): Promise<void> {
     if (makeRoomForPhotos() > 0) setIsCameraOpen((await askForCamera()) === 'granted');
   }
   function openGallery(): void {
     const room = makeRoomForPhotos();
-    if (room > 0) pickFromGallery(room).then(addPhotos, () => showToast(t('report.photos.galleryFailed')));
+    if (room > 0)
+      pickFromGallery(room).then(addPhotos, () =>
+        showToast(t('report.photos.galleryFailed'), undefined, 'top'),
+      );
+  }
+  async function remove(index: number): Promise<void> {
+    const undo = await removePhoto(names[index]!);
+    showToast(removed, { label: t('common.undo'), onPress: undo }, 'top');
   }
 
   const count = (
@@ -44,7 +54,7 @@ export function PhotosCard(): ReactElement {
         <PhotoGrid
           photos={names.map((name) => ({ name }))}
           isAdding={isAdding}
-          onRemove={(index) => removePhoto(names[index]!)}
+          onRemove={remove}
           testID="report-photo"
         />
       )}

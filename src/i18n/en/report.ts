@@ -52,6 +52,7 @@ export const report = {
     torchOn: 'Light on',
     torchOff: 'Light off',
     remove: 'Remove photo {{number}}',
+    removed: 'Photo removed',
     preparing: 'Preparing the photo',
     tooMany: 'Maximum 4 photos',
     unnamed: 'The photo',

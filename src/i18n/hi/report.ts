@@ -54,6 +54,7 @@ export const report: Strings['report'] = {
     torchOn: 'लाइट जलाएँ',
     torchOff: 'लाइट बुझाएँ',
     remove: 'फ़ोटो {{number}} हटाएँ',
+    removed: 'फ़ोटो हटा दी गई',
     preparing: 'फ़ोटो तैयार हो रही है',
     tooMany: 'ज़्यादा से ज़्यादा 4 फ़ोटो',
     unnamed: 'फ़ोटो',
