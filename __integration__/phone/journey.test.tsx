@@ -182,7 +182,7 @@ describe('amenities', () => {
     await until(() =>
       expect(phone.mapMoves.at(-1).latitudeDelta).toBeGreaterThan(initialRegion.latitudeDelta),
     );
-    fireEvent.press(screen.getAllByTestId('native-marker')[0]);
+    fireEvent.press(screen.getAllByTestId('native-marker').at(-1));
     await find('amenity-route');
 
     await tap('sheet-close');
