@@ -3,7 +3,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { PickedPhoto } from '@/domain/report/photoRules';
 import { useFormat } from '@/hooks/useFormat';
-import { logError } from '@/lib/logger';
+import { orElse } from '@/lib/async';
 import { FullCover } from '../sheets/FullCover';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -24,7 +24,7 @@ export function CameraCapture({ onPhoto, onClose }: CameraCaptureProps): ReactEl
 
   async function take(): Promise<void> {
     setState('taking');
-    const photo = await camera.current?.takePictureAsync().catch(logError);
+    const photo = camera.current && (await orElse(camera.current.takePictureAsync(), null));
     setState('ready');
     setHasFailed(!photo);
     if (!photo) return;
