@@ -1,7 +1,7 @@
 import { MAX_REFERENCE_BYTES } from '../../contract/limits';
 import { MESSAGES_FEATURE, PHOTO_UPLOAD_FEATURE, type Reference } from '../../contract/reference';
 import { ReferenceReplySchema } from '../../contract/replies/reference';
-import { checkRoad } from '../road/checkRoad';
+import { checkServedRoad } from '../road/checkRoad';
 import type { Backend } from './Backend';
 import { checkRecord, sayDepartures } from './departures';
 import type { Say } from './Findings';
@@ -55,7 +55,7 @@ export async function checkReference(say: Say, backend: Backend): Promise<Refere
     `The app reads ${road.interchanges.length} interchanges, ${road.plazas.length} plazas and ${fares} rates.`,
   );
 
-  const { errors, warnings } = checkRoad(road);
+  const { errors, warnings } = checkServedRoad(road);
   sayRoadFaults(say, 'FAIL', errors);
   sayRoadFaults(say, 'WARN', warnings);
   sayOptionalParts(say, road);

@@ -1,5 +1,6 @@
 import { getSystemErrorMap } from 'node:util';
 import { UserError } from '../UserError';
+import { printable } from './words';
 
 /** Why a file operation failed, in the system's plain words: "no such file or directory". */
 export function failureReason(error: unknown): string {
@@ -8,4 +9,4 @@ export function failureReason(error: unknown): string {
 }
 
 export const fileFailure = (action: 'read' | 'write', file: string, error: unknown): UserError =>
-  new UserError(`Cannot ${action} ${file}: ${failureReason(error)}.`);
+  new UserError(printable(`Cannot ${action} ${file}: ${failureReason(error)}.`));

@@ -1,6 +1,9 @@
-/** Where something was read: a file, and in a sheet the row and the column's heading. */
+import { quoted } from './cells/cell';
+
+/** Where something was read: a file, a workbook's tab, and in a sheet the row and the column's heading. */
 export interface Source {
   file: string;
+  tab?: string;
   row?: number;
   column?: string;
 }
@@ -29,6 +32,9 @@ export interface ImportLog {
   origins: Map<object, (field: string) => Source>;
 }
 
+/** Stands in `origins` for the road's own fields, which are in no row. */
+export const ROAD_DETAILS = {};
+
 export const createImportLog = (): ImportLog => ({
   errors: [],
   warnings: [],
@@ -36,15 +42,21 @@ export const createImportLog = (): ImportLog => ({
   origins: new Map(),
 });
 
-export const describeSource = ({ file, row, column }: Source): string =>
-  [file, row && `row ${row}`, column && `column ${column}`].filter(Boolean).join(', ');
+export const describeSource = ({ file, tab, row, column }: Source): string =>
+  [file, tab && `sheet ${quoted(tab)}`, row && `row ${row}`, column && `column ${column}`]
+    .filter(Boolean)
+    .join(', ');
 
 /** In the order that someone would fix them: file by file, top to bottom. */
 export function describeNotes(notes: Note[], files: string[]): string[] {
-  return [...notes]
+  const described = [...notes]
     .sort(
       ({ source: a }, { source: b }) =>
-        files.indexOf(a.file) - files.indexOf(b.file) || (a.row ?? 0) - (b.row ?? 0),
+        files.indexOf(a.file) - files.indexOf(b.file) ||
+        (a.tab ?? '').localeCompare(b.tab ?? '') ||
+        (a.row ?? 0) - (b.row ?? 0),
     )
     .map(({ source, message }) => `${describeSource(source)}: ${message}`);
+  // A grid's heading is blamed once for each cell under it.
+  return [...new Set(described)];
 }

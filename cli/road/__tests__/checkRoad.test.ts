@@ -72,6 +72,16 @@ test.each([
   ['a rate for no plaza', (road) => road.plazas.pop(), /rates for the plaza "gananguru"/],
   ['two rates for one day', (road) => road.rates.push(road.rates[0]), /two rates for Car/],
   ['two control centres', (road) => road.contacts.push(road.contacts[0]), /more than one CONTROL/],
+  [
+    'a contact that cannot be dialled',
+    (road) => (road.contacts[0].number = '2000000'),
+    /CONTROL contact has no whole number/,
+  ],
+  [
+    'a line that runs out and back',
+    (road) => road.line.push(...[...road.line].reverse()),
+    /doubles back on itself near 12\./,
+  ],
   ['too large a payload', (road) => (road.attribution = 'म'.repeat(1_700_000)), /5 MB at most/],
 ])('%s is an error', (_, edit, error) => {
   expect(checkAfter(edit).errors).toEqual([expect.stringMatching(error)]);
@@ -93,6 +103,17 @@ test.each([
   ['a distant amenity', (road) => (road.amenities[0].lat += 0.2), /km from the road's line/],
   ['a class without a limit', (road) => delete road.segments[0].speedLimitKmh.LCV, /no speed alert, for LCV/],
   ['an average above the limit', (road) => (road.segments[0].avgSpeedKmh = 110), /average speed above/],
+  [
+    'a place that is not at its km',
+    (road) => (road.amenities[0].chainageKm += 5),
+    /is given as km .*, but its coordinates are at km/,
+  ],
+  [
+    'two numbers in one listing',
+    (road) => (road.contacts[0].number = '1033 9000000001'),
+    /The app dials 1033\./,
+  ],
+  ['an amenity that cannot be dialled', (road) => (road.amenities[0].phone = 'NA'), /offers no Call/],
   ['no control centre', (road) => road.contacts.shift(), /no CONTROL contact/],
   ['no line', (road) => delete road.line, /no line/],
 ])('%s is a warning', (_, edit, warning) => {

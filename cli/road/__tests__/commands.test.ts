@@ -19,7 +19,7 @@ test('import, check and export take a new road from sheets and back', () => {
   });
   expect(road(place, 'export', 'road.json', 'out').status).toBe(0);
   expect(fs.readdirSync(path.join(place.folder, 'out'))).toEqual(
-    sampleSheets().map((file) => path.basename(file)),
+    [...sampleSheets().map((file) => path.basename(file)), 'pair-fares.csv'].sort(),
   );
 });
 
@@ -38,9 +38,7 @@ test('a bad sheet exits 1 with its errors and no stack', () => {
   place.write('april.csv', [RATES_HEADER, 'Kaniminike,Car,NA,280,6200,01/04/2027']);
   const { status, stderr } = road(place, 'import', '--into', 'road.json', 'april.csv');
   expect(status).toBe(1);
-  expect(stderr).toMatch(
-    /april.csv, row 2, column Single: .*\n1 error. Nothing was written to road.json.\n$/,
-  );
+  expect(stderr).toMatch(/^Error: april.csv, row 2, column Single: .* Nothing was written to road.json.\n$/);
 });
 
 test('check exits 1 on an error', () => {
@@ -49,4 +47,18 @@ test('check exits 1 on an error', () => {
     status: 1,
     stderr: expect.stringContaining('gap'),
   });
+});
+
+test('a name stays text: no control character reaches the terminal, and no markup the page', () => {
+  const faulty = shippedRoad();
+  Object.assign(faulty.interchanges[4], { name: '\u001b[2J<script>Exit\u009b\u202e', lat: 12.9 });
+  const place = workspace(faulty);
+  const { status, stdout, stderr } = road(place, 'check', 'road.json', '--page', 'road.html');
+  expect(status).toBe(1);
+  expect(stderr).toContain('<script>Exit');
+  expect(stdout + stderr).not.toMatch(/[\u001b\u009b\u202e]/);
+  const page = fs.readFileSync(path.join(place.folder, 'road.html'), 'utf8');
+  expect(page).not.toMatch(/<script|src=|href=/);
+  expect(page).toMatch(/class="mark interchange faulty"[^>]*>\s*<title>[^<]*&lt;script&gt;Exit/);
+  expect(page).toMatch(/Kaniminike \(UP only\)<\/th>\s*<td>180<small>265 · 5,920/);
 });

@@ -20,16 +20,20 @@ function exported(road) {
   };
 }
 
-function expectNoChange(road) {
+async function expectNoChange(road) {
   const place = exported(road);
   const before = place.text();
-  expect(place.importFiles(place.files)).toMatchObject({ errors: [], changes: [], version: road.version });
+  expect(await place.importFiles(place.files)).toMatchObject({
+    errors: [],
+    changes: [],
+    version: road.version,
+  });
   expect(place.text()).toBe(before);
 }
 
-function rebuilt(road) {
+async function rebuilt(road) {
   const fresh = workspace(null);
-  expect(fresh.importFiles(exported(road).files).errors).toEqual([]);
+  expect((await fresh.importFiles(exported(road).files)).errors).toEqual([]);
   return fresh.road();
 }
 
@@ -64,19 +68,21 @@ const roadsNamedWith = (text) =>
       road.name = road.towards.UP = road.interchanges[1].name = road.contacts[0].label = name;
       road.plazas.forEach((plaza, index) => Object.assign(plaza, { name: plazaNames[index], direction }));
       road.rates[0].single = paise / 100;
+      road.smsNumber = '+91 90000 00000';
+      road.plazaFaresAddUp = true;
       road.amenities = amenities.map((amenity, index) => ({ ...amenity, id: `0${index}` }));
       road.segments[0].speedLimitKmh = Object.fromEntries(limited.map((each) => [each, 80]));
       return road;
     });
 
 test('export then import changes nothing, whatever the names and figures', () => {
-  fc.assert(fc.property(roadsNamedWith(awkwardText), expectNoChange), SEEDED);
+  return fc.assert(fc.asyncProperty(roadsNamedWith(awkwardText), expectNoChange), SEEDED);
 });
 
-test('the sheets alone rebuild any road', () => {
-  fc.assert(
-    fc.property(roadsNamedWith(awkwardText.map(oneLine)), (road) => {
-      expect(rebuilt(road)).toEqual(road);
+test('the sheets alone rebuild any road', async () => {
+  await fc.assert(
+    fc.asyncProperty(roadsNamedWith(awkwardText.map(oneLine)), async (road) => {
+      expect(await rebuilt(road)).toEqual(road);
     }),
     SEEDED,
   );
@@ -93,10 +99,10 @@ test('no cell can run as a formula', () => {
   );
 });
 
-test('nulls in a stored road are no change either', () => {
+test('nulls in a stored road are no change either', async () => {
   const road = { ...shippedRoad(), towardsHi: null, annualPass: null, line: null };
   road.plazas[2].direction = road.amenities[0].phone = null;
-  expectNoChange(road);
+  await expectNoChange(road);
 });
 
 test('sheets have the mark and line ends that Excel needs, and numbers keep a leading 0', () => {
@@ -111,7 +117,7 @@ test('sheets have the mark and line ends that Excel needs, and numbers keep a le
   expect(sheet('contacts.csv')).toContain(",'09000000000");
 });
 
-test('text that a spreadsheet would read as a figure gets an apostrophe, and other text does not', () => {
+test('text that a spreadsheet would read as a figure gets an apostrophe, and other text does not', async () => {
   const fragile = ['1.10', '1,200', '1-2-3', '(1033)', '50%', '१२३', 'May 5', '12 AM', '12E3', 'false'];
   const stable = ['1033', '9000000000', 'Exit 5', '24x7', 'Mayur 2 Dhaba', 'May'];
   const road = shippedRoad();
@@ -122,11 +128,11 @@ test('text that a spreadsheet would read as a figure gets an apostrophe, and oth
   }));
   const rows = parse(exported(road).sheet('amenities.csv'), { bom: true, columns: true });
   expect(rows.map((row) => row.Amenity)).toEqual([...fragile.map((text) => `'${text}`), ...stable]);
-  expectNoChange(road);
+  await expectNoChange(road);
 });
 
-testOnRealRoad('the full real road survives export and import', () => {
+testOnRealRoad('the full real road survives export and import', async () => {
   const road = JSON.parse(fs.readFileSync(REAL_ROAD_PATH, 'utf8'));
-  expectNoChange(road);
-  expect(rebuilt(road)).toEqual({ ...road, format: 1 });
+  await expectNoChange(road);
+  expect(await rebuilt(road)).toEqual({ ...road, format: 1 });
 });

@@ -1,4 +1,7 @@
-import { RATES_HEADER, shippedRoad, workspace } from './workspace';
+import { VEHICLE_CLASSES } from '../../../contract/reference';
+import { checkRoad } from '../checkRoad';
+import { readRoadFile } from '../roadFile';
+import { NOW, RATES_HEADER, shippedRoad, workspace } from './workspace';
 
 const APRIL_CAR = 'Kaniminike,Car/Jeep/Van,190,280,6200,01/04/2027';
 const APRIL_CAR_RATE = {
@@ -10,9 +13,9 @@ const APRIL_CAR_RATE = {
   effectiveFrom: '2027-04-01',
 };
 
-test("next April's rates join the earlier ones, with old fare, new fare and per cent", () => {
+test("next April's rates join the earlier ones, with old fare, new fare and per cent", async () => {
   const place = workspace();
-  expect(place.importRates(APRIL_CAR)).toEqual({
+  expect(await place.importRates(APRIL_CAR)).toEqual({
     errors: [],
     warnings: [],
     changes: [
@@ -27,45 +30,45 @@ test("next April's rates join the earlier ones, with old fare, new fare and per 
   });
 });
 
-test('a row for a stored plaza, class and date corrects it', () => {
+test('a row for a stored plaza, class and date corrects it', async () => {
   const place = workspace();
-  const { changes } = place.importRates('Kaniminike,Car,175,265,5920,2026-04-01');
+  const { changes } = await place.importRates('Kaniminike,Car,175,265,5920,2026-04-01');
   expect(changes).toEqual([expect.stringMatching(/^Changed rate .*₹180 → ₹175 \(-2\.8%\)/)]);
   const [first, ...rest] = shippedRoad().rates;
   expect(place.road().rates).toEqual([{ ...first, single: 175 }, ...rest]);
 });
 
-test('importing a sheet again changes nothing, not even the version', () => {
+test('importing a sheet again changes nothing, not even the version', async () => {
   const place = workspace();
-  place.importRates(APRIL_CAR);
+  await place.importRates(APRIL_CAR);
   const before = place.text();
-  expect(place.importRates(APRIL_CAR)).toMatchObject({ changes: [], version: 2 });
+  expect(await place.importRates(APRIL_CAR)).toMatchObject({ changes: [], version: 2 });
   expect(place.text()).toBe(before);
 });
 
 test.each(['kaniminike', 'KANIMINIKE', 'Kaniminike Toll Plaza', 'कणिमिणिके'])(
-  'R4: the plaza may be %s',
-  (plaza) => {
+  'the plaza may be %s',
+  async (plaza) => {
     const place = workspace();
-    place.importRates(APRIL_CAR.replace('Kaniminike', plaza));
+    await place.importRates(APRIL_CAR.replace('Kaniminike', plaza));
     expect(place.road().rates.at(-1)).toEqual(APRIL_CAR_RATE);
   },
 );
 
-test('R4: a name that two plazas share is refused, and their ids work', () => {
+test('a name that two plazas share is refused, and their ids work', async () => {
   const road = shippedRoad();
   road.plazas[0].name = road.plazas[1].name = 'Bidadi';
   const place = workspace(road);
-  expect(place.importRates(APRIL_CAR.replace('Kaniminike', 'Bidadi')).errors).toEqual([
+  expect((await place.importRates(APRIL_CAR.replace('Kaniminike', 'Bidadi'))).errors).toEqual([
     'rates.csv, row 2, column Plaza: "Bidadi" names more than one plaza. Use an id: kaniminike, sheshagirihalli.',
   ]);
-  expect(place.importRates(APRIL_CAR.replace('Kaniminike', 'kaniminike')).errors).toEqual([]);
+  expect((await place.importRates(APRIL_CAR.replace('Kaniminike', 'kaniminike'))).errors).toEqual([]);
 });
 
-test('R5: bad fares, an unknown plaza and a repeat all come at once with row and column, and nothing is written', () => {
+test('bad fares, an unknown plaza and a repeat all come at once with row and column, and nothing is written', async () => {
   const place = workspace();
   const before = place.text();
-  const { errors } = place.importSheets({
+  const { errors } = await place.importSheets({
     'rates.csv': [
       '"Fee rates,\nApril 2027"',
       '',
@@ -95,23 +98,104 @@ test.each([
   ['a return below the single', '220,210,6200', /column Return: .*₹210, is below the Single, ₹220/],
   ['a rise over 25%', '226,280,6200', /column Single: .*rises by over 25%, ₹180 → ₹226 \(\+25\.6%\)/],
   ['a fall over 25%', '190,280,620', /column Monthly: .*falls by over 25%/],
-])('R6: %s is imported, with a warning', (_, fares, warning) => {
+])('%s is imported, with a warning', async (_, fares, warning) => {
   const place = workspace();
-  const { warnings } = place.importRates(`Kaniminike,Car,${fares},01/04/2027`);
+  const { warnings } = await place.importRates(`Kaniminike,Car,${fares},01/04/2027`);
   expect(warnings).toEqual([expect.stringMatching(warning)]);
   expect(place.road().rates).toHaveLength(19);
 });
 
-test('R6: a rise of exactly 25% passes in silence', () => {
-  expect(workspace().importRates('Kaniminike,Car,225,280,6200,01/04/2027')).toMatchObject({
+test('a rise of exactly 25% passes in silence', async () => {
+  expect(await workspace().importRates('Kaniminike,Car,225,280,6200,01/04/2027')).toMatchObject({
     warnings: [],
     version: 2,
   });
 });
 
-test('1 April saved month first is read day first, with a warning', () => {
-  const { warnings } = workspace().importRates('Kaniminike,Car,190,280,6200,4/1/2027');
-  expect(warnings).toEqual([expect.stringMatching(/row 2, column Effective from: .*4 January/)]);
+describe('a tariff with the classes as columns', () => {
+  const rows = (date) => [`Kaniminike,Car,190,280,6200,${date}`, `Kaniminike,LCV,300,450,9900,${date}`];
+
+  test.each([
+    [
+      'a row for each journey',
+      {
+        'r.csv': [
+          'Plaza,Journey,Car/Jeep/Van,LCV,Effective from',
+          'Kaniminike,Single journey,190,300,01/04/2027',
+          'Kaniminike,Return,280,450,01/04/2027',
+          'Kaniminike,Monthly pass,6200,9900,01/04/2027',
+        ],
+      },
+    ],
+    [
+      'class and journey in each heading',
+      {
+        'r.csv': [
+          'Notified on 25.03.2027, w.e.f. 01.04.2027',
+          'Plaza,car_single,Car return (Rs.),Car monthly pass,LCV single,LCV return,LCV monthly',
+          'Kaniminike,190,280,6200,300,450,9900',
+        ],
+      },
+    ],
+    [
+      'a header of two rows',
+      {
+        'r.csv': [
+          'Rates from 1st April 2027',
+          'Plaza,Car/Jeep/Van,,,LCV,,',
+          ',Single,Return,Monthly,Single,Return,Monthly',
+          'Kaniminike,190,280,6200,300,450,9900',
+        ],
+      },
+    ],
+    [
+      'a sheet for each journey',
+      Object.fromEntries(
+        [
+          ['Single', '190,300'],
+          ['Return', '280,450'],
+          ['Monthly', '6200,9900'],
+        ].map(([name, fares]) => [
+          `${name}.csv`,
+          [`${name} fares 2027-04-01`, 'Plaza,Car,LCV', `Kaniminike,${fares}`],
+        ]),
+      ),
+    ],
+  ])('and %s gives the same road as a list', async (_, sheets) => {
+    const [list, wide] = [workspace(), workspace()];
+    expect(await wide.importSheets(sheets)).toEqual(await list.importRates(...rows('01/04/2027')));
+    expect(wide.text()).toBe(list.text());
+  });
+});
+
+describe('plazas at every interchange, with fares that rise from one end', () => {
+  const road = { ...shippedRoad(), plazas: shippedRoad().interchanges.slice(1, 6), rates: [] };
+  const ratesOf = (singles) => ({
+    'r.csv': [
+      RATES_HEADER,
+      ...road.plazas.flatMap(({ id }, index) =>
+        VEHICLE_CLASSES.map((each) => `${id},${each},${singles[index]},900,9000,01/04/2026`),
+      ),
+    ],
+  });
+
+  test.each([[[50, 80, 120, 190, 260]], [[260, 190, 120, 80, 50]]])(
+    'are refused as an entry–exit tariff until the operator confirms them',
+    async (singles) => {
+      const place = workspace(road);
+      expect((await place.importSheets(ratesOf(singles))).errors).toEqual([
+        expect.stringMatching(/entry–exit tariff.*₹700 end to end, not ₹260.*--plaza-fares-add-up/),
+      ]);
+      await place.importSheets(ratesOf(singles), { plazaFaresAddUp: true });
+      const confirmed = readRoadFile(place.roadFile);
+      expect(checkRoad(confirmed, NOW).errors).toEqual([]);
+      expect(checkRoad({ ...confirmed, plazaFaresAddUp: undefined }, NOW).errors).toHaveLength(1);
+    },
+  );
+
+  test('are told from plazas whose fares go up and down', async () => {
+    expect((await workspace(road).importSheets(ratesOf([50, 120, 80, 190, 260]))).errors).toEqual([]);
+  });
 });
 
 test.each([
@@ -132,14 +216,16 @@ test.each([
     "NHAI's headings",
     ['Toll Plaza,Type of vehicle,Single Journey (Rs.),Return Journey (₹),Monthly Pass,w.e.f.', APRIL_CAR],
   ],
-])('R7: a sheet with %s gives the same result as a clean one', (_, sheet) => {
+])('a sheet with %s gives the same result as a clean one', async (_, sheet) => {
   const [clean, saved] = [workspace(), workspace()];
-  expect(saved.importSheets({ 'rates.csv': sheet })).toEqual(clean.importRates(APRIL_CAR));
+  expect(await saved.importSheets({ 'rates.csv': sheet })).toEqual(await clean.importRates(APRIL_CAR));
   expect(saved.text()).toBe(clean.text());
 });
 
-test('an unknown column is named in a warning, since it may be a misspelt one', () => {
-  const result = workspace().importSheets({ 'rates.csv': [`S. No.,${RATES_HEADER}`, `1,${APRIL_CAR}`] });
+test('an unknown column is named in a warning, since it may be a misspelt one', async () => {
+  const result = await workspace().importSheets({
+    'rates.csv': [`S. No.,${RATES_HEADER}`, `1,${APRIL_CAR}`],
+  });
   expect(result).toMatchObject({
     version: 2,
     warnings: [expect.stringMatching(/row 1: Not read.*"S. No."/)],
@@ -173,6 +259,22 @@ test.each([
     ['Plaza,Vehicle class,Single,Return,Effective from'],
     /row 1: This rates sheet has no Monthly column/,
   ],
+  [
+    'single fares only, by class',
+    ['Plaza,Car,LCV,w.e.f.', 'Kaniminike,190,300,01/04/2027'],
+    /row 2, column Car: This rate has no Return or Monthly fare/,
+  ],
+  [
+    'no plaza column',
+    ['Location,Car,LCV,Bus/Truck', 'Kaniminike,190,300,620'],
+    /This rates sheet has no Plaza column \("Location"/,
+  ],
+  [
+    'a date that may be American',
+    [RATES_HEADER, APRIL_CAR.replace('01/04', '4/1')],
+    /row 2, column Effective from: .*Write 01-Apr-2027 or 04-Jan-2027/,
+  ],
+  ['KML in it', '<?xml version="1.0"?><kml/>', /XML or JSON, not a sheet/],
   ['a doubled column', [`${RATES_HEADER},Single`], /more than one Single column/],
   ['no header', [APRIL_CAR], /No header row/],
   ['no rows', [RATES_HEADER], /a header but no rates/],
@@ -181,24 +283,24 @@ test.each([
   ['a runaway row', [RATES_HEADER, APRIL_CAR + ','.repeat(120_000)], /row 2: The row is over 1,00,000/],
   [
     'more rows than a road can hold',
-    `${RATES_HEADER}\n${'a,,,,,\n'.repeat(30_001)}`,
-    /row 30001: The sheet has over 30,000 rows/,
+    `${RATES_HEADER}\n${'a,,,,,\n'.repeat(50_001)}`,
+    /row 50001: The sheet has over 50,000 rows/,
   ],
   ['over 5 MB', Buffer.alloc(5_000_001, 'x'), /over the limit of 5 MB/],
-])('a sheet with %s is refused for that cause', (_, sheet, cause) => {
+])('a sheet with %s is refused for that cause', async (_, sheet, cause) => {
   const place = workspace();
   const before = place.text();
-  expect(place.importSheets({ 'rates.csv': sheet }).errors).toEqual([expect.stringMatching(cause)]);
+  expect((await place.importSheets({ 'rates.csv': sheet })).errors).toEqual([expect.stringMatching(cause)]);
   expect(place.text()).toBe(before);
 });
 
-test("rates that take the road past the app's limit are refused", () => {
+test("rates that take the road past the app's limit are refused", async () => {
   const place = workspace();
   const before = place.text();
   const days = Array.from({ length: 22_500 }, (_, day) =>
     new Date(Date.UTC(2030, 0, day + 1)).toJSON().slice(0, 10),
   );
-  const { errors } = place.importSheets({
+  const { errors } = await place.importSheets({
     'cars.csv': [RATES_HEADER, ...days.map((day) => `Kaniminike,Car,180,265,5920,${day}`)],
     'vans.csv': [RATES_HEADER, ...days.map((day) => `Kaniminike,LCV,290,430,9565,${day}`)],
   });

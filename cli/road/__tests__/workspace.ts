@@ -18,6 +18,13 @@ export const testOnRealRoad = (name, body) =>
 const root = fs.mkdtempSync(path.join(os.tmpdir(), 'road-'));
 afterAll(() => fs.rmSync(root, { recursive: true }));
 
+/** A test that is given a folder of third-party samples, and says so when it is absent. */
+export function testOnSamples(name, folder, body) {
+  const found = sampleData(folder);
+  if (found) test(name, () => body((...files) => files.map((file) => path.join(found, file))));
+  else test.skip(`${name} (skipped: its data is absent)`, () => body());
+}
+
 /** A scratch folder with a road file in it, or with none for `null`. */
 export function workspace(road = shippedRoad()) {
   const folder = fs.mkdtempSync(path.join(root, 'case-'));
@@ -27,8 +34,8 @@ export function workspace(road = shippedRoad()) {
     fs.writeFileSync(path.join(folder, name), Array.isArray(content) ? content.join('\n') : content);
     return path.join(folder, name);
   };
-  const importFiles = (files, options = {}) => {
-    const result = importRoad(roadFile, files, { now: NOW, ...options });
+  const importFiles = async (files, options = {}) => {
+    const result = await importRoad(roadFile, files, { now: NOW, ...options });
     const shorten = (lines) => lines.map((line) => line.replaceAll(folder + path.sep, ''));
     return { ...result, errors: shorten(result.errors), warnings: shorten(result.warnings) };
   };
@@ -48,4 +55,11 @@ export function workspace(road = shippedRoad()) {
     text,
     road: () => JSON.parse(text()),
   };
+}
+
+/** A scratch folder with the small invented road in it, built from all its sheets or from some. */
+export async function sampleRoad(...sheets) {
+  const place = workspace(null);
+  expect((await place.importFiles(sampleSheets(...sheets))).errors).toEqual([]);
+  return place;
 }

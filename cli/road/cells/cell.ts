@@ -3,6 +3,9 @@ export type CellValue = string | number | boolean;
 /** What is wrong with one cell. Whoever reads the sheet adds the file, row and column. */
 export class CellError extends Error {}
 
+/** The cell names a real kind of thing that the app does not show. Its row is left out. */
+export class NoPlaceError extends Error {}
+
 /** Every value is one line of text, so line breaks, odd spaces and control characters count as one space. */
 export const oneLine = (text: string): string => text.replace(/[\s\p{Cc}\u200B]+/gu, ' ').trim();
 

@@ -45,12 +45,33 @@ function dayOfInstant([, day, time, zone]: RegExpExecArray): string | undefined 
   return parseDay(day!) && !Number.isNaN(instant) ? dateInIndia(instant) : undefined;
 }
 
+const NUMERIC = /\b(\d\d?)([/-])(\d\d?)\2(\d{4}|\d\d)\b/;
+
+/**
+ * A US spreadsheet saves 1 April as 4/1/2026. A date may be one of those if it has just that shape, or if it would
+ * then be the first of a month, when tariffs start. One that is the first of a month day first is taken so.
+ */
+function refuseIfAmerican(text: string, figures: string, day: string): void {
+  const [found, first, separator, second, year] = NUMERIC.exec(figures) ?? [];
+  const monthFirst = found && parseDay(`${second}/${first}/${year}`);
+  if (!monthFirst || monthFirst === day || Number(first) === 1) return;
+  const isUsShape = separator === '/' && year!.length === 4 && !/\b0/.test(found) && found.length < 10;
+  if (!isUsShape && Number(second) !== 1) return;
+  const [indian, american] = [day, monthFirst].map((each) => dayjs(each).format('DD-MMM-YYYY'));
+  throw new CellError(
+    `${quoted(text)} may have the month first, as a US spreadsheet saves it. Write ${american} or ${indian}, whichever you mean.`,
+  );
+}
+
 /** Day first. A time with a zone gives its date in India. */
 export function readDate(text: string): string {
   const figures = plainFigures(text);
   const instant = INSTANT.exec(figures);
   const day = instant ? dayOfInstant(instant) : parseDay(figures);
-  if (day) return day;
+  if (day) {
+    refuseIfAmerican(text, figures, day);
+    return day;
+  }
   if (parseDay(figures.replace(/^(\d\d?)\D(\d\d?)\b/, '$2/$1'))) {
     throw new CellError(
       `${quoted(text)} has the month first. Write every date day first, or as 01-Apr-2026.`,

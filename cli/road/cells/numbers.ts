@@ -1,7 +1,7 @@
 import { CellError, plainFigures, quoted } from './cell';
 
 /** India's longest highway ends short of this, so a larger figure is in metres. */
-const MAX_KM = 4_200;
+export const MAX_KM = 4_200;
 const MAX_SPEED_KMH = 200;
 const MAX_RUPEES = 10_000_000;
 

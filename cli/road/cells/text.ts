@@ -1,4 +1,4 @@
-import { CellError, plainFigures, quoted } from './cell';
+import { CellError, quoted } from './cell';
 
 const SPREADSHEET_ERROR = /^#(n\/a|name\?|ref!|value!|div\/0!|num!|null!|error!)$/i;
 
@@ -15,9 +15,8 @@ export function readHindi(text: string): string {
   return readText(text);
 }
 
+/** A listing is kept as it is written. The road check says what the app would dial. */
 export function readPhone(text: string): string {
-  const phone = plainFigures(text).replace(/^(\d+)\.0+$/, '$1');
-  const digits = phone.replace(/\D/g, '').length;
-  if (/^\(?\+?[\d ()-]+$/.test(phone) && digits >= 3 && digits <= 15) return phone;
-  throw new CellError(`${quoted(text)} is not one phone number.`);
+  if (/\p{Nd}/u.test(readText(text))) return text.replace(/^(\d+)\.0+$/, '$1');
+  throw new CellError(`${quoted(text)} is not a phone number.`);
 }

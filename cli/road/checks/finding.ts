@@ -1,6 +1,9 @@
 export interface Finding {
-  /** An unfinished road lacks a whole sheet. It cannot be served, but an import may leave it so for the next one. */
-  level: 'error' | 'unfinished' | 'warning';
+  /**
+   * An unfinished road lacks a whole sheet. It cannot be served, but an import may leave it so for the next one.
+   * An unconfirmed road is probably wrong, and is refused until the operator says that it is right.
+   */
+  level: 'error' | 'unfinished' | 'unconfirmed' | 'warning';
   message: string;
   /** The row of the road and its field at fault, so that an import can point at the sheet's cell. */
   about?: { row: object; field: string };
@@ -12,6 +15,7 @@ const finding =
 
 export const error = finding('error');
 export const unfinished = finding('unfinished');
+export const unconfirmed = finding('unconfirmed');
 export const warning = finding('warning');
 
 /** Each item with the one before it. */

@@ -1,29 +1,25 @@
 import {
   VEHICLE_CLASSES,
+  type PairRate,
   type Plaza,
   type Rate,
   type Reference,
-  type VehicleClass,
 } from '../../../contract/reference';
 import { inRoadOrder, toMetres } from '../../../src/domain/road/chainage';
-import { indexRates, inForceOn, rateKey, type RateHistory } from '../rateHistory';
-import { CLASS_NAMES, describeRate, FARE_NAMES, FARES, rupees } from '../words';
+import { chargingPlazas, rateInForce } from '../../../src/domain/tolls/tariff';
+import { indexRates, rateKey, type RateHistory } from '../rateHistory';
+import { CLASS_NAMES, describeRate, FARE_NAMES, FARES, listClasses, rupees } from '../words';
 import { error, neighbours, repeats, unfinished, warning, type Finding } from './finding';
 
 const ONE_WAY_PAIR_M = 5_000;
 
-const listClasses = (classes: VehicleClass[]): string =>
-  classes.length === VEHICLE_CLASSES.length
-    ? 'any class'
-    : classes.map((each) => CLASS_NAMES[each]).join(', ');
-
-function checkFares(row: Rate, plazaName: string): Finding[] {
-  const subject = describeRate(row, plazaName);
+export function checkFares(row: Rate | PairRate, subject: () => string): Finding[] {
   return FARES.flatMap((field) => {
-    if (row[field] === 0) return warning(`${subject}: the ${FARE_NAMES[field]} fare is ₹0.`, { row, field });
-    if (row[field] >= row.single) return [];
+    const fare = row[field];
+    if (fare === 0) return warning(`${subject()}: the ${FARE_NAMES[field]} fare is ₹0.`, { row, field });
+    if (fare === undefined || fare >= row.single) return [];
     return warning(
-      `${subject}: the ${FARE_NAMES[field]} fare, ${rupees(row[field])}, is below the Single, ${rupees(row.single)}.`,
+      `${subject()}: the ${FARE_NAMES[field]} fare, ${rupees(fare)}, is below the Single, ${rupees(row.single)}.`,
       { row, field },
     );
   });
@@ -54,7 +50,7 @@ function checkOneWayPairs(plazas: Plaza[], historyOf: RateHistory, today: string
   const faresAt = ({ id }: Plaza): string =>
     VEHICLE_CLASSES.flatMap((each) => {
       const history = historyOf(id, each);
-      const rate = inForceOn(history, today) ?? history[0];
+      const rate = rateInForce(history, today) ?? history[0];
       return rate ? [each, ...FARES.map((fare) => rate[fare])] : [];
     }).join();
   // Neighbours among the plazas of equal fares, so that a ramp plaza between the two does not hide them.
@@ -75,7 +71,9 @@ function checkOneWayPairs(plazas: Plaza[], historyOf: RateHistory, today: string
     );
 }
 
-export function checkRates({ plazas, rates }: Reference, today: string): Finding[] {
+export function checkRates(road: Reference, today: string): Finding[] {
+  const { rates } = road;
+  const plazas = chargingPlazas(road);
   if (plazas.length > 0 && rates.length === 0) return [unfinished('The road has plazas but no rates yet.')];
   const names = new Map(plazas.map(({ id, name }) => [id, name]));
   const nameOf = ({ plazaId }: Rate): string => names.get(plazaId) ?? plazaId;
@@ -90,6 +88,6 @@ export function checkRates({ plazas, rates }: Reference, today: string): Finding
     ),
     ...plazas.flatMap((plaza) => checkEveryClass(plaza, historyOf, today)),
     ...checkOneWayPairs(plazas, historyOf, today),
-    ...rates.flatMap((rate) => checkFares(rate, nameOf(rate))),
+    ...rates.flatMap((rate) => checkFares(rate, () => describeRate(rate, nameOf(rate)))),
   ];
 }

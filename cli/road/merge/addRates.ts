@@ -1,99 +1,52 @@
-import type { Plaza, Rate, Reference } from '../../../contract/reference';
-import { quoted } from '../cells/cell';
+import type { Rate, Reference } from '../../../contract/reference';
 import type { ImportLog } from '../importLog';
-import { createPlazaLookup } from '../plazaLookup';
+import { namesOf } from '../placeLookup';
 import { indexRates, rateKey } from '../rateHistory';
-import type { SheetRow } from '../sheets/readSheet';
-import { describeRate, FARE_NAMES, fareChange, FARES, rupees } from '../words';
-import { firstOfEach } from './firstOfEach';
+import type { SheetRow } from '../sheets/readRow';
+import { describeRate, FARE_NAMES, FARES } from '../words';
+import { describeFares, gatherFares, isSameFare, updatedFares, warnOfLeaps, withPlaceIds } from './fareRows';
 
-/** Yearly revisions are a few per cent, so more than this is usually a slip of the keyboard. */
-const SURPRISING_CHANGE = 0.25;
-const PLAZAS_SUGGESTED = 8;
-
-function whyNotOnePlaza(text: string, matches: Plaza[], plazas: Plaza[]): string {
-  if (matches.length > 1) {
-    return `${quoted(text)} names more than one plaza. Use an id: ${matches.map(({ id }) => id).join(', ')}.`;
-  }
-  if (plazas.length === 0)
-    return `${quoted(text)} is an unknown plaza: the road has none. Import the plazas sheet too.`;
-  const names = plazas.slice(0, PLAZAS_SUGGESTED).map(({ name }) => name);
-  return `${quoted(text)} is an unknown plaza. The road has ${names.join(', ')}${plazas.length > names.length ? ' and more' : ''}.`;
+interface Change {
+  rate: Rate;
+  stored?: Rate;
+  row: SheetRow;
 }
 
-function withPlazaIds(rows: SheetRow[], plazas: Plaza[], log: ImportLog): SheetRow[] {
-  const plazasCalled = createPlazaLookup(plazas);
-  return rows.flatMap(({ values, sourceOf }) => {
-    if (typeof values.plazaId !== 'string') return [];
-    const matches = plazasCalled(values.plazaId);
-    if (matches.length === 1) return { values: { ...values, plazaId: matches[0]!.id }, sourceOf };
-    log.errors.push({
-      source: sourceOf('plazaId'),
-      message: whyNotOnePlaza(values.plazaId, matches, plazas),
-    });
-    return [];
-  });
-}
-
-function logChange(
-  rate: Rate,
-  old: Rate | undefined,
-  plazaName: string,
-  { sourceOf }: SheetRow,
-  log: ImportLog,
-): void {
-  const subject = describeRate(rate, plazaName);
-  const fares = FARES.map(
-    (fare) => `${FARE_NAMES[fare]} ${old ? fareChange(old[fare], rate[fare]) : rupees(rate[fare])}`,
-  );
-  const isCorrection = old?.effectiveFrom === rate.effectiveFrom;
-  log.changes.push(`${isCorrection ? 'Changed' : 'Added'} rate ${subject}: ${fares.join(', ')}`);
-
-  for (const fare of FARES) {
-    if (!old?.[fare] || !rate[fare] || Math.abs(rate[fare] - old[fare]) <= old[fare] * SURPRISING_CHANGE)
-      continue;
-    const movement = rate[fare] > old[fare] ? 'rises' : 'falls';
-    log.warnings.push({
-      source: sourceOf(fare),
-      message: `${subject}: the fare ${movement} by over ${SURPRISING_CHANGE * 100}%, ${fareChange(old[fare], rate[fare])}.`,
-    });
-  }
-}
-
-/** A spreadsheet set to US dates saves NHAI's usual 1 April as 4/1, which reads day first as 4 January. */
-function warnOfMonthFirst(rows: SheetRow[], log: ImportLog): void {
-  const suspect = rows.find(({ values }) => String(values.effectiveFrom).endsWith('-01-04'));
-  if (!suspect) return;
-  log.warnings.push({
-    source: suspect.sourceOf('effectiveFrom'),
+/** Said once, since a tariff that lacks a kind of fare usually lacks it in every row. */
+function refusePartRates(changes: Change[], log: ImportLog): void {
+  const lacking = ({ rate }: Change): string[] =>
+    FARES.filter((fare) => rate[fare] === undefined).map((fare) => FARE_NAMES[fare]);
+  const [first, ...others] = changes.filter((change) => lacking(change).length > 0);
+  if (!first) return;
+  log.errors.push({
+    source: first.row.sourceOf(FARES.find((fare) => fare in first.row.values)!),
     message:
-      'Dates are read day first, so this is 4 January. If you meant 1 April, write 01-Apr and the year.',
+      `This rate has no ${lacking(first).join(' or ')} fare${others.length > 0 ? `, and ${others.length} more lack a fare` : ''}. ` +
+      'A plaza has all three: add a row for each with a Journey column, or headings such as "Car return". ' +
+      'Fares by Entry and Exit need only the Single.',
   });
 }
 
 /** Adds to the earlier rates. A row for a plaza, class and date that is already stored corrects it. */
 export function addRates(road: Reference, rows: SheetRow[], log: ImportLog): Reference {
-  const sheetRows = firstOfEach(
-    withPlazaIds(rows, road.plazas, log),
-    {
-      field: 'effectiveFrom',
-      name: 'plaza, class and date',
-      of: ({ values }) => (values.vehicleClass && values.effectiveFrom ? rateKey(values as Rate) : undefined),
-    },
+  const sheetRows = gatherFares(
+    withPlaceIds(rows, ['plazaId'], 'plaza', road.plazas, log),
+    { name: 'plaza, class and date', of: ({ values }) => rateKey(values as Rate) },
     log,
   );
   if (log.errors.length > 0) return road;
 
   const byKey = new Map(road.rates.map((rate) => [rateKey(rate), rate]));
-  const changed: { rate: Rate; stored?: Rate; row: SheetRow }[] = [];
+  const changes: Change[] = [];
   for (const [key, row] of sheetRows) {
     const stored = byKey.get(key);
-    const { plazaId, vehicleClass, single, returnTrip, monthly, effectiveFrom } = row.values as Rate;
-    const rate = { ...stored, plazaId, vehicleClass, single, returnTrip, monthly, effectiveFrom };
-    if (FARES.some((fare) => rate[fare] !== stored?.[fare])) changed.push({ rate, stored, row });
+    const { plazaId, vehicleClass, effectiveFrom } = row.values;
+    const rate = { ...stored, plazaId, vehicleClass, ...updatedFares(stored, row), effectiveFrom } as Rate;
+    if (!isSameFare(rate, stored)) changes.push({ rate, stored, row });
     byKey.set(key, rate);
     log.origins.set(rate, row.sourceOf);
   }
+  refusePartRates(changes, log);
   // A stored duplicate that the sheet does not settle stays, for the road check to report.
   const unsettled = road.rates.filter(
     (rate) => !sheetRows.has(rateKey(rate)) && byKey.get(rateKey(rate)) !== rate,
@@ -101,14 +54,13 @@ export function addRates(road: Reference, rows: SheetRow[], log: ImportLog): Ref
   const rates = [...byKey.values(), ...unsettled];
 
   const historyOf = indexRates(rates);
-  const names = new Map(road.plazas.map(({ id, name }) => [id, name]));
-  for (const { rate, stored, row } of changed) {
+  const nameOf = namesOf(road.plazas);
+  for (const { rate, stored, row } of changes) {
     const history = historyOf(rate.plazaId, rate.vehicleClass);
-    logChange(rate, stored ?? history[history.indexOf(rate) - 1], names.get(rate.plazaId)!, row, log);
+    const old = stored ?? history[history.indexOf(rate) - 1];
+    const subject = describeRate(rate, nameOf(rate.plazaId));
+    log.changes.push(`${stored ? 'Changed' : 'Added'} rate ${subject}: ${describeFares(rate, old)}`);
+    warnOfLeaps(() => subject, rate, old, row, log);
   }
-  warnOfMonthFirst(
-    changed.map(({ row }) => row),
-    log,
-  );
   return { ...road, rates };
 }

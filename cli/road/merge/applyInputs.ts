@@ -1,84 +1,73 @@
+import type { LatLng } from '../../../contract/fields';
 import type { Reference } from '../../../contract/reference';
+import type { Inputs } from '../files/readInputs';
 import type { ImportLog } from '../importLog';
-import type { Inputs } from '../readInputs';
-import { SHEET_KINDS } from '../sheets/kinds';
-import type { Sheet } from '../sheets/readSheet';
-import { counted } from '../words';
+import { kindCalled, SHEET_KINDS, type SheetName } from '../sheets/kinds';
+import type { SheetRow } from '../sheets/readRow';
+import { addPairRates } from './addPairRates';
 import { addRates } from './addRates';
+import { completePlaces, type PlaceList, type PlaceRows } from './completePlaces';
+import { dropFaresOfRemoved } from './dropFares';
+import { withIds, withOrder } from './fillGaps';
+import { buildLine, replaceLine } from './replaceLine';
 import { replaceList } from './replaceList';
 import { updateDetails } from './updateDetails';
 
-function dropRatesOfRemovedPlazas(
-  before: Reference,
-  after: Reference,
-  file: string,
-  log: ImportLog,
-): Reference {
-  const kept = new Set(after.plazas.map(({ id }) => id));
-  const removed = before.plazas.filter(({ id }) => !kept.has(id));
-  const removedIds = new Set(removed.map(({ id }) => id));
-  const rates = after.rates.filter(({ plazaId }) => !removedIds.has(plazaId));
-  if (rates.length < after.rates.length) {
-    const lost = counted(after.rates.length - rates.length, 'rate');
-    const message = `The sheet leaves out ${removed.map(({ name }) => name).join(', ')}, which removes ${lost} too.`;
-    log.warnings.push({ source: { file }, message });
-  }
-  return { ...after, rates };
-}
+const sheetsOf = ({ sheets }: Inputs, name: SheetName): Inputs['sheets'] =>
+  sheets.filter(({ kind }) => kind.name === name);
 
 /** Several sheets of one kind count as one long sheet. */
-function applySheets(road: Reference, [first, ...others]: Sheet[], log: ImportLog): Reference {
-  if (!first) return road;
-  const { kind, file } = first;
-  const rows = [first, ...others].flatMap((sheet) => sheet.rows);
-  if (kind.name === 'road') return updateDetails(road, kind, rows, log);
-  if (rows.length === 0) {
-    // More likely the wrong file than a wish to empty the list.
-    if (road[kind.name].length > 0)
-      log.errors.push({ source: { file }, message: `The sheet has a header but no ${kind.name}.` });
-    return road;
-  }
-  if (kind.name === 'rates') return addRates(road, rows, log);
-  const replaced = replaceList(road, kind, rows, log);
-  return kind.name === 'plazas' ? dropRatesOfRemovedPlazas(road, replaced, file, log) : replaced;
+const rowsOf = (inputs: Inputs, name: SheetName): SheetRow[] =>
+  sheetsOf(inputs, name).flatMap(({ rows }) => rows);
+
+/** Fares name places, so a fault that hides a place would be blamed on each of its fares too. */
+function areAllKnown(inputs: Inputs, list: PlaceList): boolean {
+  const rows = rowsOf(inputs, list);
+  return rows.length > 0 ? rows.every(({ values }) => values.name !== undefined) : !inputs.hasUnreadSheet;
 }
 
-function replaceLine(
+function placeRows(road: Reference, inputs: Inputs, line: LatLng[] | undefined, log: ImportLog): PlaceRows {
+  const identified = (list: PlaceList): SheetRow[] => withIds(rowsOf(inputs, list), road[list]);
+  const rows = {
+    interchanges: identified('interchanges'),
+    plazas: identified('plazas'),
+    amenities: identified('amenities'),
+  };
+  // A cell or a line that could not be read would be blamed again, as a gap that cannot be filled.
+  const whole = log.errors.length > 0 ? rows : completePlaces(rows, road, line, log);
+  return { ...whole, interchanges: withOrder(whole.interchanges) };
+}
+
+function applySheets(
   road: Reference,
-  { file, points }: NonNullable<Inputs['line']>,
+  name: SheetName,
+  inputs: Inputs,
+  places: PlaceRows,
   log: ImportLog,
 ): Reference {
-  const stored = road.line ?? [];
-  const isSame =
-    stored.length === points.length &&
-    stored.every(({ lat, lng }, index) => lat === points[index]!.lat && lng === points[index]!.lng);
-  const line = isSame ? stored : points;
-  if (!isSame)
-    log.changes.push(
-      `${stored.length > 0 ? 'Replaced' : 'Added'} the line: ${counted(line.length, 'point')}`,
-    );
-  log.origins.set(line, () => ({ file }));
-  return { ...road, line };
-}
-
-function arePlazasKnown({ sheets, hasUnreadSheet }: Inputs): boolean {
-  const rows = sheets.filter(({ kind }) => kind.name === 'plazas').flatMap((sheet) => sheet.rows);
-  return rows.length > 0 ? rows.every(({ values }) => values.name !== undefined) : !hasUnreadSheet;
+  const [first] = sheetsOf(inputs, name);
+  if (!first) return road;
+  const kind = kindCalled(name);
+  const rows = rowsOf(inputs, name);
+  if (name === 'road') return updateDetails(road, kind, rows, log);
+  if (rows.length === 0) {
+    // More likely the wrong file than a wish to empty the list.
+    const message = `The sheet has a header but no ${kind.noun}.`;
+    if (road[name]?.length && !first.hasLeftOut) log.errors.push({ source: first.source, message });
+    return road;
+  }
+  if (name === 'rates') return areAllKnown(inputs, 'plazas') ? addRates(road, rows, log) : road;
+  if (name === 'pairRates') return areAllKnown(inputs, 'interchanges') ? addPairRates(road, rows, log) : road;
+  if (name === 'segments' || name === 'contacts') return replaceList(road, kind, rows, log);
+  const after = replaceList(road, kind, places[name], log);
+  if (name === 'amenities' || !areAllKnown(inputs, name)) return after;
+  return dropFaresOfRemoved(name, { before: road, after }, { source: first.source, rows }, log);
 }
 
 /** The road with everything laid over it. If the log holds errors afterwards, the result is partial and useless. */
 export function applyInputs(stored: Reference, inputs: Inputs, log: ImportLog): Reference {
-  const { sheets, line } = inputs;
-  // Rates name plazas, so a fault that hides a plaza would be blamed on each of its rates too.
-  const kinds = SHEET_KINDS.filter(({ name }) => name !== 'rates' || arePlazasKnown(inputs));
-  const road = kinds.reduce(
-    (soFar, kind) =>
-      applySheets(
-        soFar,
-        sheets.filter((sheet) => sheet.kind === kind),
-        log,
-      ),
-    stored,
-  );
-  return line ? replaceLine(road, line, log) : road;
+  const line = inputs.line && buildLine(stored, inputs.line, log);
+  const places = placeRows(stored, inputs, line?.points ?? stored.line, log);
+  const road = SHEET_KINDS.reduce((soFar, { name }) => applySheets(soFar, name, inputs, places, log), stored);
+  return line && log.errors.length === 0 ? replaceLine(road, line, log) : road;
 }

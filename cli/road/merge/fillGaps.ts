@@ -1,16 +1,19 @@
 import { spelling } from '../cells/cell';
-import type { SheetRow } from '../sheets/readSheet';
+import type { SheetRow } from '../sheets/readRow';
 
 const withValue = (row: SheetRow, field: string, value: string | number): SheetRow => ({
   ...row,
   values: { ...row.values, [field]: value },
 });
 
-const slug = (name: string): string =>
-  name
-    .toLowerCase()
-    .match(/[\p{L}\p{M}\p{N}]+/gu)
-    ?.join('-') ?? 'place';
+/** Every pair fare holds two ids, so long ones would crowd fares out of the road's size. */
+const LONGEST_ID_BYTES = 32;
+
+function slug(name: string): string {
+  const words = name.toLowerCase().match(/[\p{L}\p{M}\p{N}]+/gu) ?? ['place'];
+  while (words.length > 1 && Buffer.byteLength(words.join('-')) > LONGEST_ID_BYTES) words.pop();
+  return words.join('-');
+}
 
 /** A place without an id keeps the one stored under its name, since phones' saved trips hold it, or gets a new one. */
 export function withIds(rows: SheetRow[], stored: readonly { id: string; name: string }[]): SheetRow[] {

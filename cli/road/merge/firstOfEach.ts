@@ -1,5 +1,18 @@
 import { describeSource, type ImportLog } from '../importLog';
-import type { SheetRow } from '../sheets/readSheet';
+import type { SheetRow } from '../sheets/readRow';
+
+export function logRepeat(
+  row: SheetRow,
+  first: SheetRow,
+  key: { field: string; name: string },
+  log: ImportLog,
+): void {
+  const earlier = describeSource({ ...first.sourceOf(key.field), column: undefined });
+  log.errors.push({
+    source: row.sourceOf(key.field),
+    message: `This repeats the ${key.name} of ${earlier}. Keep one of them.`,
+  });
+}
 
 /** The rows by key. A repeat is logged as an error; a row whose key was unreadable has been logged already. */
 export function firstOfEach(
@@ -12,15 +25,8 @@ export function firstOfEach(
     const value = key.of(row);
     if (value === undefined) continue;
     const first = byKey.get(value);
-    if (!first) {
-      byKey.set(value, row);
-      continue;
-    }
-    const earlier = describeSource({ ...first.sourceOf(key.field), column: undefined });
-    log.errors.push({
-      source: row.sourceOf(key.field),
-      message: `This repeats the ${key.name} of ${earlier}. Keep one of them.`,
-    });
+    if (first) logRepeat(row, first, key, log);
+    else byKey.set(value, row);
   }
   return byKey;
 }

@@ -1,12 +1,11 @@
 import type { Reference } from '../../../contract/reference';
 import type { ImportLog } from '../importLog';
 import type { SheetKind, SheetName } from '../sheets/kinds';
-import type { SheetRow } from '../sheets/readSheet';
-import { withIds, withOrder } from './fillGaps';
+import type { SheetRow } from '../sheets/readRow';
 import { firstOfEach } from './firstOfEach';
 import { updateRow } from './updateRow';
 
-export type ListName = Exclude<SheetName, 'road' | 'rates'>;
+type ListName = Exclude<SheetName, 'road' | 'rates' | 'pairRates'>;
 type Row = Record<string, unknown>;
 
 interface ListRules {
@@ -41,11 +40,6 @@ const RULES: Record<ListName, ListRules> = {
   },
 };
 
-function completed(road: Reference, name: ListName, rows: SheetRow[]): SheetRow[] {
-  if (name === 'segments' || name === 'contacts') return rows;
-  return withIds(name === 'interchanges' ? withOrder(rows) : rows, road[name]);
-}
-
 /** The sheet becomes the whole list: its rows are updated or added, and the others removed. */
 export function replaceList(road: Reference, kind: SheetKind, rows: SheetRow[], log: ImportLog): Reference {
   const name = kind.name as ListName;
@@ -53,7 +47,7 @@ export function replaceList(road: Reference, kind: SheetKind, rows: SheetRow[], 
   const storedRows: Row[] = road[name];
   const storedByKey = new Map(storedRows.map((row) => [String(row[keyField]), row]));
   const sheetRows = firstOfEach(
-    completed(road, name, rows),
+    rows,
     { field: keyField, name: keyName, of: ({ values }) => values[keyField]?.toString() },
     log,
   );

@@ -1,8 +1,8 @@
 import type { Reference } from '../../../contract/reference';
-import type { ImportLog } from '../importLog';
+import { ROAD_DETAILS, type ImportLog } from '../importLog';
 import { fieldOf, withField } from '../sheets/fields';
 import type { SheetKind } from '../sheets/kinds';
-import type { SheetRow } from '../sheets/readSheet';
+import type { SheetRow } from '../sheets/readRow';
 import { updateRow } from './updateRow';
 
 /** Fields of two columns each, which mean nothing with only one. */
@@ -33,5 +33,6 @@ export function updateDetails(road: Reference, kind: SheetKind, rows: SheetRow[]
       log.errors.push({ source: first.sourceOf(blank.field), message });
     }
   }
+  log.origins.set(ROAD_DETAILS, first.sourceOf);
   return updated;
 }

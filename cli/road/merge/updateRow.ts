@@ -1,7 +1,7 @@
 import { oneLine, quoted, type CellValue } from '../cells/cell';
 import { fieldOf, withField } from '../sheets/fields';
 import type { SheetKind } from '../sheets/kinds';
-import type { SheetRow } from '../sheets/readSheet';
+import type { SheetRow } from '../sheets/readRow';
 
 const shown = (value: CellValue | undefined): string =>
   value === undefined ? 'blank' : typeof value === 'string' ? quoted(value) : String(value);

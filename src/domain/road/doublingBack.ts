@@ -1,7 +1,14 @@
-import { metresBetween, type Polyline } from './polyline';
+import { createPolyline, lastBelow, metresBetween, type Polyline } from './polyline';
+
+/** Where a line is first seen running beside an earlier part of itself, in metres along it. */
+export interface DoublingBack {
+  alongM: number;
+  earlierM: number;
+  isSameWay: boolean;
+}
 
 /** Two lines this close, side by side, are one road: its carriageways, or the same one twice. */
-export const SAME_ROAD_M = 150;
+const SAME_ROAD_M = 150;
 /** A stretch that is less than this longer than its chord holds no turn back that matters. */
 const STRAIGHT_SLACK_M = 400;
 /** Far enough past a bend to be clear of the turn itself. */
@@ -24,19 +31,19 @@ function bendsOf({ points, alongM }: Polyline): number[] {
   return bends;
 }
 
-/**
- * Metres along the line to where it is first seen running beside an earlier part of itself, either way.
- * A line that only crosses itself, or closes as a ring road does, has no such place.
- */
-export function findDoublingBack(line: Polyline): number | undefined {
-  return bendsOf(line)
-    .map((bendM) => bendM + PAST_BEND_M)
-    .find((alongM) => {
-      if (alongM > line.lengthM) return false;
-      const point = line.pointAt(alongM);
-      const earlier = line.project(point, SAME_ROAD_M, alongM - PAST_BEND_M);
-      if (!earlier || earlier.alongM === 0 || earlier.alongM > alongM - PAST_BEND_M) return false;
-      const angle = ((line.project(point, SAME_ROAD_M)!.bearing - earlier.bearing) * Math.PI) / 180;
-      return Math.abs(Math.cos(angle)) > SIDE_BY_SIDE_COSINE;
-    });
+/** Undefined for a line that only crosses itself, or closes as a ring road does. */
+export function findDoublingBack(line: Polyline): DoublingBack | undefined {
+  for (const bendM of bendsOf(line)) {
+    const alongM = bendM + PAST_BEND_M;
+    if (alongM > line.lengthM) break;
+    const point = line.pointAt(alongM);
+    const earlier = line.project(point, SAME_ROAD_M, bendM);
+    if (!earlier || earlier.alongM === 0 || earlier.alongM > bendM) continue;
+    const edge = lastBelow(line.alongM, alongM);
+    const { bearing } = createPolyline(line.points.slice(edge, edge + 2)).project(point, Infinity)!;
+    const cosine = Math.cos(((bearing - earlier.bearing) * Math.PI) / 180);
+    if (Math.abs(cosine) > SIDE_BY_SIDE_COSINE)
+      return { alongM, earlierM: earlier.alongM, isSameWay: cosine > 0 };
+  }
+  return undefined;
 }

@@ -85,9 +85,9 @@ const placesOf = ({ interchanges, plazas }: Geometry): Place[] =>
     chainageM: toMetres(chainageKm),
   }));
 
-/** Undefined when the line doubles back, or does not pass the road's places in their order. */
+/** Undefined when the line has no length, doubles back, or does not pass the road's places in their order. */
 export function fitToPlaces(polyline: Polyline, road: Geometry): DrawableLine | undefined {
-  if (findDoublingBack(polyline) !== undefined) return undefined;
+  if (polyline.lengthM === 0 || findDoublingBack(polyline)) return undefined;
   const found: Stone[] = [];
   let rises = 0;
   for (const place of placesOf(road)) {

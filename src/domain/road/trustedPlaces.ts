@@ -20,7 +20,10 @@ const DRIFT_SHARE = 0.05;
 const APART_M = 500;
 const TURN_BACK_COSINE = Math.cos(Math.PI / 4);
 
-export const isInIndia = ({ lat, lng }: LatLng): boolean => lat >= 6 && lat <= 38 && lng >= 68 && lng <= 98;
+const isInIndia = ({ lat, lng }: LatLng): boolean => lat >= 6 && lat <= 38 && lng >= 68 && lng <= 98;
+
+/** India's latitudes and longitudes do not overlap, which is what makes a swap certain. */
+export const isSwapped = ({ lat, lng }: LatLng): boolean => isInIndia({ lat: lng, lng: lat });
 
 /** No road between two places is shorter than the straight line. */
 export const canReach = (from: Place, to: Place): boolean =>

@@ -176,7 +176,7 @@ describe('a road whose data is at fault', () => {
     holds(
       fc.property(fc.integer({ min: 200, max: 1_099 }), fc.integer({ min: 11, max: 200 }), (turn, edges) => {
         const line = [...dense.slice(0, turn), ...backwards(beside(dense.slice(turn - edges, turn)))];
-        expect(findDoublingBack(createPolyline(line))).toBeGreaterThan((turn - 1) * 99);
+        expect(findDoublingBack(createPolyline(line)).alongM).toBeGreaterThan((turn - 1) * 99);
       }),
     );
   });
@@ -226,7 +226,7 @@ describe('a straight road from km 0', () => {
     expect(createRoadLine(road, beside(505)).points).toEqual([START, end]);
   });
 
-  test.each([[[]], [[START]], [beside(50_000)]])(
+  test.each([[[]], [[START]], [[START, START]], [beside(50_000)]])(
     'a served line that is of no use gives way to the places',
     (line) => {
       expect(createRoadLine({ ...road, line }).points).toEqual([START, end]);

@@ -1,17 +1,11 @@
 import { CsvError, parse, type Options } from 'csv-parse/sync';
 import { stringify } from 'csv-stringify/sync';
-import { oneLine, type CellValue } from '../cells/cell';
+import type { CellValue } from '../cells/cell';
 import { InputError } from '../importLog';
+import { HEADER_WITHIN_ROWS, MAX_ROWS, tidy, tooManyRows, type GridRow, type Table } from '../sheets/table';
 import { grouped } from '../words';
 
-export interface GridRow {
-  /** As the spreadsheet numbers it: blank rows count, and a cell of several lines counts once. */
-  number: number;
-  cells: string[];
-}
-
-/** More than fit in a road of the app's largest size. */
-const MAX_ROWS = 30_000;
+const DELIMITERS = [',', ';', '\t'];
 const MAX_ROW_LENGTH = 100_000;
 /** A spreadsheet's widest row. Separators past it count as text, and so towards the row's length. */
 const MAX_COLUMNS = 16_384;
@@ -30,8 +24,6 @@ const wouldBeAltered = (text: string): boolean =>
   (/\p{Nd}/u.test(text) && !/\p{L}/u.test(text.replace(FIGURE_WORDS, '')) && !STABLE_FIGURE.test(text));
 
 const keepAsText = (text: string): string => (FORMULA.test(text) || wouldBeAltered(text) ? `'${text}` : text);
-
-const tidy = (cell: string): string => cell && oneLine(cell).replace(/^' ?/, '');
 
 function explain({ code, records, empty_lines }: CsvError): InputError {
   // With rows of any width allowed, length and quotation marks are all that the parser can object to.
@@ -63,12 +55,7 @@ function parseRows(text: string, delimiter: string, width: number, options?: Opt
         const cells = record.map(tidy);
         if (cells.some(Boolean)) rows.push({ number, cells });
         // The blank rows that a spreadsheet saves are as wide as the table, and cheap. Others count.
-        if (Math.max(rows.length, invalid_field_length) > MAX_ROWS) {
-          throw new InputError(
-            `The sheet has over ${grouped(MAX_ROWS)} rows, more than a road can hold.`,
-            number,
-          );
-        }
+        if (Math.max(rows.length, invalid_field_length) > MAX_ROWS) throw tooManyRows(number);
         return null;
       },
     });
@@ -78,13 +65,13 @@ function parseRows(text: string, delimiter: string, width: number, options?: Opt
   return rows;
 }
 
-/** The rows that hold anything, in a sheet whose table is `width` cells wide. */
-export const parseGrid = (text: string, delimiter: string, width: number): GridRow[] =>
-  parseRows(text, delimiter, width);
-
-/** The first rows, as far as they can be read with a delimiter that may be the wrong one. */
-export const peekGrid = (text: string, delimiter: string, rowCount: number): GridRow[] =>
-  parseRows(text, delimiter, 1, { to: rowCount + 1, skip_records_with_error: true });
+export const csvTables = (text: string): Table[] =>
+  DELIMITERS.map((delimiter) => ({
+    delimiter,
+    // As far as they can be read with a separator that may be the wrong one.
+    top: parseRows(text, delimiter, 1, { to: HEADER_WITHIN_ROWS + 1, skip_records_with_error: true }),
+    rows: (width) => parseRows(text, delimiter, width),
+  }));
 
 /** With a byte-order mark and CRLF, without which Excel garbles Hindi. */
 export const formatGrid = (rows: (CellValue | undefined)[][]): string =>
