@@ -35,7 +35,7 @@ describe('the bundled road', () => {
     expect(() => configFor({ EXPRESSWAY_ROAD: 'roads/absent.json' })).toThrow(
       /EXPRESSWAY_ROAD.*absent\.json/,
     );
-    expect(() => withRoad(JSON.stringify({ ...road, format: 2 }))).toThrow('Use a newer release');
+    expect(() => withRoad(JSON.stringify({ ...road, format: 3 }))).toThrow('Use a newer release');
     expect(() => withRoad('{')).toThrow('Cannot bundle the road');
     expect(() => withRoad(JSON.stringify({ ...road, interchanges: [] }))).toThrow(
       'interchanges: A road needs',
