@@ -1,5 +1,8 @@
 import { registerRootComponent } from 'expo';
 import { App } from '@/app/App';
-import '@/app/backgroundTask';
+import { defineBackgroundTasks } from '@/core/background/tasks';
+import { startCore } from '@/core/start';
 
+defineBackgroundTasks();
+void startCore();
 registerRootComponent(App);

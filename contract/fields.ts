@@ -48,17 +48,4 @@ export function maybe<S extends v.GenericSchema>(schema: S) {
   );
 }
 
-/** A list from which a row that does not parse is dropped alone. */
-export function rowsThatParse<S extends v.GenericSchema>(row: S) {
-  return v.pipe(
-    v.array(v.unknown()),
-    v.transform((rows): v.InferOutput<S>[] =>
-      rows.flatMap((candidate) => {
-        const parsed = v.safeParse(row, candidate);
-        return parsed.success ? [parsed.output] : [];
-      }),
-    ),
-  );
-}
-
 export const ErrorReplySchema = v.object({ message: v.string() });

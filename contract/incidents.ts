@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { DIRECTIONS, Finite, Id, Instant, LatLngSchema, maybe, rowsThatParse, textOfAtMost } from './fields';
+import { DIRECTIONS, Finite, Id, Instant, LatLngSchema, maybe, textOfAtMost } from './fields';
 import { MAX_DESCRIPTION_LENGTH } from './limits';
 
 export const INCIDENT_TYPES = ['ACCIDENT', 'BREAKDOWN', 'FIRE', 'OBSTRUCTION', 'ANIMAL', 'OTHER'] as const;
@@ -60,34 +60,5 @@ export const PublicIncidentSchema = v.object({
 
 export const ReceiptSchema = v.pick(PublicIncidentSchema, ['id', 'ref', 'status']);
 
-// The app's reading of the same replies. A newer backend may add statuses and types, which show neutrally.
-
-const orElse = <const Known extends readonly string[], const Other extends string>(
-  known: Known,
-  other: Other,
-) =>
-  v.pipe(
-    v.string(),
-    v.transform((text): Known[number] | Other => (known.includes(text) ? text : other)),
-  );
-const StatusReply = orElse(SERVER_STATUSES, 'UNKNOWN');
-
-export const ReceiptReplySchema = v.object({ ...ReceiptSchema.entries, status: StatusReply });
-
-export const ActionReplySchema = v.object({ ...IncidentActionSchema.entries, status: StatusReply });
-
-export const IncidentReplySchema = v.object({
-  ...PublicIncidentSchema.entries,
-  type: orElse(INCIDENT_TYPES, 'OTHER'),
-  status: StatusReply,
-  actions: v.nullish(rowsThatParse(ActionReplySchema), []),
-});
-
-export const FeedReplySchema = rowsThatParse(IncidentReplySchema);
-
 export type NewIncident = v.InferOutput<typeof NewIncidentSchema>;
 export type PublicIncident = v.InferOutput<typeof PublicIncidentSchema>;
-export type Receipt = v.InferOutput<typeof ReceiptReplySchema>;
-export type IncidentAction = v.InferOutput<typeof ActionReplySchema>;
-export type Incident = v.InferOutput<typeof IncidentReplySchema>;
-export type IncidentStatus = Incident['status'];

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { Finite, Id, Instant, maybe, rowsThatParse } from './fields';
+import { Finite, Id, Instant, maybe } from './fields';
 
 export const NoticeSchema = v.object({
   id: Id,
@@ -11,7 +11,5 @@ export const NoticeSchema = v.object({
   toChainage: maybe(Finite),
   validUntil: Instant,
 });
-
-export const NoticesReplySchema = rowsThatParse(NoticeSchema);
 
 export type Notice = v.InferOutput<typeof NoticeSchema>;

@@ -40,7 +40,7 @@ test('works before the rest of the app has loaded, which then loads on Retry', a
   page,
   standIn,
 }) => {
-  await page.route(/laterWork/, (route) => route.abort());
+  await page.route(/deferredParts/, (route) => route.abort());
   await page.goto(standIn.url);
   await app.tap('tab-report', 'sos-open');
   await expect(app.id('sos-police')).toBeInViewport();

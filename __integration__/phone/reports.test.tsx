@@ -244,7 +244,7 @@ describe('Delete my local data', () => {
     phone.shade.push({ title: 'An earlier status' });
 
     await tap('settings-open', 'settings-delete');
-    await findText(/1 report is unsent/);
+    await findText(/1 report is unconfirmed. It may have arrived/);
     await tap('confirm');
     await findText('Your data was deleted');
     phone.beforeReply = undefined;

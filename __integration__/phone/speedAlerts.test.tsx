@@ -4,6 +4,7 @@ import {
   drive,
   find,
   findText,
+  fixAt,
   isGpsOn,
   launch,
   leaveApp,
@@ -15,10 +16,11 @@ import {
   tap,
   until,
 } from '../../testing/phone/app';
+import { passTime } from '../../testing/phone/clock';
 import { AndroidImportance, resetUserSettings, userSettings } from '../../testing/phone/fakes/notifications';
 import { freshPhoneEachTest } from '../../testing/phone/freshPhoneEachTest';
 import { phone } from '../../testing/phone/phone';
-import { shippedRoad } from '../../testing/roads';
+import { besideKm, shippedRoad } from '../../testing/roads';
 
 const standIn = freshPhoneEachTest();
 const ALERT = { title: 'Slow down', body: 'You are at 130 km/h. The limit here is 120 km/h.' };
@@ -47,6 +49,8 @@ async function switchOn() {
 async function switchOnWithAlways() {
   await switchOn();
   await tap('alerts-background', 'confirm');
+  await findText(/only on screen for now/);
+  await fixAt(84);
   await findText(/Alerts also work behind other apps/);
 }
 
@@ -174,6 +178,7 @@ describe('behind other apps', () => {
   test('a phone that will not prompt for "always" again opens its settings, and the task starts on return', async () => {
     phone.permissions.always = 'denied';
     await switchOn();
+    await fixAt(84);
     await tap('alerts-background', 'confirm');
     await until(() => expect(phone.settingsVisits).toBe(1));
     leaveApp();
@@ -187,7 +192,25 @@ describe('behind other apps', () => {
     leaveApp();
     phone.permissions.always = 'denied';
     await speed(6);
-    expect([phone.drivingTask, phone.tones, phone.notified]).toEqual([undefined, 0, []]);
+    expect([phone.drivingTask, phone.tones]).toEqual([undefined, 0]);
+    expect(phone.notified).toMatchObject([{ title: 'Speed alerts are paused' }]);
+  });
+
+  test('GPS ends within 10 minutes of leaving the road, even in a new process each time, and the app says so', async () => {
+    await switchOnWithAlways();
+    leaveApp();
+    let minutes = 0;
+    for (; phone.drivingTask && minutes < 20; minutes += 3) {
+      await startWithoutScreen();
+      passTime(3 * 60_000);
+      await fixAt(besideKm(40, 5_000), 40);
+    }
+    expect([minutes, phone.notified]).toMatchObject([9, [{ title: 'Speed alerts are paused' }]]);
+
+    await launch();
+    await tap('tab-alerts');
+    await findText(/only on screen for now/);
+    expect(phone.drivingTask).toBeUndefined();
   });
 
   test.each([

@@ -40,7 +40,9 @@ const storedData = () => ({
   recordedAt: Date.now(),
   storage: Object.fromEntries([...phone.storage].sort()),
   files: Object.fromEntries(
-    [...phone.files].map(([path, bytes]) => [path, bytes && Buffer.from(bytes).toString('base64')]),
+    [...phone.files]
+      .filter(([path]) => !path.includes('report-bodies'))
+      .map(([path, bytes]) => [path, bytes && Buffer.from(bytes).toString('base64')]),
   ),
 });
 

@@ -7,7 +7,7 @@ import { allReports } from '@/stores/myReports';
 import { backend, requestsOf } from './fakes/backend';
 import { pass } from './fakes/clock';
 import { device } from './fakes/device';
-import { createReporter } from './simulation';
+import { createReporter } from './reporter';
 
 /** Plays the story with a kill at step 1, then 2, and so on until it ends alive. Gives the number of kills. */
 async function killAtEachStep(story) {
@@ -30,14 +30,14 @@ describe.each(BACKEND_KINDS)('with a %s backend', (kind) => {
       await reporter.report(3);
       await pass(MINUTE_MS, () => !device.isAlive);
       const wasKilled = !device.isAlive;
-      expect({ killAt, faults: await reporter.audit(kind) }).toEqual({ killAt, faults: [] });
+      expect({ killAt, faults: (await reporter.audit(kind)).faults }).toEqual({ killAt, faults: [] });
       return wasKilled;
     });
     expect(kills).toBeGreaterThan(40);
   });
 });
 
-test('a kill at each step of editing a refused report leaves it, or its draft, with every photo', async () => {
+test('a kill at each step of editing a refused report leaves either it or its draft, with every photo', async () => {
   const kills = await killAtEachStep(async (killAt) => {
     backend.treats = () => ({ status: 422 });
     await launch('textFirst');
@@ -49,6 +49,7 @@ test('a kill at each step of editing a refused report leaves it, or its draft, w
 
     device.stepsToKill = Infinity;
     await launch('textFirst');
+    expect(allReports().length + Number(!!currentDraft())).toBe(1);
     const names = currentDraft()?.photos ?? allReports().flatMap(waitingPhotos);
     expect(names.map((name) => device.files.full.get(name))).toEqual(photosOf('crash', 2));
     return wasKilled;

@@ -6,13 +6,13 @@ import { submitDraft } from '@/core/drafting/submitDraft';
 import {
   deleteReport,
   editRefusedReport,
-  retryReport,
+  tryNow,
   sendWithoutPhotos,
   setHidden,
 } from '@/core/outbox/reportActions';
 import { currentDraft } from '@/stores/draft';
 import { allReports, reportWithKey } from '@/stores/myReports';
-import { incidents, requestsOf, treatUploads } from './fakes/backend';
+import { backend, incidents, requestsOf, treatUploads } from './fakes/backend';
 import { pass } from './fakes/clock';
 import { device } from './fakes/device';
 
@@ -49,7 +49,7 @@ test('a refusal in HTML has no message', async () => {
 test('Edit keeps the time, place and photos, and sends them under a new key', async () => {
   const key = await reportMeeting({ status: 422 });
   await pass(HOUR_MS);
-  expect(await finish(editRefusedReport(key))).toBe(true);
+  expect(await finish(editRefusedReport(key))).toBe('inForm');
   await finish(editDraft({ description: 'edited' }));
   const newKey = await finish(submitDraft());
   await pass(5 * SECOND_MS);
@@ -76,14 +76,41 @@ test.each([0, 1])('a second Edit %d ms after the first loses neither the text no
   await pass(5 * SECOND_MS);
 
   expect(incidents()).toMatchObject([{ description: 'crash', photos: photosOf('crash', 2) }]);
-  expect(answers).toEqual([true, true]);
+  expect(answers).toEqual(['inForm', 'inForm']);
+});
+
+test('after a lost reply and then a refusal, Edit finds that the report had arrived', async () => {
+  await launch('bare');
+  const treatments = ['loseReply', { status: 422 }];
+  backend.treats = ({ kind }) => (kind === 'post' ? treatments.shift() : { status: 503 });
+  const key = await report('crash', 2);
+  await pass(MINUTE_MS);
+  expect(shownStatusOf(reportWithKey(key))).toBe('NOT_SENT');
+
+  backend.treats = () => 'answer';
+  expect(await finish(editRefusedReport(key))).toBe('arrived');
+  expect([reportWithKey(key).receipt.ref, currentDraft(), device.files.full.size]).toEqual([
+    'R1',
+    undefined,
+    0,
+  ]);
+});
+
+test.each([
+  ['answer', 'received'],
+  ['drop', 'retry'],
+  [{ status: 422 }, 'refused'],
+])('Retry that meets %j tells that it was %s', async (treatment, result) => {
+  const key = await reportMeeting({ status: 422 });
+  treatUploads(treatment);
+  expect(await finish(tryNow(key))).toMatchObject({ result });
 });
 
 test('Edit on a report that is not refused leaves the draft in the form', async () => {
   const key = await reportMeeting({ status: 500 });
   await fillForm('another');
 
-  expect(await finish(editRefusedReport(key))).toBe(false);
+  expect(await finish(editRefusedReport(key))).toBe('failed');
   expect(currentDraft().description).toBe('another');
 });
 
@@ -93,7 +120,7 @@ test.each(['setItem', 'multiRemove'])(
     const key = await reportMeeting({ status: 422 });
     device.storageFails = (method) => method === failing;
 
-    expect(await finish(editRefusedReport(key))).toBe(false);
+    expect(await finish(editRefusedReport(key))).toBe('failed');
     expect(shownStatusOf(reportWithKey(key))).toBe('NOT_SENT');
     expect(device.files.full.size).toBe(2);
   },
@@ -101,7 +128,7 @@ test.each(['setItem', 'multiRemove'])(
 
 test('Retry sends a refused report again under the same key', async () => {
   const key = await reportMeeting({ status: 422 });
-  retryReport(key);
+  tryNow(key);
   await pass(5 * SECOND_MS);
 
   expect(requestsOf('post').map((post) => post.key)).toEqual([key, key]);

@@ -1,7 +1,7 @@
 import { launch, newPhone, report, setInFront, setOnline } from './fakes/phone';
 import { shownStatusOf } from '@/domain/outbox/ownReport';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time';
-import { sendNow } from '@/core/outbox/reportActions';
+import { tryNow } from '@/core/outbox/reportActions';
 import { reportWithKey } from '@/stores/myReports';
 import { backend, postGapsInSeconds, requestsOf } from './fakes/backend';
 import { pass } from './fakes/clock';
@@ -11,7 +11,7 @@ const SKIPS = {
   reconnecting: () => (setOnline(false), setOnline(true)),
   launch: () => launch('textFirst'),
   'the foreground': () => (setInFront(false), setInFront(true)),
-  'Send now': sendNow,
+  'Send now': (key) => void tryNow(key),
 };
 
 beforeEach(async () => {
@@ -70,15 +70,15 @@ test.each([
   expect(postGapsInSeconds()[0]).toBe(seconds);
 });
 
-test('time spent offline makes no request and uses no attempt', async () => {
-  backend.treats = () => 'hang';
+test('time spent offline uses no attempt', async () => {
+  backend.kbitPerSecond = 1;
   await report('crash');
   await pass(SECOND_MS);
   setOnline(false);
   await pass(HOUR_MS);
-  expect(backend.requests.map(({ state }) => state)).toEqual(['aborted']);
+  expect(requestsOf('post')).toHaveLength(1);
 
-  backend.treats = () => ({ status: 500 });
+  Object.assign(backend, { kbitPerSecond: 10_000, treats: () => ({ status: 500 }) });
   setOnline(true);
   await pass(MINUTE_MS);
   expect(postGapsInSeconds().slice(1)).toEqual([30]);

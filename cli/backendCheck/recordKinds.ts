@@ -1,23 +1,23 @@
 // Each record of a reply, as the contract has it and as the app reads it.
 import * as v from 'valibot';
 import { LatLngSchema, maybe } from '../../contract/fields';
-import {
-  IncidentReplySchema,
-  PublicIncidentSchema,
-  ReceiptReplySchema,
-  ReceiptSchema,
-} from '../../contract/incidents';
+import { PublicIncidentSchema, ReceiptSchema } from '../../contract/incidents';
 import { MessageReceiptSchema } from '../../contract/messages';
 import { NoticeSchema } from '../../contract/notices';
 import * as contract from '../../contract/reference';
 import { PAIR_RATE_FIELDS, RATE_FIELDS } from '../../contract/replies/fares';
-import { LooseId } from '../../contract/replies/fields';
+import {
+  IncidentReplySchema,
+  MessageReceiptReplySchema,
+  ReceiptReplySchema,
+} from '../../contract/replies/incidents';
+import { NoticeReplySchema } from '../../contract/replies/notices';
 import * as app from '../../contract/replies/reference';
 
 export const INCIDENT = { strict: PublicIncidentSchema, tolerant: IncidentReplySchema };
 export const RECEIPT = { strict: ReceiptSchema, tolerant: ReceiptReplySchema };
-export const MESSAGE_RECEIPT = { strict: MessageReceiptSchema, tolerant: v.object({ id: LooseId }) };
-export const NOTICE = { strict: NoticeSchema, tolerant: NoticeSchema };
+export const MESSAGE_RECEIPT = { strict: MessageReceiptSchema, tolerant: MessageReceiptReplySchema };
+export const NOTICE = { strict: NoticeSchema, tolerant: NoticeReplySchema };
 
 export const REFERENCE_LISTS = {
   interchanges: { strict: contract.InterchangeSchema, tolerant: app.InterchangeReply },

@@ -22,7 +22,7 @@ export class App {
 
   /** Launches it, or kills and relaunches it, and waits until all of its code has arrived. */
   async open() {
-    const rest = this.page.waitForResponse(/laterWork/);
+    const rest = this.page.waitForResponse(/deferredParts/);
     await this.page.goto(this.standIn.url);
     await (await rest).finished();
     await expect(this.id('sos-open')).toBeVisible();

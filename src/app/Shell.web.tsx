@@ -2,13 +2,15 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
-import { useLaterParts } from '@/navigation/LaterScreen';
+import { deferredExtra } from '@/navigation/deferred';
 import { selectLanguage, useSettings } from '@/stores/settings';
 import { makeStyles, size, space } from '@/theme';
 
 const ASIDE_WIDTH = 260;
 // The browser keeps the page clear of notches itself, so nothing has to be measured before the first render.
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
+
+const TryPosition = deferredExtra('TryPosition');
 
 // Without this, tabs that are not on show stay in the page behind the one that is, and take keyboard focus.
 enableScreens();
@@ -17,7 +19,6 @@ enableScreens();
 export function Shell({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const hasRoomBeside = useWindowDimensions().width >= size.column + 2 * (ASIDE_WIDTH + space.xl);
-  const { parts } = useLaterParts();
   const language = useSettings(selectLanguage);
   useEffect(() => void (document.documentElement.lang = language), [language]);
 
@@ -25,9 +26,9 @@ export function Shell({ children }: { children: ReactNode }): ReactElement {
     <SafeAreaInsetsContext value={NO_INSETS}>
       <View style={styles.desk}>
         <View style={styles.column}>{children}</View>
-        {hasRoomBeside && parts && (
+        {hasRoomBeside && (
           <View role="complementary" style={styles.aside}>
-            <parts.TryPosition />
+            <TryPosition />
           </View>
         )}
       </View>

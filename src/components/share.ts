@@ -1,6 +1,6 @@
 import { currentFormat } from '@/stores/settings';
 import { copyText, shareText } from '@/services/device/sharing';
-import { showToast } from './toasts';
+import { showToast } from './toasts/showToast';
 
 export async function copy(text: string): Promise<void> {
   showToast(currentFormat().t((await copyText(text)) ? 'common.copied' : 'common.copyFailed'));

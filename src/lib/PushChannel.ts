@@ -1,15 +1,18 @@
-import type { IncidentStatus } from '@contract/incidents';
+import type { IncidentStatus } from '@contract/replies/incidents';
 import type { Stop } from './async';
 
 export interface StatusChange {
   incidentId: string;
   status: IncidentStatus;
+  /** Every note that is new, one to a line. */
   note?: string;
   noteHi?: string;
 }
 
 export interface LocalNotificationOptions {
   topic?: 'report' | 'speed';
+  /** Raised again under the same id, it replaces itself. */
+  id?: string;
   /** The own report that a tap opens. */
   reportKey?: string;
   /** While the app is in front, it goes to the list with no banner and no sound. */
@@ -19,7 +22,7 @@ export interface LocalNotificationOptions {
 export interface PushChannel {
   /** Called at every Submit and when speed alerts are switched on. Asks for permission the first time. */
   register(): Promise<void>;
-  /** Reports each change to an own report once. */
-  onStatusChange(cb: (change: StatusChange) => void): Stop;
+  /** Reports each change to an own report once. The callback settles when its notification has been raised. */
+  onStatusChange(cb: (change: StatusChange) => Promise<void>): Stop;
   showLocal(title: string, body: string, options?: LocalNotificationOptions): Promise<void>;
 }

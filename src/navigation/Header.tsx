@@ -11,6 +11,9 @@ import type { ScreenName } from '@/lib/routes';
 import { makeStyles, space, useTheme } from '@/theme';
 import { navigationRef } from './navigationRef';
 
+/** For the navigators. Without `header`, one loads the library's even to leave it out. */
+export const NO_HEADER = { headerShown: false, header: (): null => null };
+
 /** One header above every screen, sheet and error, so that SOS is always in the same place and never covered. */
 export function Header({ screen, isPushed }: { screen: ScreenName; isPushed: boolean }): ReactElement {
   const { t, inLanguage } = useFormat();

@@ -8,30 +8,29 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ScreenGuard } from '@/components/ScreenGuard';
 import { closeAllSheets, SheetHost } from '@/components/sheets/SheetHost';
 import { Stack } from '@/components/ui/layout';
+import { useCorePhase } from '@/core/start';
 import { SosSheet } from '@/features/sos/SosSheet';
 import type { ScreenName, StackRoutes } from '@/lib/routes';
 import { useSos } from '@/stores/sos';
 import { useTheme } from '@/theme';
-import { Header } from './Header';
-import { LaterScreen, useLaterParts } from './LaterScreen';
+import { deferredExtra, deferredScreen, partIfLoaded } from './deferred';
+import { Header, NO_HEADER } from './Header';
 import { navigationRef } from './navigationRef';
-import { NO_HEADER } from './noHeader';
+import { OpenElsewhere } from './OpenElsewhere';
 import { Tabs } from './Tabs';
 
 const Root = createNativeStackNavigator<StackRoutes>();
 const KEEP_PAGE_TITLE = { enabled: false };
 
-function Sos(): ReactElement | null {
-  const SlidingSheet = useLaterParts((state) => state.parts?.SwipeSheet);
-  return useSos((state) => state.isOpen) ? <SosSheet SlidingSheet={SlidingSheet} /> : null;
-}
+const TollInfoScreen = deferredScreen('TollInfoScreen');
+const IncidentScreen = deferredScreen('IncidentScreen');
+const SettingsScreen = deferredScreen('SettingsScreen');
+const ToastHost = deferredExtra('ToastHost');
 
-function Toasts(): ReactElement | null {
-  const { parts } = useLaterParts();
-  return parts ? <parts.ToastHost /> : null;
+function Sos(): ReactElement | null {
+  return useSos((state) => state.isOpen) ? <SosSheet SlidingSheet={partIfLoaded('SwipeSheet')} /> : null;
 }
 
 function Frame({
@@ -41,15 +40,16 @@ function Frame({
   state: StackNavigationState<StackRoutes>;
   children: ReactNode;
 }): ReactElement {
+  const isReplaced = useCorePhase() === 'replaced';
   const route = state.routes[state.index]!;
   const screen = route.name === 'Tabs' ? (getFocusedRouteNameFromRoute(route) ?? 'Plan') : route.name;
   return (
     <Stack fills>
       <Header screen={screen as ScreenName} isPushed={state.index > 0} />
       <SheetHost>
-        {children}
+        {isReplaced ? <OpenElsewhere /> : children}
         {/* Under the sheets, where a toast cannot cover a call button. */}
-        <Toasts />
+        <ToastHost />
       </SheetHost>
       <Sos />
     </Stack>
@@ -78,13 +78,12 @@ export function RootStack({ onReady }: { onReady: () => void }): ReactElement {
         layout={({ state, children }) => (
           <Frame state={state as StackNavigationState<StackRoutes>}>{children}</Frame>
         )}
-        screenLayout={({ children }) => <ScreenGuard>{children}</ScreenGuard>}
       >
         <Root.Screen name="Tabs" component={Tabs} />
         <Root.Group screenOptions={{ contentStyle: { paddingBottom: bottom } }}>
-          <Root.Screen name="TollInfo" component={LaterScreen} />
-          <Root.Screen name="Incident" component={LaterScreen} />
-          <Root.Screen name="Settings" component={LaterScreen} />
+          <Root.Screen name="TollInfo" component={TollInfoScreen} />
+          <Root.Screen name="Incident" component={IncidentScreen} />
+          <Root.Screen name="Settings" component={SettingsScreen} />
         </Root.Group>
       </Root.Navigator>
     </NavigationContainer>

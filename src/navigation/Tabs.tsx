@@ -3,29 +3,34 @@ import type { ReactElement } from 'react';
 import { ScreenGuard } from '@/components/ScreenGuard';
 import type { TabRoutes } from '@/lib/routes';
 import { PlanScreen } from '@/screens/PlanScreen';
-import { LaterScreen, useLaterParts } from './LaterScreen';
-import { NO_HEADER } from './noHeader';
+import { deferredExtra, deferredScreen } from './deferred';
+import { NO_HEADER } from './Header';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
+const JourneyDetails = deferredExtra('JourneyDetails');
+const AmenitiesScreen = deferredScreen('AmenitiesScreen');
+const ReportScreen = deferredScreen('ReportScreen');
+const HistoryScreen = deferredScreen('HistoryScreen');
+const AlertsScreen = deferredScreen('AlertsScreen');
+
 function PlanTab(): ReactElement {
-  const parts = useLaterParts((state) => state.parts);
-  return <PlanScreen Details={parts?.JourneyDetails} SavedTrips={parts?.SavedTrips} />;
+  return (
+    <ScreenGuard>
+      <PlanScreen Details={JourneyDetails} />
+    </ScreenGuard>
+  );
 }
 
 export function Tabs(): ReactElement {
   return (
-    <Tab.Navigator
-      screenOptions={NO_HEADER}
-      screenLayout={({ children }) => <ScreenGuard>{children}</ScreenGuard>}
-      tabBar={(props) => <TabBar {...props} />}
-    >
+    <Tab.Navigator screenOptions={NO_HEADER} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Plan" component={PlanTab} />
-      <Tab.Screen name="Amenities" component={LaterScreen} />
-      <Tab.Screen name="Report" component={LaterScreen} />
-      <Tab.Screen name="History" component={LaterScreen} />
-      <Tab.Screen name="Alerts" component={LaterScreen} />
+      <Tab.Screen name="Amenities" component={AmenitiesScreen} />
+      <Tab.Screen name="Report" component={ReportScreen} />
+      <Tab.Screen name="History" component={HistoryScreen} />
+      <Tab.Screen name="Alerts" component={AlertsScreen} />
     </Tab.Navigator>
   );
 }

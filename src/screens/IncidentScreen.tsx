@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { RefreshControl } from 'react-native';
 import { ReferenceNumber } from '@/components/incidents/ReferenceNumber';
 import { PhotoGrid } from '@/components/photos/PhotoGrid';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Stack } from '@/components/ui/layout';
@@ -25,7 +26,7 @@ export function IncidentScreen(): ReactElement {
   const { t } = format;
   const road = useRoad();
   const navigation = useNavigation();
-  const { view, checkedAt, ...refreshing } = useIncident(
+  const { view, checkedAt, isPartial, ...refreshing } = useIncident(
     useRoute<RouteProp<StackRoutes, 'Incident'>>().params,
   );
 
@@ -48,6 +49,7 @@ export function IncidentScreen(): ReactElement {
         <IncidentHeadline view={view} />
         {!!ref && <LastChecked at={checkedAt} {...refreshing} />}
       </Stack>
+      {isPartial && <Banner tone="neutral" icon="cloud-offline-outline" title={t('history.partial')} />}
       <TimelineCard facts={view} />
       {!!ref && (
         <Card>

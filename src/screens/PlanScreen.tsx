@@ -10,20 +10,19 @@ import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { Columns } from '@/components/ui/layout';
 import { Page } from '@/components/ui/Page';
-import type { Trip } from '@/domain/road/trip';
 import { PlanHero } from '@/features/plan/PlanHero';
 import type { PlannedJourney } from '@/features/plan/PlannedJourney';
+import { SavedTrips } from '@/features/plan/SavedTrips';
 import { usePlan } from '@/features/plan/usePlan';
 import { useFormat } from '@/hooks/useFormat';
 import { useReference } from '@/stores/reference';
 
 interface Props {
   /** The strip map and what goes with it load after the first screen. */
-  Details?: ComponentType<{ result: PlannedJourney }>;
-  SavedTrips?: ComponentType<{ current: Trip }>;
+  Details: ComponentType<{ result: PlannedJourney }>;
 }
 
-export function PlanScreen({ Details, SavedTrips }: Props): ReactElement {
+export function PlanScreen({ Details }: Props): ReactElement {
   const { t } = useFormat();
   const navigation = useNavigation();
   const hasReference = useReference((state) => state.reference !== undefined);
@@ -57,8 +56,8 @@ export function PlanScreen({ Details, SavedTrips }: Props): ReactElement {
           testID="plan-toll-details"
         />
       </Columns>
-      {SavedTrips && hasReference && <SavedTrips current={trip} />}
-      {Details && result && detailed && <Details result={detailed} />}
+      {hasReference && <SavedTrips current={trip} />}
+      {result && detailed && <Details result={detailed} />}
       <DemoNote />
     </Page>
   );

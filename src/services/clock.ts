@@ -17,9 +17,18 @@ export const now = (): number => Date.now() + (clockCorrectionMs() ?? 0);
 
 export const onClockCorrected = (listener: () => void): Stop => correction.subscribe(listener);
 
+export const forgetClockError = (): void => correction.setState(undefined, true);
+
 /** `errorMs` is the backend's time less the phone's. */
 export function learnClockError(errorMs: number): void {
   const known = clockCorrectionMs();
   const next = Math.abs(errorMs) > TOLERATED_CLOCK_ERROR_MS ? errorMs : 0;
   if (known === undefined || Math.abs(next - known) > MEASURING_ERROR_MS) correction.setState(next, true);
+}
+
+/** For a request that holds a time. If its reply shows the clock to have been out, it is made again. */
+export async function onBackendTime<Result>(ask: () => Promise<Result>): Promise<Result> {
+  const assumed = clockCorrectionMs() ?? 0;
+  const result = await ask();
+  return (clockCorrectionMs() ?? 0) === assumed ? result : ask();
 }

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import type { OwnReport } from '@/domain/outbox/ownReport';
 import { DraftSchema, type Draft } from '@/domain/report/draft';
 import { succeeds } from '@/lib/async';
 import { removeStored, storedFormat, writeBeforeCache } from '@/services/device/storage';
@@ -27,8 +28,8 @@ export interface DraftState {
   photosInHand: number;
   photoProblems: PhotoProblem[];
   isSubmitting: boolean;
-  /** The draft as it was when it was last sent straight from the form. */
-  sentDirectly?: Draft;
+  /** The report that was last sent straight from the form, for want of room, and not answered. */
+  sentDirectly?: OwnReport;
   /** Why the last Submit did not go through. */
   problem?: { reason: 'faults' | 'queueFull' | 'noRoom' | 'refused'; message?: string };
 }

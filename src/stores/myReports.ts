@@ -1,12 +1,23 @@
 import { create } from 'zustand';
 import { OwnReportSchema, type OwnReport } from '@/domain/outbox/ownReport';
 import type { Job } from '@/domain/outbox/transitions';
-import { succeeds } from '@/lib/async';
+import { timeOf } from '@/domain/timeline/progress';
+import { orElse, succeeds } from '@/lib/async';
 import { removeStored, storedFormat, storedKeys, writeBeforeCache } from '@/services/device/storage';
 
 // One key a report, so that one bad value costs one report.
 const PREFIX = 'report:';
-const format = storedFormat(1, OwnReportSchema);
+
+/** Version 1 had no messages, and showed the time of the receipt where it lacked the backend's. */
+function upgrade(data: unknown): unknown {
+  const report = data as Omit<OwnReport, 'messages'>;
+  const { progress, receipt } = report;
+  const submitted = progress?.actions.find(({ status }) => status === 'SUBMITTED');
+  const createdAt = submitted ? timeOf(submitted) : receipt?.at;
+  return { ...report, messages: [], progress: progress && { ...progress, createdAt } };
+}
+
+const format = storedFormat(2, OwnReportSchema, upgrade);
 
 export interface MyReportsState {
   byKey: Record<string, OwnReport>;
@@ -14,8 +25,8 @@ export interface MyReportsState {
   unopenedKeys: string[];
   /** Storage itself failed, so there may be reports that a later load will find. */
   didReadFail: boolean;
-  /** The request in flight. */
-  sending?: Job;
+  /** The request in flight, with how much of it has gone, in steps of 5. */
+  sending?: Job & { percent?: number };
 }
 
 export const useMyReports = create<MyReportsState>(() => ({
@@ -23,6 +34,12 @@ export const useMyReports = create<MyReportsState>(() => ({
   unopenedKeys: [],
   didReadFail: false,
 }));
+
+/**
+ * The keys of reports that were begun in this launch and have never been posted. Any other may have arrived
+ * whatever the disk says, since a write can fail.
+ */
+export const neverTried = new Set<string>();
 
 export const allReports = (): OwnReport[] => Object.values(useMyReports.getState().byKey);
 
@@ -35,7 +52,7 @@ export const selectReportWithId =
 
 /** Adds the stored reports that are not in memory yet, so it can be tried again after a failed read. */
 export async function loadMyReports(): Promise<void> {
-  const keys = await storedKeys(PREFIX).catch(() => undefined);
+  const keys = await orElse(storedKeys(PREFIX), undefined);
   const missing = (keys ?? []).map((key) => key.slice(PREFIX.length)).filter((key) => !reportWithKey(key));
   const reads = await Promise.all(missing.map((key) => format.read(PREFIX + key)));
   const found = reads.flatMap((read) =>
@@ -69,9 +86,14 @@ export async function updateReport(key: string, change: (report: OwnReport) => O
   return writeBeforeCache(format, PREFIX + key, () => reportWithKey(key));
 }
 
+/** Takes a report out of the list without touching the disk. */
+export function dropReport(key: string): void {
+  useMyReports.setState(({ byKey: { [key]: _dropped, ...byKey } }) => ({ byKey }));
+}
+
 /** It leaves the list first, so that the sender cannot pick it up, and returns if storage refuses. */
 export async function removeReport(report: OwnReport): Promise<boolean> {
-  useMyReports.setState(({ byKey: { [report.key]: _removed, ...byKey } }) => ({ byKey }));
+  dropReport(report.key);
   const isRemoved = await succeeds(removeStored([PREFIX + report.key]));
   if (!isRemoved) holdReport(report);
   return isRemoved;

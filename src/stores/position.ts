@@ -9,6 +9,10 @@ export interface PositionState {
   isSwitchedOff?: boolean;
   /** `rough`: only a coarse fix is current. `silent`: GPS is on, and has given nothing current in good time. */
   signal: 'off' | 'searching' | 'live' | 'rough' | 'silent';
+  /** The "always" permission; absent where the platform has none. */
+  always?: Permission;
+  /** Whether the phone is giving fixes behind other apps too. */
+  runsBehind?: boolean;
   /** The last known, however old. */
   here?: Whereabouts;
   rough?: RoughPlace;

@@ -1,21 +1,29 @@
 import '@testing-library/react-native/build/matchers/extend-expect';
-import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native/pure';
+import { fireEvent, render, screen } from '@testing-library/react-native/pure';
 import { AppRegistry, DeviceEventEmitter } from 'react-native';
 import { FIRST, LAST, pointAtKm } from '../roads';
-import { endTimers, passTime } from './clock';
+import { endTimers, passTime, testTimeout } from './clock';
 import { connectionState } from './fakes/netInfoModule';
-import { endProcess, phone, setAppState } from './phone';
+import { endProcess, phone, resumeTimers, setAppState } from './phone';
 
 export { screen };
 
-// Long enough for a loaded machine. Only a failing test waits it out.
-configure({ asyncUtilTimeout: 20_000 });
 // Most of the app's work happens outside React, so updates are not confined to act().
 global.IS_REACT_ACT_ENVIRONMENT = false;
 
 let mounted;
 
-export const until = (assertion) => waitFor(assertion, { interval: 10 });
+export async function until(assertion) {
+  for (let triesLeft = 2_000; ; triesLeft--) {
+    try {
+      return await assertion();
+    } catch (error) {
+      // Long enough for a loaded machine. Only a failing test waits it out.
+      if (triesLeft === 0) throw error;
+      await new Promise((resolve) => testTimeout(resolve, 10));
+    }
+  }
+}
 
 // A failing getBy prints the whole tree, which at every poll would starve the app.
 const first = (query, wanted) =>
@@ -85,22 +93,43 @@ export async function startWithoutScreen() {
   return provideRoot;
 }
 
-/** A cold start. It returns once start-up has run to its end. */
-export async function launch() {
-  const Root = (await startWithoutScreen())();
-  phone.appState = 'active';
+/** The user opens the app, in whatever process is running. It returns once start-up has run to its end. */
+export async function open(provideRoot) {
+  const Root = provideRoot();
+  setAppState('active');
   mounted = render(<Root />);
-  const { useLaterParts } = require('@/navigation/LaterScreen');
+  const { partIfLoaded } = require('@/navigation/deferred');
   const { useReference } = require('@/stores/reference');
   await until(() => {
-    expect(useLaterParts.getState().parts).toBeDefined();
+    expect(partIfLoaded('ToastHost')).toBeDefined();
     expect(useReference.getState().download).not.toBe('running');
   });
 }
 
+/** A cold start. */
+export async function launch() {
+  await kill();
+  phone.appState = 'active';
+  await open(await startWithoutScreen());
+}
+
+async function runTask({ name }, data) {
+  const { process: running } = phone;
+  running.runningTasks += 1;
+  resumeTimers();
+  await running.tasks.get(name)({ data });
+  running.runningTasks -= 1;
+}
+
+/** The phone runs the task that the app has asked for. */
+export const wakeUp = () => runTask(phone.wakeUpTask);
+
 export function setConnected(isConnected) {
   phone.isConnected = isConnected;
-  DeviceEventEmitter.emit('netInfo.networkStatusDidChange', connectionState());
+  if (isConnected) phone.waitingUploads.splice(0).forEach((send) => send());
+  // Neither phone tells an app that it has put to sleep.
+  if (phone.appState !== 'background')
+    DeviceEventEmitter.emit('netInfo.networkStatusDidChange', connectionState());
 }
 
 export const leaveApp = () => setAppState('background');
@@ -109,16 +138,15 @@ export const returnToApp = () => setAppState('active');
 
 export const isGpsOn = () => phone.process.events.listenerCount('location') > 0;
 
-/** One fix, for the screen's watch while the app is in front, and for the task if it runs. */
-export async function fixAt(km, speedKmh = 0) {
-  const { lat: latitude, lng: longitude } = pointAtKm(km);
+/** One fix, at a km or a point, for the screen's watch while the app is in front, and for the task if it runs. */
+export async function fixAt(where, speedKmh = 0) {
+  const { lat: latitude, lng: longitude } = typeof where === 'number' ? pointAtKm(where) : where;
   const location = {
     coords: { latitude, longitude, accuracy: 5, speed: speedKmh / 3.6 },
     timestamp: Date.now(),
   };
   if (phone.appState !== 'background') phone.process.events.emit('location', location);
-  if (phone.drivingTask)
-    await phone.process.tasks.get(phone.drivingTask.name)({ data: { locations: [location] } });
+  if (phone.drivingTask) await runTask(phone.drivingTask, { locations: [location] });
 }
 
 /** Waits for the app to turn GPS on, and gives it a fix. */

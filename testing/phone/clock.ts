@@ -1,3 +1,8 @@
+import { areTimersStopped, phone } from './phone';
+
+/** For the test's own waiting, which goes on while the app's timers are stopped. */
+export const testTimeout = setTimeout;
+
 const realNow = Date.now;
 const pending = new Set();
 let offsetMs = 0;
@@ -11,15 +16,19 @@ export function installClock() {
   Date.now = () => unshifted() + offsetMs;
   performance.now = () => unshifted() + steadyOffsetMs;
   // Animation frames belong to React Native, which outlives a launch here.
-  const unnoted = setTimeout;
-  global.requestAnimationFrame = (frame) => unnoted(() => frame(performance.now()), 16);
+  global.requestAnimationFrame = (frame) => testTimeout(() => frame(performance.now()), 16);
   for (const name of ['setTimeout', 'setInterval']) {
     const start = global[name];
-    global[name] = (...args) => {
-      const timer = start(...args);
+    global[name] = (callback, ms, ...args) => {
+      const fire = () => callback(...args);
+      const timer = start(() => (areTimersStopped() ? phone.process.overdue.set(timer, fire) : fire()), ms);
       pending.add(timer);
       return timer;
     };
+  }
+  for (const name of ['clearTimeout', 'clearInterval']) {
+    const clear = global[name];
+    global[name] = (timer) => (phone.process.overdue.delete(timer), clear(timer));
   }
 }
 

@@ -10,7 +10,7 @@ export function freshPhoneEachTest() {
   let noise;
   // Compiling every library takes a long time with a cold cache, so it is done here, where nothing times out.
   require('@/app/App');
-  require('@/app/laterWork');
+  require('@/navigation/deferredParts');
 
   beforeAll(async () => {
     Object.assign(standIn, await startStandIn());
@@ -24,7 +24,7 @@ export function freshPhoneEachTest() {
     for (const level of ['debug', 'warn', 'error']) {
       jest.spyOn(console, level).mockImplementation((...words) => noise.push(words.join(' ')));
     }
-    await standIn.setFaults({ bare: false, loose: false });
+    await standIn.setFaults({ bare: false, loose: false, undated: true });
     await standIn.setRoad(shippedRoad());
   });
 

@@ -34,6 +34,10 @@ const freshPhone = () => ({
   pendingPick: null,
 
   drivingTask: undefined,
+  wakeUpTask: undefined,
+  /** What iOS will send once it has a link. */
+  waitingUploads: [],
+  awakeTags: new Set(),
   channels: new Map(),
   /** Everything that was presented, and what is still in the shade. */
   notified: [],
@@ -57,6 +61,9 @@ const freshProcess = () => ({
   events: new EventEmitter().setMaxListeners(0),
   tasks: new Map(),
   asked: new Set(),
+  runningTasks: 0,
+  /** Timers that fell due while they were stopped. */
+  overdue: new Map(),
 });
 
 export const phone = { ...freshPhone(), process: freshProcess() };
@@ -87,7 +94,18 @@ export const nativeCall =
     });
   };
 
+/** Android stops timers when the app is paused, and iOS suspends it, unless a background task is running. */
+export const areTimersStopped = () => phone.appState === 'background' && phone.process.runningTasks === 0;
+
+export function resumeTimers() {
+  if (areTimersStopped()) return;
+  const due = [...phone.process.overdue.values()];
+  phone.process.overdue.clear();
+  due.forEach((callback) => setImmediate(callback));
+}
+
 export function setAppState(appState) {
   phone.appState = appState;
+  resumeTimers();
   phone.process.events.emit('appState', appState);
 }

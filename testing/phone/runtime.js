@@ -6,6 +6,7 @@ const ROOT = join(__dirname, '../..');
 const ONE_LAUNCH = [
   'index.ts',
   `src${sep}`,
+  'node_modules/@tanstack',
   'node_modules/sonner-native',
   'node_modules/@react-native-community/netinfo',
 ].map((path) => join(ROOT, path));

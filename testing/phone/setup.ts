@@ -7,6 +7,7 @@ import { nativeCall, phone } from './phone';
 jest.mock('@react-native-async-storage/async-storage', () => require('./fakes/asyncStorage'));
 jest.mock('@/lib/logger', () => ({ logError: (error) => require('./phone').phone.logged.push(error) }));
 jest.mock('expo-audio', () => require('./fakes/audio'));
+jest.mock('expo-background-task', () => require('./fakes/backgroundTask'));
 jest.mock('expo-camera', () => require('./fakes/camera'));
 jest.mock('expo-constants', () => require('./fakes/constants'));
 jest.mock('expo-crypto', () => require('node:crypto'));
@@ -24,6 +25,11 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('expo-keep-awake', () => ({
+  useKeepAwake: () => undefined,
+  activateKeepAwakeAsync: async (tag) => void require('./phone').phone.awakeTags.add(tag),
+  deactivateKeepAwake: async (tag) => void require('./phone').phone.awakeTags.delete(tag),
+}));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageCode: require('./phone').phone.language }],
 }));
@@ -44,10 +50,7 @@ Object.defineProperty(NativeModules, 'RNCNetInfo', { value: netInfoModule });
 Linking.openURL = nativeCall((url) => void phone.openedUrls.push(url));
 Linking.openSettings = nativeCall(() => void (phone.settingsVisits += 1));
 
-// As on a phone: React Native's FormData under Expo's patch, sent by Expo's own fetch and encoder.
-global.FormData = jest
-  .requireActual('expo/src/winter/FormData')
-  .installFormDataPatch(require('react-native/Libraries/Network/FormData').default);
+// As on a phone.
 global.fetch = (...args) => require('expo/src/winter/fetch/fetch').fetch(...args);
 
 installClock();

@@ -1,3 +1,5 @@
+import { outsideApp, whenAwake } from './clock';
+
 const freshDevice = () => ({
   isAlive: false,
   /** The app is killed when this reaches 0. It falls just before and just after each step takes effect. */
@@ -8,6 +10,7 @@ const freshDevice = () => ({
   files: { full: new Map(), small: new Map() },
   isInFront: true,
   frontListeners: new Set(),
+  notifications: [],
 });
 
 export const device = { ...freshDevice(), life: 0 };
@@ -24,11 +27,11 @@ function survives(life) {
 export function step(work, takesMs = 1) {
   const { life } = device;
   return new Promise((resolve) => {
-    setTimeout(() => {
+    outsideApp.setTimeout(() => {
       if (!survives(life)) return;
       const result = (async () => work())();
-      if (survives(life)) resolve(result);
-      else result.catch(() => undefined);
+      result.catch(() => undefined);
+      if (survives(life)) whenAwake(() => isLiving(life) && resolve(result));
     }, takesMs);
   });
 }
@@ -42,6 +45,7 @@ const storageStep = (method, work) => (key, value) =>
 export const asyncStorage = {
   getItem: storageStep('getItem', (key) => device.storage.get(key) ?? null),
   setItem: storageStep('setItem', (key, text) => device.storage.set(key, text)),
+  removeItem: storageStep('multiRemove', (key) => device.storage.delete(key)),
   getAllKeys: storageStep('getAllKeys', () => [...device.storage.keys()]),
   multiRemove: storageStep('multiRemove', (keys) => keys.forEach((key) => device.storage.delete(key))),
 };
@@ -49,12 +53,9 @@ export const asyncStorage = {
 export const PHOTO_BYTES = 300_000;
 
 // A photo's content is the name that it was picked under, so that it can be followed to the backend.
-const blobOf = (content) => ({ content, size: PHOTO_BYTES, arrayBuffer: async () => blobOf(content) });
-
 export const photoFiles = {
   keepPhoto: (workUri, name, size) => step(() => device.files[size].set(name, workUri)),
-  readPhoto: (name) =>
-    step(() => (device.files.full.has(name) ? blobOf(device.files.full.get(name)) : undefined)),
+  hasPhoto: (name) => step(() => device.files.full.has(name)),
   listPhotos: (size) => step(() => [...device.files[size].keys()]),
   deletePhoto: (name, size) => step(() => device.files[size].delete(name)),
   discardWorkFile: async () => undefined,
@@ -66,6 +67,18 @@ export const photoEncoder = {
       if (uri.endsWith('.pdf')) throw new Error('Not a picture');
       return { fullUri: uri, smallUri: uri };
     }),
+};
+
+export const notifications = {
+  readNotificationPermission: async () => 'granted',
+  showNotification: (title, body, { id }) =>
+    step(
+      () =>
+        void (device.notifications = [
+          ...device.notifications.filter((shown) => shown.id !== id),
+          { id, title, body },
+        ]),
+    ),
 };
 
 export const foreground = {

@@ -3,16 +3,18 @@ import { MINUTE_MS } from '@/domain/time';
 import { addPhotos } from '@/core/drafting/draftPhotos';
 import { editDraft } from '@/core/drafting/editDraft';
 import { submitDraft } from '@/core/drafting/submitDraft';
-import { openOutbox } from '@/core/outbox/openOutbox';
+import { queryClient } from '@/core/following/queryClient';
+import { startCore, stopCore } from '@/core/start';
 import { useConnection } from '@/stores/connection';
 import { useDraft } from '@/stores/draft';
-import { useMyReports } from '@/stores/myReports';
+import { neverTried, useMyReports } from '@/stores/myReports';
 import { usePosition } from '@/stores/position';
 import { useReference } from '@/stores/reference';
 import { pointAtKm, shippedRoad } from '../../../testing/roads';
-import { fakeFetch, FakeFormData, resetBackend } from './backend';
-import { drainPromises, pass, startFakeClock } from './clock';
+import { backend, resetBackend } from './backend';
+import { drainPromises, pass, startFakeClock, wake } from './clock';
 import { device, resetDevice } from './device';
+import { fakeFetch, link, resetLink } from './link';
 
 jest.mock('@react-native-async-storage/async-storage', () => require('./device').asyncStorage);
 jest.mock('expo-constants', () => ({
@@ -23,20 +25,46 @@ jest.mock('@/services/device/photoEncoder', () => require('./device').photoEncod
 jest.mock('@/services/device/foreground', () => require('./device').foreground);
 jest.mock('@/services/device/randomId', () => ({ randomId: require('./device').randomId }));
 jest.mock('@/lib/logger', () => ({ logError: () => undefined }));
-jest.mock('@/services/device/connection', () => ({}));
+jest.mock('@/services/device/connection', () => ({ watchConnection: () => () => undefined }));
 
-Object.assign(globalThis, { fetch: fakeFetch, FormData: FakeFormData });
+jest.mock('@/services/device/upload', () => require('./link'));
+jest.mock('@/services/device/notifications', () => require('./device').notifications);
+jest.mock('@/services/device/gallery', () => ({ pickedBeforeKill: async () => [] }));
+jest.mock('@/services/device/wakeUps', () => ({ askForWakeUps: async () => undefined, WAKE_UP_MS: 25_000 }));
+jest.mock('@/services/device/gps', () => ({}));
+jest.mock('@/services/device/drivingTask', () => ({
+  readAlwaysPermission: async () => undefined,
+  stopDrivingTask: async () => false,
+}));
+// None of these has any bearing on the queue, and the tests say what the reference data is.
+jest.mock('@/core/speed/speedSwitch', () => ({ startSpeedAlerts: () => undefined }));
+jest.mock('@/core/speed/speedAlarm', () => ({}));
+jest.mock('@/services/device/phoneLanguage', () => ({ phoneLanguage: () => 'en' }));
+jest.mock('@/core/erase/eraseLocalData', () => ({ finishErasing: () => undefined }));
+jest.mock('@/core/road/referenceRefresh', () => ({ startReferenceRefresh: () => undefined }));
+
+globalThis.fetch = fakeFetch;
 
 const REFERENCES = {
-  textFirst: { ...shippedRoad(), features: ['photoUpload'] },
-  singlePost: shippedRoad(),
+  textFirst: { ...shippedRoad(), features: ['photoUpload', 'messages'] },
+  singlePost: { ...shippedRoad(), features: ['messages'] },
+  bare: { ...shippedRoad(), features: undefined },
 };
 export const BACKEND_KINDS = Object.keys(REFERENCES);
 
 /** Tells the app which kind of backend it has. Undefined is a launch with no reference data. */
-export const learnBackend = (kind) => useReference.setState({ reference: REFERENCES[kind] });
+export function learnBackend(kind) {
+  if (kind) backend.honoursKey = kind !== 'bare';
+  useReference.setState({ reference: REFERENCES[kind] });
+}
 
-export const setOnline = (isConnected) => useConnection.setState({ isConnected });
+/** What the phone says of its link, true or not. */
+export const sayOnline = (isConnected) => useConnection.setState({ isConnected });
+
+export function setOnline(isUp) {
+  link.isUp = isUp;
+  sayOnline(isUp);
+}
 
 export function setInFront(isInFront) {
   device.isInFront = isInFront;
@@ -52,30 +80,39 @@ export async function finish(work) {
   return outcome?.value;
 }
 
-let stopOutbox;
-
-async function kill() {
+export async function kill() {
   device.isAlive = false;
-  stopOutbox?.();
-  stopOutbox = undefined;
+  stopCore();
+  wake();
   await drainPromises();
 }
 
-/** Kills the app if it is running, and starts it with only what is on disk. */
-export async function launch(kind) {
+/** A new process, with only what is on disk, in which nothing has been started yet. */
+export async function startProcess(kind, isInFront) {
   await kill();
   for (const store of [useDraft, useMyReports, usePosition]) store.setState(store.getInitialState(), true);
+  neverTried.clear();
+  queryClient.clear();
+  device.frontListeners.clear();
   learnBackend(kind);
-  Object.assign(device, { life: device.life + 1, isAlive: true, isInFront: true });
-  await finish(openOutbox().then((stop) => (stopOutbox = stop)));
+  Object.assign(device, { life: device.life + 1, isAlive: true, isInFront });
+}
+
+/** Kills the app if it is running, and opens it. */
+export async function launch(kind) {
+  await startProcess(kind, true);
+  await finish(startCore());
 }
 
 /** An empty phone, online and not yet launched, and an empty backend. */
-export async function newPhone() {
+export const newPhone = () => newPhoneOf('browser');
+
+export async function newPhoneOf(platform) {
   await kill();
   startFakeClock();
   resetDevice();
   resetBackend();
+  resetLink(platform);
   setOnline(true);
 }
 

@@ -95,7 +95,7 @@ it('lets a page on another origin send a report and read Retry-After', async () 
   const { headers } = await postReport(standIn, {}, { headers: origin });
   expect(Object.fromEntries(headers)).toMatchObject({
     'access-control-allow-origin': '*',
-    'access-control-expose-headers': 'Retry-After,Date',
+    'access-control-expose-headers': 'Retry-After,Date,ETag',
     'retry-after': '45',
   });
 });

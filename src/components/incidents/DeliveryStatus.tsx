@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { OwnReport } from '@/domain/outbox/ownReport';
+import { photosThatAre, type OwnReport } from '@/domain/outbox/ownReport';
 import { deliveryLines } from '@/helpers/deliveryWords';
 import { useDelivery } from '@/hooks/useDelivery';
 import { useFormat } from '@/hooks/useFormat';
@@ -9,7 +9,11 @@ export function DeliveryStatus({ report }: { report: OwnReport }): ReactElement 
   const lines = deliveryLines(useDelivery(report), useFormat());
   if (lines.length === 0) return null;
   return (
-    <Text variant="label" color={report.refusal ? 'danger' : 'secondary'} testID="delivery-status">
+    <Text
+      variant="label"
+      color={report.refusal || photosThatAre(report, 'refused').length > 0 ? 'danger' : 'secondary'}
+      testID="delivery-status"
+    >
       {lines.join('\n')}
     </Text>
   );

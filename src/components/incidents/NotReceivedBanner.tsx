@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { shownStatusOf, type OwnReport } from '@/domain/outbox/ownReport';
 import { useFormat } from '@/hooks/useFormat';
+import { SENDS_WHEN_CLOSED } from '@/services/device/wakeUps';
 import { openSos } from '@/stores/sos';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -13,10 +14,14 @@ interface Props {
   testID?: string;
 }
 
-/** Says that the control centre does not have an unsent report, and offers the call that would reach it. */
+/** Says that the control centre is not known to have an unsent report, and offers the call that would reach it. */
 export function NotReceivedBanner({ report, title, testID }: Props): ReactElement {
   const { t } = useFormat();
-  const warning = t(report.refusal ? 'report.done.willNotGo' : 'report.done.notReceived');
+  const warning = [
+    t(report.unanswered > 0 ? 'report.done.notConfirmed' : 'report.done.notReceived'),
+    t(report.refusal ? 'report.done.willNotGo' : `report.done.promise.${SENDS_WHEN_CLOSED}`),
+    t('report.done.inEmergency'),
+  ].join(' ');
   return (
     <Banner
       {...STATUS_LOOKS[shownStatusOf(report)]}

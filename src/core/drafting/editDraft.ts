@@ -3,6 +3,7 @@ import { blankDraft, holdsSomething, touched, wasLeft, type Draft } from '@/doma
 import type { Stop } from '@/lib/async';
 import { randomId } from '@/services/device/randomId';
 import { clearDraft, currentDraft, renewForm, saveDraft, useDraft } from '@/stores/draft';
+import { neverTried } from '@/stores/myReports';
 import { currentHere, usePosition } from '@/stores/position';
 import { releasePhotos } from '../outbox/photoCleanup';
 
@@ -27,13 +28,19 @@ function withGps(draft: Draft): Draft {
   return isSameRun && !draft.direction && here.direction ? { ...draft, direction: here.direction } : draft;
 }
 
+function beginDraft(now: number): Draft {
+  const key = randomId();
+  neverTried.add(key);
+  return blankDraft(key, now);
+}
+
 /** A report starts when it first holds something, which freezes its time and place. Emptied, it ends. */
 export function editDraft(change: Partial<Draft> = {}): Promise<boolean> {
   const now = Date.now();
   const before = currentDraft();
   // GPS goes first so that a typed km keeps the direction, and again for a change that takes the place away.
   const draft = withGps({
-    ...withGps(before ? touched(before, now) : blankDraft(randomId(), now)),
+    ...withGps(before ? touched(before, now) : beginDraft(now)),
     ...change,
   });
   if (holdsSomething(draft) || useDraft.getState().photosInHand > 0) return saveDraft(draft);
@@ -79,6 +86,7 @@ export function placeDraftByGps(): Stop {
 
 export async function discardDraft(): Promise<void> {
   const photos = currentDraft()?.photos ?? [];
+  const clearing = clearDraft();
   renewForm();
-  if (await clearDraft()) await releasePhotos(photos);
+  if (await clearing) await releasePhotos(photos);
 }

@@ -1,47 +1,36 @@
-import { isUnsent, MAX_UNSENT_REPORTS, queuedReport, type OwnReport } from '@/domain/outbox/ownReport';
-import { beginJob, finishJob, type Job } from '@/domain/outbox/transitions';
+import {
+  isUnsent,
+  MAX_UNSENT_REPORTS,
+  queuedReport,
+  withClockChecked,
+  type OwnReport,
+} from '@/domain/outbox/ownReport';
 import { isMoving } from '@/domain/position/whereabouts';
-import { contentOf, isRecent, needsAnswer, wasLeft, type Draft } from '@/domain/report/draft';
+import { contentOf, faultsIn, isRecent, needsAnswer, wasLeft, type Draft } from '@/domain/report/draft';
 import { SECOND_MS } from '@/domain/time';
 import { atMost, whenStore } from '@/lib/async';
+import { clockCorrectionMs } from '@/services/clock';
 import { randomId } from '@/services/device/randomId';
-import { useConnection } from '@/stores/connection';
-import { clearDraft, currentDraft, renewForm, useDraft, type DraftState } from '@/stores/draft';
+import { currentDraft, useDraft, type DraftState } from '@/stores/draft';
 import { getInstallId } from '@/stores/installId';
-import { allReports, holdReport, saveNewReport } from '@/stores/myReports';
+import {
+  allReports,
+  dropReport,
+  holdReport,
+  removeReport,
+  reportWithKey,
+  saveNewReport,
+  updateReport,
+} from '@/stores/myReports';
 import { currentHere, selectPositionStatus, usePosition } from '@/stores/position';
 import { currentRoad, lineOf } from '@/stores/reference';
-import { attempt } from '../outbox/attempt';
+import { nextOutcome } from '../outbox/sender';
 import { photosSettled } from './draftPhotos';
 import { discardDraft, editDraft } from './editDraft';
 
 const DIRECTION_PATIENCE_MS = 3 * SECOND_MS;
 
 type Problem = DraftState['problem'];
-
-const isInForm = (key: string): boolean => currentDraft()?.key === key;
-
-/** With no room to queue it, the report goes whole, under the same key, while the form still holds it. */
-async function sendDirectly(report: OwnReport, draft: Draft): Promise<Problem> {
-  if (!useConnection.getState().isConnected) return { reason: 'noRoom' };
-  useDraft.setState({ sentDirectly: draft });
-  const job: Job = { key: report.key, part: 'whole' };
-  const outcome = await attempt(report, job);
-  const after = finishJob(beginJob(report, job), job, outcome, Date.now());
-  if (outcome.result === 'photosMissing') return sendDirectly(after, draft);
-  if (outcome.result === 'refused') return { reason: 'refused', message: outcome.message };
-  if (outcome.result !== 'received') return { reason: 'noRoom' };
-  if (isInForm(report.key) && !(await saveNewReport(after))) holdReport(after);
-  return undefined;
-}
-
-/** The backend answers a key that it has seen as it did the first time, which would drop the edit. */
-async function renewKeyIfEdited(): Promise<void> {
-  const { draft, sentDirectly } = useDraft.getState();
-  if (!sentDirectly || draft?.key !== sentDirectly.key) return;
-  const sent = (each: Draft): string => JSON.stringify([contentOf(each, lineOf(currentRoad())), each.photos]);
-  if (sent(draft) !== sent(sentDirectly)) await editDraft({ key: randomId() });
-}
 
 /** GPS stops searching by itself within seconds, and a moving vehicle shows its direction in a fix or two. */
 async function waitForGps(draft: Draft | undefined): Promise<void> {
@@ -61,31 +50,64 @@ async function waitForGps(draft: Draft | undefined): Promise<void> {
   }
 }
 
+async function reportOf(draft: Draft): Promise<OwnReport> {
+  const leftOut = useDraft
+    .getState()
+    .photoProblems.flatMap((problem) => (problem.reason === 'tooMany' ? [] : (problem.fileName ?? '')));
+  const identity = { key: draft.key, installId: await getInstallId(), savedAt: Date.now() };
+  const report = queuedReport(identity, contentOf(draft, lineOf(currentRoad()))!, draft.photos);
+  return {
+    ...withClockChecked(report, clockCorrectionMs()),
+    leftOut: leftOut.length > 0 ? leftOut : undefined,
+    messages: draft.replaces?.messages ?? [],
+  };
+}
+
+/** A backend answers a key that it has seen as it did the first time, which would drop an edit. */
+function isEditedSince(sent: OwnReport, report: OwnReport): boolean {
+  const whatWent = ({ content, photos }: OwnReport): string =>
+    JSON.stringify([{ ...content, observedAt: undefined }, photos.map(({ name }) => name)]);
+  return whatWent(sent) !== whatWent(report);
+}
+
+/** With no room to queue it, the sender gets one try at it while the form still holds it. */
+async function sendDirectly(report: OwnReport): Promise<Problem> {
+  holdReport(report);
+  const outcome = await nextOutcome(report.key);
+  const tried = reportWithKey(report.key);
+  // Room may have been made meanwhile.
+  if (!tried || tried.receipt || (await updateReport(report.key, (latest) => ({ ...latest }))))
+    return undefined;
+  if (reportWithKey(report.key)?.receipt) return undefined;
+  useDraft.setState({ sentDirectly: tried });
+  if (!(await removeReport(tried))) dropReport(report.key);
+  return outcome.result === 'refused'
+    ? { reason: 'refused', message: outcome.message }
+    : { reason: 'noRoom' };
+}
+
 async function handOver(): Promise<{ key?: string; problem?: Problem }> {
   await waitForGps(currentDraft());
   // A second pick may be waiting behind the first.
   while (useDraft.getState().photosInHand > 0) await photosSettled();
-  await renewKeyIfEdited();
-  const draft = currentDraft();
-  const content = draft && contentOf(draft, lineOf(currentRoad()));
-  if (!draft || !content || needsAnswer(draft, Date.now(), currentHere()?.point))
+  const { draft, sentDirectly, generation } = useDraft.getState();
+  if (!draft || faultsIn(draft).length > 0 || needsAnswer(draft, Date.now(), currentHere()?.point))
     return { problem: { reason: 'faults' } };
   if (allReports().filter(isUnsent).length >= MAX_UNSENT_REPORTS) return { problem: { reason: 'queueFull' } };
 
-  const { key, photos } = draft;
-  const report = queuedReport({ key, installId: await getInstallId(), savedAt: Date.now() }, content, photos);
-  if (await saveNewReport(report)) {
-    await clearDraft();
-    renewForm();
-    return { key };
+  const fresh = await reportOf(draft);
+  if (sentDirectly?.key === draft.key && isEditedSince(sentDirectly, fresh)) {
+    await editDraft({ key: randomId() });
+    return handOver();
   }
-
-  const problem = await sendDirectly(report, draft);
+  const { unanswered = 0, isTextFirst = false } = sentDirectly?.key === draft.key ? sentDirectly : {};
+  const report = { ...fresh, unanswered, isTextFirst };
+  const problem = (await saveNewReport(report)) ? undefined : await sendDirectly(report);
   // The user may have deleted their data meanwhile.
-  if (!isInForm(key)) return {};
+  if (useDraft.getState().generation !== generation) return {};
   if (problem) return { problem };
   await discardDraft();
-  return { key };
+  return { key: report.key };
 }
 
 /** Gives the report's key once it is on disk or delivered. Otherwise the form stays, and the store says why. */

@@ -4,12 +4,14 @@ import { clearImageCaches } from '@/services/device/imageCaches';
 import { clearNotifications } from '@/services/device/notifications';
 import { erasePhotos } from '@/services/device/photoFiles';
 import { removeStored, storedFormat } from '@/services/device/storage';
+import { sweepUploads } from '@/services/device/upload';
 import { eraseDraft } from '@/stores/draft';
 import { eraseInstallId } from '@/stores/installId';
 import { eraseMyReports } from '@/stores/myReports';
 import { changeSettings } from '@/stores/settings';
 import { eraseTrips } from '@/stores/trips';
 import { eraseQueries } from '../following/persistence';
+import { eraseGpsLease } from '../position/behindOtherApps';
 import { forgetReadings } from '../position/readings';
 
 const UNDER_WAY = 'erasing';
@@ -30,7 +32,9 @@ export async function eraseLocalData(): Promise<boolean> {
     eraseQueries(),
     eraseInstallId(),
     eraseTrips(),
+    eraseGpsLease(),
     erasePhotos(),
+    sweepUploads(),
     clearImageCaches(),
     clearNotifications(),
   ];

@@ -1,28 +1,45 @@
-import { shownStatusOf } from '@/domain/outbox/ownReport';
+import type { OwnReport } from '@/domain/outbox/ownReport';
 import { DRIVING_ABOVE_KMH } from '@/domain/speed/speedRule';
-import { currentNoteOf } from '@/domain/timeline/progress';
+import { stopAll, type Stop } from '@/lib/async';
 import type { StatusChange } from '@/lib/PushChannel';
-import { succeeds, type Stop } from '@/lib/async';
-import { currentFormat } from '@/stores/settings';
 import { selectReportWithId, useMyReports } from '@/stores/myReports';
 import { currentHere } from '@/stores/position';
-import { refreshOwnReports } from './refresh';
+import { currentFormat } from '@/stores/settings';
+import { onNews, tellNews } from './news';
+import { refreshOwnReports } from './ownReports';
 import { pushChannel } from './pushChannel';
 
-const isDriving = (): boolean => (currentHere()?.speedKmh ?? 0) > DRIVING_ABOVE_KMH;
-
-function notify({ incidentId, status, note, noteHi }: StatusChange): void {
-  const report = selectReportWithId(incidentId)(useMyReports.getState());
-  if (!report?.receipt || report.isHidden) return;
-  // A real channel hears of a change before the app does.
-  if (shownStatusOf(report) !== status || currentNoteOf(report.progress)?.note !== note)
-    void refreshOwnReports();
-
-  const { t, inLanguage } = currentFormat();
-  const summary = `${t(`report.type.${report.content.type}`)} · ${report.receipt.ref}`;
-  const title = `${t(`history.status.${status}`)}: ${summary}`;
-  const body = inLanguage(note, noteHi) || t(`history.headline.${status}`);
-  void succeeds(pushChannel.showLocal(title, body, { reportKey: report.key, isQuiet: isDriving() }));
+function show(report: OwnReport, what: string, body: string): Promise<void> {
+  const title = `${what}: ${currentFormat().t(`report.type.${report.content.type}`)} · ${report.receipt!.ref}`;
+  return pushChannel.showLocal(title, body, {
+    // The same for the same news, in case a kill comes between raising it and noting that.
+    id: `${report.key} ${what} ${body}`,
+    reportKey: report.key,
+    isQuiet: (currentHere()?.speedKmh ?? 0) > DRIVING_ABOVE_KMH,
+  });
 }
 
-export const startStatusNotifications = (): Stop => pushChannel.onStatusChange(notify);
+async function tellOfChange({ incidentId, status, note, noteHi }: StatusChange): Promise<void> {
+  const report = selectReportWithId(incidentId)(useMyReports.getState());
+  if (!report || report.isHidden) return;
+  // A real channel hears of a change before the app does.
+  if (!report.untold) void refreshOwnReports();
+  const { t, inLanguage } = currentFormat();
+  await show(
+    report,
+    t(`history.status.${status}`),
+    inLanguage(note, noteHi) || t(`history.headline.${status}`),
+  );
+}
+
+async function tellOfReceipt(report: OwnReport): Promise<void> {
+  const { t } = currentFormat();
+  if (report.untold?.kind === 'receipt')
+    await show(report, t('history.status.SUBMITTED'), t('report.done.received'));
+}
+
+export function startStatusNotifications(): Stop {
+  const stop = stopAll(pushChannel.onStatusChange(tellOfChange), onNews(tellOfReceipt));
+  void tellNews();
+  return stop;
+}

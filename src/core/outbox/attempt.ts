@@ -1,38 +1,138 @@
-import { waitingPhotos, type OwnReport } from '@/domain/outbox/ownReport';
-import { failureForStatus, type Job, type Outcome } from '@/domain/outbox/transitions';
-import { RequestFailure } from '@/services/api/RequestFailure';
-import { postIncident, putPhoto } from '@/services/api/incidents';
-import { readPhoto } from '@/services/device/photoFiles';
+import type { Incident } from '@contract/replies/incidents';
+import { isSameReport, lookUpSince } from '@/domain/outbox/lookUp';
+import {
+  listingThatProves,
+  waitingPhotos,
+  withClockChecked,
+  type OwnReport,
+} from '@/domain/outbox/ownReport';
+import { beginPost, failureForStatus, type Job, type Outcome } from '@/domain/outbox/transitions';
+import { logError } from '@/lib/logger';
+import { getIncident, getIncidentsSince } from '@/services/api/incidents';
+import { isLackOfSignal, RequestFailure } from '@/services/api/RequestFailure';
+import { postIncident, postMessage, putPhoto, type Sending } from '@/services/api/uploads';
+import { startWatchdog } from '@/services/api/watchdog';
+import { clockCorrectionMs, now, onBackendTime } from '@/services/clock';
+import { isInFront } from '@/services/device/foreground';
+import { hasPhoto } from '@/services/device/photoFiles';
+import { UPLOADS } from '@/services/device/upload';
+import { allReports, neverTried, reportWithKey, updateReport } from '@/stores/myReports';
 
-function photoNamesFor(report: OwnReport, job: Job): string[] {
-  if (job.part === 'photo') return [report.photos[job.index]!.name];
-  return job.part === 'whole' ? waitingPhotos(report) : [];
+/** iOS suspends the app within seconds of its leaving, and the upload has to be handed over by then. */
+const HURRIED_LOOK_MS = 2_000;
+
+export type Watching = Pick<Sending, 'signal' | 'onProgress'> & { isHurried?: boolean };
+
+/** The report's own record, if an earlier POST arrived. Rejects when the list cannot be read. */
+export function lookFor(key: string, signal?: AbortSignal): Promise<Incident | undefined> {
+  return onBackendTime(async () => {
+    const report = reportWithKey(key);
+    if (!report) return undefined;
+    const correctionMs = clockCorrectionMs();
+    const since = Math.min(
+      ...[report, withClockChecked(report, correctionMs)].map((each) => lookUpSince(each, now())),
+    );
+    const { rows } = await getIncidentsSince(since, { signal });
+    const isClaimed = (id: string): boolean => allReports().some(({ receipt }) => receipt?.id === id);
+    return rows.find((incident) => isSameReport(report.content, incident) && !isClaimed(incident.id));
+  });
+}
+
+/** The spec's backend knows no idempotency key. If the look fails the report goes anyway: a duplicate beats a loss. */
+async function lookBeforePost(key: string, { signal, isHurried }: Watching): Promise<Outcome | undefined> {
+  const hurry = isHurried && !isInFront() ? startWatchdog(HURRIED_LOOK_MS, signal) : undefined;
+  let didBackendAnswer = true;
+  try {
+    const incident = await lookFor(key, hurry?.signal ?? signal);
+    if (incident) return { result: 'found', incident };
+  } catch (error) {
+    didBackendAnswer = !isLackOfSignal(error);
+  } finally {
+    hurry?.end();
+  }
+  return reportWithKey(key)?.onItsWayMs ? { result: 'notYet', didBackendAnswer } : undefined;
+}
+
+async function missingOf(names: readonly string[]): Promise<Outcome | undefined> {
+  const isKept = await Promise.all(names.map(hasPhoto));
+  const missing = names.filter((_, index) => !isKept[index]);
+  return missing.length > 0 ? { result: 'photosMissing', names: missing } : undefined;
+}
+
+async function post(report: OwnReport, job: Job, watching: Watching): Promise<Outcome> {
+  const { key, installId } = report;
+  const early =
+    (await missingOf(waitingPhotos(report))) ??
+    (neverTried.has(key) ? undefined : await lookBeforePost(key, watching));
+  if (early) return early;
+  if (watching.signal.aborted) return { result: 'interrupted' };
+
+  neverTried.delete(key);
+  const begin = (latest: OwnReport): OwnReport =>
+    beginPost(withClockChecked(latest, clockCorrectionMs()), job, UPLOADS.outliveApp);
+  const isRecorded = await updateReport(key, begin);
+  // A text may go alone only once the disk says so. A later launch could otherwise repeat the key with the
+  // photos, and take the first receipt to cover them.
+  if (!isRecorded && !(report.isTextFirst && report.unanswered > 0))
+    void updateReport(key, (latest) => ({ ...latest, isTextFirst: false }));
+
+  const begun = reportWithKey(key);
+  if (!begun) return { result: 'interrupted' };
+  const photos = begun.isTextFirst ? [] : waitingPhotos(begun);
+  const { observedAt } = begun.content;
+  const content = { ...begun.content, observedAt: observedAt && notAfterNow(Date.parse(observedAt)) };
+  const receipt = await postIncident({ key, content }, photos, {
+    ...watching,
+    installId,
+    mayOutliveApp: isRecorded,
+  });
+  return { result: 'received', receipt };
+}
+
+const notAfterNow = (time: number): string => new Date(Math.min(time, now())).toISOString();
+
+async function sendPhoto(report: OwnReport, index: number, sending: Sending): Promise<Outcome> {
+  const { id } = report.receipt!;
+  const { name } = report.photos[index]!;
+  const missing = await missingOf([name]);
+  if (missing) return missing;
+  if (await putPhoto(id, index, name, sending)) return { result: 'stored' };
+  const { photoUrls } = await getIncident(id, report.installId, sending.signal);
+  return photoUrls.length >= listingThatProves(report, index) ? { result: 'stored' } : { result: 'refused' };
+}
+
+async function sendMessage(report: OwnReport, messageKey: string, sending: Sending): Promise<Outcome> {
+  const { messages } = withClockChecked(report, clockCorrectionMs());
+  const { text, callbackPhone, writtenAt } = messages.find(({ key }) => key === messageKey)!;
+  await postMessage(
+    report.receipt!.id,
+    messageKey,
+    { text, callbackPhone, writtenAt: notAfterNow(writtenAt) },
+    sending,
+  );
+  return { result: 'stored' };
 }
 
 function outcomeOf(error: unknown): Outcome {
-  // A photo that could not be read just now, say. Anything unforeseen is tried again, never dropped.
-  if (!(error instanceof RequestFailure)) return { result: 'retry', cause: 'server' };
+  if (!(error instanceof RequestFailure)) {
+    // Anything unforeseen is tried again, never dropped.
+    logError(error);
+    return { result: 'retry', cause: 'server' };
+  }
   const { status, serverMessage, retryAfterMs } = error.detail;
   if (status !== undefined) return failureForStatus(status, serverMessage, retryAfterMs);
   if (error.kind === 'cancelled') return { result: 'interrupted' };
   return { result: 'retry', cause: error.kind === 'unreadable' ? 'server' : 'link' };
 }
 
-/** Makes one request for a job and says how it went. It never rejects. */
-export async function attempt(report: OwnReport, job: Job, signal?: AbortSignal): Promise<Outcome> {
+/** Does one job and says how it went. It never rejects. */
+export async function attempt(report: OwnReport, job: Job, watching: Watching): Promise<Outcome> {
+  // Photos and messages are safe to repeat, so it does no harm if one arrives after a kill.
+  const sending = { ...watching, installId: report.installId, mayOutliveApp: true };
   try {
-    const names = photoNamesFor(report, job);
-    const files = await Promise.all(names.map(readPhoto));
-    const photos = files.filter((file) => file !== undefined);
-    if (photos.length < names.length) {
-      return { result: 'photosMissing', names: names.filter((_, index) => !files[index]) };
-    }
-
-    const sender = { key: report.key, installId: report.installId, signal };
-    if (job.part !== 'photo')
-      return { result: 'received', receipt: await postIncident(report.content, photos, sender) };
-    await putPhoto(report.receipt!.id, job.index, photos[0]!, sender);
-    return { result: 'photoStored' };
+    if (job.part === 'photo') return await sendPhoto(report, job.index, sending);
+    if (job.part === 'message') return await sendMessage(report, job.messageKey, sending);
+    return await post(report, job, watching);
   } catch (error) {
     return outcomeOf(error);
   }

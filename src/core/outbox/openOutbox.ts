@@ -1,15 +1,32 @@
-import { stopAll, type Stop } from '@/lib/async';
+import { retryRefusedPhotos } from '@/domain/outbox/transitions';
+import { isFollowed } from '@/domain/outbox/ownReport';
+import { stopAll, succeeds, type Stop } from '@/lib/async';
+import { now } from '@/services/clock';
 import { onFrontChange } from '@/services/device/foreground';
+import { sweepUploads } from '@/services/device/upload';
 import { clearDraft, currentDraft, loadDraft, setDraftAside } from '@/stores/draft';
-import { loadMyReports, reportWithKey, useMyReports } from '@/stores/myReports';
+import {
+  allReports,
+  loadMyReports,
+  removeReport,
+  reportWithKey,
+  updateReport,
+  useMyReports,
+} from '@/stores/myReports';
 import { sweepOrphanPhotos } from './photoCleanup';
 import { startSender } from './sender';
 
-/** Loads the stored reports, again if need be. A kill just after Submit leaves a draft that is already one of them. */
+/**
+ * Loads the stored reports, again if need be. A kill just after Submit leaves a draft that is already one of
+ * them, and a kill during Edit leaves the refused report beside its draft.
+ */
 export async function openStoredReports(): Promise<void> {
   await loadMyReports();
-  const key = currentDraft()?.key;
-  if (key && (reportWithKey(key) || useMyReports.getState().unopenedKeys.includes(key))) await clearDraft();
+  const draft = currentDraft();
+  if (!draft) return;
+  const replaced = draft.replaces && reportWithKey(draft.replaces.key);
+  const isSubmitted = reportWithKey(draft.key) || useMyReports.getState().unopenedKeys.includes(draft.key);
+  if (isSubmitted || (replaced && !(replaced.refusal && (await removeReport(replaced))))) await clearDraft();
 }
 
 /** Picks up where the last launch stopped, however it ended, and starts sending. */
@@ -17,9 +34,14 @@ export async function openOutbox(): Promise<Stop> {
   await loadDraft();
   await openStoredReports();
   const { didReadFail, unopenedKeys } = useMyReports.getState();
-  // The reports could not even be listed, so the draft may be one of them, which Submit would overwrite.
-  if (didReadFail && unopenedKeys.length === 0 && currentDraft()) setDraftAside();
-  await sweepOrphanPhotos();
+  // Some reports could not be read, so the draft may be one of them, which Submit would overwrite or double.
+  const { replaces } = currentDraft() ?? {};
+  const isUnsure = unopenedKeys.length === 0 || (replaces && unopenedKeys.includes(replaces.key));
+  if (didReadFail && isUnsure && currentDraft()) setDraftAside();
+  await Promise.all([sweepOrphanPhotos(), succeeds(sweepUploads())]);
+  // A proxy's refusal often passes.
+  for (const report of allReports())
+    if (isFollowed(report, now())) void updateReport(report.key, retryRefusedPhotos);
   return stopAll(
     startSender(),
     onFrontChange((inFront) => inFront && useMyReports.getState().didReadFail && void openStoredReports()),

@@ -1,15 +1,15 @@
-import { waitingPhotos } from '@/domain/outbox/ownReport';
-import { succeeds } from '@/lib/async';
+import { photosThatAre } from '@/domain/outbox/ownReport';
+import { orElse, succeeds } from '@/lib/async';
 import { deletePhoto, listPhotos, type PhotoSize } from '@/services/device/photoFiles';
 import { currentDraft, useDraft } from '@/stores/draft';
 import { allReports, useMyReports } from '@/stores/myReports';
 
 const SIZES: PhotoSize[] = ['full', 'small'];
 
-/** A full file is needed until it is delivered; a small copy for as long as its report is kept. */
+/** A full file is needed until it is delivered or the user gives it up; a small copy for as long as its report is kept. */
 function namesInUse(size: PhotoSize): Set<string> {
   const inReports = allReports().flatMap((report) =>
-    size === 'full' ? waitingPhotos(report) : report.photos.map((photo) => photo.name),
+    size === 'full' ? photosThatAre(report, 'waiting', 'refused') : report.photos.map((photo) => photo.name),
   );
   return new Set([...inReports, ...(currentDraft()?.photos ?? [])]);
 }
@@ -29,5 +29,5 @@ export async function releasePhotos(names: readonly string[]): Promise<void> {
 /** Deletes what a kill left behind. Run it before the form can add a photo. */
 export async function sweepOrphanPhotos(): Promise<void> {
   if (useMyReports.getState().unopenedKeys.length > 0 || useDraft.getState().isUnopened) return;
-  await Promise.all(SIZES.map(async (size) => deleteUnused(await listPhotos(size).catch(() => []), size)));
+  await Promise.all(SIZES.map(async (size) => deleteUnused(await orElse(listPhotos(size), []), size)));
 }

@@ -1,6 +1,6 @@
 import { isCurrent, type Whereabouts } from '@/domain/position/whereabouts';
 import { judgeSpeed, type SpeedWatch } from '@/domain/speed/speedRule';
-import { succeeds } from '@/lib/async';
+import { succeeds, type Stop } from '@/lib/async';
 import { playAlertTone } from '@/services/device/alertTone';
 import { isInFront } from '@/services/device/foreground';
 import { willSpeedNotificationSound } from '@/services/device/notifications';
@@ -11,7 +11,6 @@ import { limitFor } from './speedLimit';
 
 // Outlives the switch, so that turning it off and on cannot shorten the 60 s.
 let watch: SpeedWatch = {};
-let isListening = false;
 let sounding: Promise<unknown> = Promise.resolve();
 
 async function sound(speedKmh: number, limitKmh: number): Promise<void> {
@@ -44,9 +43,5 @@ function judge(here: Whereabouts): void {
 /** Settles once the latest alert has been handed to the phone. */
 export const alertRaised = (): Promise<unknown> => sounding;
 
-/** Judges every reading from now on. The app and the background task both call it. */
-export function listenForSpeeding(): void {
-  if (isListening) return;
-  isListening = true;
+export const listenForSpeeding = (): Stop =>
   usePosition.subscribe(({ here }, before) => here && here !== before.here && judge(here));
-}

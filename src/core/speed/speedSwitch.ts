@@ -1,51 +1,38 @@
+import { create } from 'zustand';
 import { stopAll, succeeds, type Stop } from '@/lib/async';
 import { prepareAlertTone } from '@/services/device/alertTone';
-import {
-  readAlwaysPermission,
-  requestAlwaysPermission,
-  startDrivingTask,
-  stopDrivingTask,
-} from '@/services/device/drivingTask';
-import { isInFront, onFrontChange } from '@/services/device/foreground';
 import { usePosition } from '@/stores/position';
 import { changeSettings, currentFormat, useSettings } from '@/stores/settings';
-import { useSpeedAlerts } from '@/stores/speedAlerts';
-import { askForLocation, checkLocationPermission, holdGps } from '../position/gpsDemand';
 import { pushChannel } from '../following/pushChannel';
+import { holdGpsBehind, type Holder } from '../position/behindOtherApps';
+import { askForLocation, checkLocationPermission, holdGps } from '../position/gpsDemand';
 import { listenForSpeeding } from './speedAlarm';
+
+/** Whether the switch is off because location was denied or taken back. */
+export const useAlertsLackLocation = create<boolean>(() => false);
 
 const isOn = (): boolean => useSettings.getState().speedAlertsOn;
 
-// In turn, so that a quick on and off cannot leave the task running.
-let taskChanges = Promise.resolve();
-
-/** Neither platform insists on "always" for this task, so the app does. */
-function reconcileTask(): void {
-  taskChanges = taskChanges.then(async () => {
-    const always = await readAlwaysPermission().catch(() => undefined);
-    const isWanted = isOn() && always === 'granted';
-    if (isWanted && !isInFront()) return;
+const ALERTS: Holder = {
+  notice() {
     const { t } = currentFormat();
-    const notice = { title: t('alerts.service.title'), body: t('alerts.service.body') };
-    const didWork = await succeeds(isWanted ? startDrivingTask(notice) : stopDrivingTask());
-    useSpeedAlerts.setState({ always, isTaskRunning: isWanted && didWork });
-  });
-}
+    return { title: t('alerts.service.title'), body: t('alerts.service.body') };
+  },
+  onStopped() {
+    const { t } = currentFormat();
+    return pushChannel.showLocal(t('alerts.paused.title'), t('alerts.paused.body'), { id: 'alerts-paused' });
+  },
+};
 
 export async function switchSpeedAlerts(speedAlertsOn: boolean): Promise<void> {
   const isRefused = speedAlertsOn && !(await askForLocation());
-  useSpeedAlerts.setState({ wasRefusedLocation: isRefused });
+  useAlertsLackLocation.setState(isRefused);
   if (isRefused) return;
   await changeSettings({ speedAlertsOn });
   if (speedAlertsOn) await succeeds(pushChannel.register());
 }
 
-export async function allowAlertsInBackground(): Promise<void> {
-  await succeeds(requestAlwaysPermission());
-  reconcileTask();
-}
-
-/** Keeps GPS, the tone and the background task in step with the switch, and the switch with the permission. */
+/** Keeps GPS and the tone in step with the switch, and the switch with the permission. */
 export async function startSpeedAlerts(): Promise<Stop> {
   let releaseGps: Stop | undefined;
   function letGo(): void {
@@ -53,29 +40,23 @@ export async function startSpeedAlerts(): Promise<Stop> {
     releaseGps = undefined;
   }
   function followSwitch(): void {
-    if (isOn()) {
-      releaseGps ??= holdGps();
-      void succeeds(prepareAlertTone());
-    } else {
-      letGo();
-    }
-    reconcileTask();
+    if (!isOn()) return letGo();
+    releaseGps ??= stopAll(holdGps(), holdGpsBehind(ALERTS));
+    void succeeds(prepareAlertTone());
   }
   function followPermission(): void {
-    const { permission } = usePosition.getState();
-    if (!isOn() || permission === 'granted') return;
-    useSpeedAlerts.setState({ wasRefusedLocation: true });
+    if (!isOn() || usePosition.getState().permission === 'granted') return;
+    useAlertsLackLocation.setState(true);
     void changeSettings({ speedAlertsOn: false });
   }
 
-  listenForSpeeding();
   if (isOn()) await checkLocationPermission();
   followPermission();
   followSwitch();
   return stopAll(
+    listenForSpeeding(),
     useSettings.subscribe((now, before) => now.speedAlertsOn !== before.speedAlertsOn && followSwitch()),
     usePosition.subscribe((now, before) => now.permission !== before.permission && followPermission()),
-    onFrontChange((inFront) => inFront && isOn() && reconcileTask()),
     letGo,
   );
 }

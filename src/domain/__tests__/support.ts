@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { Geodesic } from 'geographiclib-geodesic';
 import * as v from 'valibot';
-import { IncidentReplySchema } from '../../../contract/incidents';
+import { IncidentReplySchema } from '../../../contract/replies/incidents';
 import { sampleData } from '../../../testing/roads';
 
 /** Checks a property on the same inputs in every run. */

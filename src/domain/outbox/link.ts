@@ -2,12 +2,18 @@ import { SECOND_MS } from '../time';
 
 export const PROBE_EVERY_MS = 15 * SECOND_MS;
 
-const ONE_BAR_BYTES_PER_MS = 50_000 / 8 / SECOND_MS;
-const REPLY_ALLOWANCE_MS = 25 * SECOND_MS;
+export const FIRST_BYTE_MS = 25 * SECOND_MS;
+const STALL_MS = 60 * SECOND_MS;
+const REPLY_MS = 25 * SECOND_MS;
+const CRAWL_BYTES_PER_MS = 8_000 / 8 / SECOND_MS;
+const MOST_BUFFERED_BYTES = 400_000;
 
-/** Enough for half of one bar's 50 kbit/s, and for a slow backend to answer. */
-export const uploadTimeoutMs = (bytes: number): number =>
-  Math.ceil(REPLY_ALLOWANCE_MS + (2 * bytes) / ONE_BAR_BYTES_PER_MS);
+/** How long an upload may now be silent. At 100% its last bytes may still be in the phone, and crawling out. */
+export function silenceAllowedMs(sentBytes: number, totalBytes: number, elapsedMs: number): number {
+  if (sentBytes < totalBytes) return STALL_MS;
+  const bufferedBytes = Math.min(totalBytes - elapsedMs * CRAWL_BYTES_PER_MS, MOST_BUFFERED_BYTES);
+  return REPLY_MS + Math.max(0, Math.round(bufferedBytes / CRAWL_BYTES_PER_MS));
+}
 
 /** Weakest first. */
 const TROUBLES = [undefined, 'uploadFailed', 'probeSilent', 'probeFailed'] as const;
@@ -34,6 +40,9 @@ export function withTrouble(link: Link, trouble: NonNullable<Link['trouble']>): 
   };
 }
 
+/** An upload that moves has a link, whatever became of the probes beside it. */
+export const withProgress = (link: Link): Link => ({ ...link, trouble: undefined, silentProbes: 0 });
+
 export interface Reconnect {
   link: Link;
   skipsWait: boolean;
@@ -56,7 +65,7 @@ export function afterProbeSuccess(link: Link, isUploading: boolean): Reconnect {
       trouble: isSpared ? trouble : undefined,
       silentProbes: 0,
       restarts: restarts + (restartsUpload ? 1 : 0),
-      hasRetriedEarly: hasRetriedEarly || skipsWait,
+      hasRetriedEarly: hasRetriedEarly || (skipsWait && !isUploading),
     },
     skipsWait,
     restartsUpload,

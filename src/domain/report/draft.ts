@@ -1,6 +1,8 @@
 import * as v from 'valibot';
 import { DIRECTIONS, LatLngSchema, type LatLng } from '../../../contract/fields';
 import { Description, INCIDENT_TYPES, type NewIncident } from '../../../contract/incidents';
+import { OwnMessageSchema } from '../outbox/messages';
+import { photosThatAre, type OwnReport } from '../outbox/ownReport';
 import { toKm } from '../road/chainage';
 import { metresBetween } from '../road/polyline';
 import type { RoadLine } from '../road/roadLine';
@@ -31,6 +33,8 @@ export const DraftSchema = v.object({
   phone: v.string(),
   /** File names, never paths: iOS moves the documents folder on update. */
   photos: v.array(v.string()),
+  /** The refused report that it was made from, with what had been written about that. */
+  replaces: v.optional(v.object({ key: v.string(), messages: v.array(OwnMessageSchema) })),
 });
 
 export type Draft = v.InferOutput<typeof DraftSchema>;
@@ -105,12 +109,8 @@ export function contentOf(draft: Draft, line: RoadLine): NewIncident | undefined
 }
 
 /** A refused report, back in the form under a new key. Its place and time are the user's own choice. */
-export function draftFrom(
-  { content, key: oldKey }: { content: NewIncident; key: string },
-  photos: string[],
-  key: string,
-  now: number,
-): Draft {
+export function draftFrom(report: OwnReport, key: string, now: number): Draft {
+  const { content, key: oldKey, messages } = report;
   return {
     ...blankDraft(key, now),
     startedAt: content.observedAt ? Date.parse(content.observedAt) : now,
@@ -120,6 +120,7 @@ export function draftFrom(
     direction: content.direction,
     description: content.description ?? '',
     phone: content.callbackPhone ?? '',
-    photos,
+    photos: photosThatAre(report, 'waiting'),
+    replaces: { key: oldKey, messages },
   };
 }

@@ -1,15 +1,11 @@
 import * as v from 'valibot';
 import { DIRECTIONS, type Direction } from '../../../contract/fields';
-import {
-  INCIDENT_TYPES,
-  SERVER_STATUSES,
-  type Incident,
-  type IncidentType,
-} from '../../../contract/incidents';
+import { INCIDENT_TYPES, type IncidentType } from '../../../contract/incidents';
+import { type Incident } from '../../../contract/replies/incidents';
 import { toMetres } from '../road/chainage';
 import { liesOn, type Journey } from '../road/journey';
-import { dateInIndia, DAY_MS, HOUR_MS, INDIA_OFFSET_MS } from '../time';
-import { isFinal, currentNoteOf, progressOf, rankOf } from './progress';
+import { dateInIndia, DAY_MS, HOUR_MS, INDIA_OFFSET_MS, MINUTE_MS } from '../time';
+import { isFinal, currentNoteOf, progressOf, rankOf, StatusSchema } from './progress';
 
 const MAX_FEED_ROWS = 2_000;
 const NOTE_PREVIEW_LENGTH = 80;
@@ -23,7 +19,7 @@ export const FeedRowSchema = v.object({
   type: v.picklist(INCIDENT_TYPES),
   chainageKm: v.optional(v.number()),
   direction: v.optional(v.picklist(DIRECTIONS)),
-  status: v.picklist([...SERVER_STATUSES, 'UNKNOWN']),
+  status: StatusSchema,
   createdAt: v.number(),
   updatedAt: v.number(),
   note: v.optional(v.string()),
@@ -32,15 +28,27 @@ export const FeedRowSchema = v.object({
 
 export type FeedRow = v.InferOutput<typeof FeedRowSchema>;
 
+export interface Feed {
+  /** Newest first. */
+  rows: FeedRow[];
+  /** How many recent ones could not be read. */
+  unreadable: number;
+  /** When the backend last answered. */
+  checkedAt: number;
+}
+
 function preview(note: string | undefined): string | undefined {
-  const characters = [...(note ?? '')];
-  if (characters.length <= NOTE_PREVIEW_LENGTH) return note;
-  return `${characters.slice(0, NOTE_PREVIEW_LENGTH - 1).join('')}…`;
+  if (note === undefined || note.length <= NOTE_PREVIEW_LENGTH) return note;
+  const characters = [...note];
+  return characters.length <= NOTE_PREVIEW_LENGTH
+    ? note
+    : `${characters.slice(0, NOTE_PREVIEW_LENGTH - 1).join('')}…`;
 }
 
 export function feedRowOf(incident: Incident): FeedRow {
   const { id, ref, type, chainageKm, direction, status } = incident;
-  const latest = currentNoteOf(progressOf(incident));
+  const progress = progressOf(incident);
+  const latest = currentNoteOf(progress);
   return {
     id,
     ref,
@@ -48,30 +56,52 @@ export function feedRowOf(incident: Incident): FeedRow {
     chainageKm,
     direction,
     status,
-    createdAt: Date.parse(incident.createdAt),
-    updatedAt: Date.parse(incident.updatedAt),
+    createdAt: progress.createdAt!,
+    updatedAt: progress.newest.at,
     note: preview(latest?.note),
     noteHi: preview(latest?.noteHi),
   };
 }
 
-/** The later of two readings of a row; the known object itself when they agree, so that it is not redrawn. */
-export function laterRow(known: FeedRow | undefined, heard: FeedRow): FeedRow {
-  if (!known) return heard;
-  const movesBack =
-    heard.status === 'UNKNOWN' ? isFinal(known.status) : rankOf(heard.status) < rankOf(known.status);
-  const isSame = (Object.keys(heard) as (keyof FeedRow)[]).every((field) => heard[field] === known[field]);
-  return isSame || movesBack || heard.updatedAt < known.updatedAt ? known : heard;
+/**
+ * The later of two readings of a row; the known object itself when they agree, so that it is not redrawn.
+ * The status decides before the time does, since a backend may stamp one change in the wrong zone.
+ */
+export function laterRow(known: FeedRow | undefined, heard: FeedRow, now: number): FeedRow {
+  if (!known || known === heard) return heard;
+  const isOlder = heard.updatedAt < known.updatedAt && known.updatedAt <= now + MINUTE_MS;
+  const isRanked = heard.status !== 'UNKNOWN' && known.status !== 'UNKNOWN';
+  const stepsOn = isRanked
+    ? rankOf(heard.status) - rankOf(known.status)
+    : Number(isFinal(heard.status)) - Number(isFinal(known.status));
+  if (stepsOn < 0 || (stepsOn === 0 && isOlder)) return known;
+  return (Object.keys(heard) as (keyof FeedRow)[]).every((field) => heard[field] === known[field])
+    ? known
+    : heard;
 }
 
-/** A reply replaces the list: newest first, and no row steps back. */
-export function replaceFeed(known: readonly FeedRow[], reply: readonly Incident[]): FeedRow[] {
-  const knownById = new Map(known.map((row) => [row.id, row]));
-  const rows = new Map<string, FeedRow>();
-  for (const incident of reply) {
-    rows.set(incident.id, laterRow(rows.get(incident.id) ?? knownById.get(incident.id), feedRowOf(incident)));
+/**
+ * Takes a reply into the list, newest first. A known row that it lacks goes, if the reply covers it. The list
+ * itself is given back when nothing changed.
+ */
+export function mergeFeed(
+  known: FeedRow[],
+  heard: readonly FeedRow[],
+  isCovered: (row: FeedRow) => boolean,
+  now: number,
+): FeedRow[] {
+  const unseen = new Map(heard.map((row) => [row.id, row]));
+  const rows: FeedRow[] = [];
+  let hasChanged = false;
+  for (const row of known) {
+    const again = unseen.get(row.id);
+    const latest = again ? laterRow(row, again, now) : isCovered(row) ? undefined : row;
+    unseen.delete(row.id);
+    if (latest) rows.push(latest);
+    hasChanged ||= latest !== row;
   }
-  return [...rows.values()].sort((a, b) => b.createdAt - a.createdAt).slice(0, MAX_FEED_ROWS);
+  if (!hasChanged && unseen.size === 0) return known;
+  return [...unseen.values(), ...rows].sort((a, b) => b.createdAt - a.createdAt).slice(0, MAX_FEED_ROWS);
 }
 
 /** An unknown direction could be either. */

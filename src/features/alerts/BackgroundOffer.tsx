@@ -2,19 +2,20 @@ import { useState, type ReactElement } from 'react';
 import { QuestionSheet } from '@/components/sheets/QuestionSheet';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { allowAlertsInBackground } from '@/core/speed/speedSwitch';
+import { allowGpsBehind } from '@/core/position/behindOtherApps';
 import { useFormat } from '@/hooks/useFormat';
-import { useSpeedAlerts } from '@/stores/speedAlerts';
+import { usePosition } from '@/stores/position';
 
 /** Says whether alerts go on behind other apps, and explains "always" before the phone asks for it. */
 export function BackgroundOffer(): ReactElement {
   const { t } = useFormat();
-  const { always, isTaskRunning } = useSpeedAlerts();
+  const always = usePosition((state) => state.always);
+  const runsBehind = usePosition((state) => state.runsBehind);
   const [isExplaining, setIsExplaining] = useState(false);
   return (
     <>
       <Text variant="label" color="secondary">
-        {t(isTaskRunning ? 'alerts.background.on' : 'alerts.background.off')}
+        {t(`alerts.background.${runsBehind ? 'on' : always === 'granted' ? 'notYet' : 'off'}`)}
       </Text>
       {always !== undefined && always !== 'granted' && (
         <Button
@@ -29,7 +30,7 @@ export function BackgroundOffer(): ReactElement {
           question={t('alerts.background.question')}
           consequence={t('alerts.background.explanation')}
           confirmLabel={t('alerts.background.confirm')}
-          onConfirm={allowAlertsInBackground}
+          onConfirm={allowGpsBehind}
           onClose={() => setIsExplaining(false)}
         />
       )}

@@ -1,17 +1,17 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import type { Notice } from '@contract/notices';
 import { RetryButton } from '@/components/RetryButton';
+import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Stack } from '@/components/ui/layout';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { Text } from '@/components/ui/Text';
 import { toMetres } from '@/domain/road/chainage';
+import { useAnswer } from '@/hooks/useAnswer';
 import { useNow } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
-import { noticesQuery, queryClient } from '@/core/following/queries';
+import { noticesQuery } from '@/core/following/queries';
 
 function NoticeCard({ notice, now }: { notice: Notice; now: number }): ReactElement {
   const { t, inLanguage, marker, when } = useFormat();
@@ -35,11 +35,8 @@ function NoticeCard({ notice, now }: { notice: Notice; now: number }): ReactElem
 export function Notices(): ReactElement {
   const { t, when } = useFormat();
   const now = useNow();
-  const { data, dataUpdatedAt, isError, refetch } = useQuery(
-    { ...noticesQuery, enabled: useIsFocused() },
-    queryClient,
-  );
-  const inForce = data?.filter((notice) => Date.parse(notice.validUntil) > now);
+  const { data, isError, isFetching, refetch } = useAnswer(noticesQuery);
+  const inForce = data?.rows.filter((notice) => Date.parse(notice.validUntil) > now);
 
   return (
     <Stack gap="md">
@@ -47,20 +44,25 @@ export function Notices(): ReactElement {
         {t('alerts.notices.title')}
       </Text>
       {data === undefined && !isError && <Skeleton label={t('common.loading')} />}
-      {data === null && <StateMessage icon="megaphone-outline" title={t('alerts.notices.unavailable')} />}
-      {inForce?.length === 0 && !isError && (
+      {data?.isOffered === false && (
+        <StateMessage icon="megaphone-outline" title={t('alerts.notices.unavailable')} />
+      )}
+      {data?.isOffered && inForce?.length === 0 && data.unreadable === 0 && !isError && (
         <StateMessage icon="checkmark-done-outline" title={t('alerts.notices.none')} />
       )}
       {inForce?.map((notice) => (
         <NoticeCard key={notice.id} notice={notice} now={now} />
       ))}
+      {!!data?.unreadable && (
+        <Banner tone="warning" title={t('alerts.notices.unreadable', { count: data.unreadable })} />
+      )}
       {isError && (
         <>
           <Text variant="label" color="secondary" role="status">
             {t('alerts.notices.failed')}{' '}
-            {dataUpdatedAt > 0 && t('history.lastChecked', { when: when(dataUpdatedAt, now) })}
+            {data && t('history.lastChecked', { when: when(data.checkedAt, now) })}
           </Text>
-          <RetryButton kind="raised" onPress={() => refetch()} />
+          <RetryButton kind="raised" isBusy={isFetching} onPress={() => refetch()} />
         </>
       )}
     </Stack>

@@ -1,4 +1,3 @@
-import { useFocusEffect } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -6,20 +5,19 @@ import { Card } from '@/components/ui/Card';
 import { Toggle } from '@/components/ui/Toggle';
 import { useFormat } from '@/hooks/useFormat';
 import { useGpsOnShow } from '@/hooks/useGpsOnShow';
+import { useStayAwake } from '@/hooks/useStayAwake';
 import { openPhoneSettings } from '@/services/device/phoneSettings';
-import { stayAwake } from '@/services/device/stayAwake';
-import { switchSpeedAlerts } from '@/core/speed/speedSwitch';
+import { switchSpeedAlerts, useAlertsLackLocation } from '@/core/speed/speedSwitch';
 import { useSettings } from '@/stores/settings';
-import { useSpeedAlerts } from '@/stores/speedAlerts';
 import { BackgroundOffer } from './BackgroundOffer';
 import { SpeedReadout } from './SpeedReadout';
 
 export function SpeedCard(): ReactElement {
   const { t } = useFormat();
   const isOn = useSettings((state) => state.speedAlertsOn);
-  const wasRefused = useSpeedAlerts((state) => state.wasRefusedLocation);
+  const wasRefused = useAlertsLackLocation();
   useGpsOnShow({ asks: false });
-  useFocusEffect(stayAwake);
+  useStayAwake();
 
   const toggle = (
     <Toggle label={t('alerts.switch')} isOn={isOn} onChange={switchSpeedAlerts} testID="alerts-switch" />

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { showToast } from '@/components/toasts';
+import { showToast } from '@/components/toasts/showToast';
 import { Button } from '@/components/ui/Button';
 import type { OwnReport } from '@/domain/outbox/ownReport';
 import { setHidden } from '@/core/outbox/reportActions';

@@ -10,13 +10,16 @@ import { Card } from '@/components/ui/Card';
 import { Stack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
-import { isUnsent } from '@/domain/outbox/ownReport';
+import { awaitsFirstAnswer, isUnsent } from '@/domain/outbox/ownReport';
 import { numberFor, POLICE_NUMBER } from '@/domain/road/contacts';
-import { isUnanswered } from '@/domain/timeline/timeline';
+import { operatorActionsOf } from '@/domain/timeline/progress';
+import { longSilenceOf } from '@/domain/timeline/timeline';
+import { queuedWords } from '@/helpers/deliveryWords';
 import { incidentSummary } from '@/helpers/placeWords';
-import { useClock } from '@/hooks/useClock';
+import { useNow } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useRoad } from '@/hooks/useRoad';
+import { useStayAwake } from '@/hooks/useStayAwake';
 import type { IncidentView } from './incidentView';
 
 /** Answers "is help coming?", and says what to do when the answer is "not yet". */
@@ -26,11 +29,15 @@ export function IncidentHeadline({ view }: { view: IncidentView }): ReactElement
   const road = useRoad();
   const navigation = useNavigation();
   const { own, status } = view;
-  const needsChasing = useClock((now) => own !== undefined && isUnanswered(view, now));
-  const headline = t(`history.headline.${status}`);
+  const silence = longSilenceOf(view, useNow());
+  const hasQuestion =
+    status === 'SUBMITTED' && !!view.progress && operatorActionsOf(view.progress).some(({ note }) => note);
+  let headline = t(hasQuestion ? 'history.headline.written' : `history.headline.${status}`);
+  if (own && status === 'QUEUED') headline = queuedWords(own, format);
   const note = format.inLanguage(view.latest?.note, view.latest?.noteHi);
   const number = numberFor(road.contacts, 'CONTROL') ?? numberFor(road.contacts, 'HELPLINE') ?? POLICE_NUMBER;
   useAnnouncement(headline);
+  useStayAwake(!!own && awaitsFirstAnswer(own));
 
   return (
     <Card>
@@ -47,11 +54,13 @@ export function IncidentHeadline({ view }: { view: IncidentView }): ReactElement
       {own && <DeliveryStatus report={own} />}
       {own && <DeliveryActions report={own} onDeleted={navigation.goBack} />}
       {own && isUnsent(own) && <NotReceivedBanner report={own} />}
-      {needsChasing && (
+      {silence && (
         <Banner
           tone="warning"
           icon="time-outline"
-          title={t('history.chase.title')}
+          title={t(silence.wasEverAnswered ? 'history.chase.noNews' : 'history.chase.noAnswer', {
+            duration: format.duration(silence.forMs),
+          })}
           detail={t('history.chase.detail', { ref: view.ref! })}
         >
           <CallButton

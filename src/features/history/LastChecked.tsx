@@ -7,10 +7,10 @@ import { useFormat } from '@/hooks/useFormat';
 import type { Refresh } from './useRefresh';
 
 /** Pulling down does not work in a browser or with a screen reader, so there is a button too. */
-export function LastChecked({ at, isRefreshing, refresh }: Refresh & { at: number }): ReactElement {
+export function LastChecked({ at, isRefreshing, refresh }: Refresh & { at?: number }): ReactElement {
   const { t, when } = useFormat();
   const now = useNow();
-  const lastChecked = at > 0 ? t('history.lastChecked', { when: when(at, now) }) : t('history.neverChecked');
+  const lastChecked = at ? t('history.lastChecked', { when: when(at, now) }) : t('history.neverChecked');
   return (
     <Inline>
       <Text variant="caption" color="secondary" fills testID="history-checked">

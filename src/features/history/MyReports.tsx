@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { DeliveryActions } from '@/components/incidents/DeliveryActions';
 import { DeliveryStatus } from '@/components/incidents/DeliveryStatus';
@@ -12,9 +11,10 @@ import { StateMessage } from '@/components/ui/StateMessage';
 import { Text } from '@/components/ui/Text';
 import { inListOrder, shownStatusOf, type OwnReport } from '@/domain/outbox/ownReport';
 import { currentNoteOf } from '@/domain/timeline/progress';
+import { queuedWords } from '@/helpers/deliveryWords';
+import { useAnswer } from '@/hooks/useAnswer';
 import { useFormat } from '@/hooks/useFormat';
-import { ownReportsQuery, queryClient } from '@/core/following/queries';
-import { refreshOwnReports } from '@/core/following/refresh';
+import { ownReportsQuery, refreshOwnReports } from '@/core/following/ownReports';
 import { openStoredReports } from '@/core/outbox/openOutbox';
 import { useMyReports } from '@/stores/myReports';
 import { IncidentCard } from './IncidentCard';
@@ -22,7 +22,8 @@ import { LastChecked } from './LastChecked';
 import { useRefresh } from './useRefresh';
 
 const OwnReportCard = memo(function OwnReportCard({ report }: { report: OwnReport }): ReactElement {
-  const { t, inLanguage } = useFormat();
+  const format = useFormat();
+  const { inLanguage } = format;
   const status = shownStatusOf(report);
   const action = currentNoteOf(report.progress);
   return (
@@ -38,7 +39,7 @@ const OwnReportCard = memo(function OwnReportCard({ report }: { report: OwnRepor
     >
       {status === 'QUEUED' && (
         <Text variant="label" color="warning" isMedium>
-          {t('report.done.queued')}
+          {queuedWords(report, format)}
         </Text>
       )}
       <DeliveryStatus report={report} />
@@ -69,8 +70,8 @@ export function MyReports(): ReactElement {
   const { t } = useFormat();
   const navigation = useNavigation();
   const byKey = useMyReports((state) => state.byKey);
-  const checkedAt = useQuery({ ...ownReportsQuery, enabled: false }, queryClient).dataUpdatedAt;
-  const refresh = useRefresh(refreshOwnReports);
+  const check = useAnswer(ownReportsQuery);
+  const refresh = useRefresh(refreshOwnReports, check);
   const [showsHidden, setShowsHidden] = useState(false);
 
   const all = useMemo(() => inListOrder(Object.values(byKey)), [byKey]);
@@ -89,7 +90,10 @@ export function MyReports(): ReactElement {
       ListHeaderComponent={
         <Stack>
           <UnopenedReports />
-          <LastChecked at={all.some((report) => report.receipt) ? checkedAt : 0} {...refresh} />
+          <LastChecked
+            at={all.some((report) => report.receipt) ? check.data?.checkedAt : undefined}
+            {...refresh}
+          />
         </Stack>
       }
       ListEmptyComponent={

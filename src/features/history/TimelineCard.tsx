@@ -52,17 +52,23 @@ export function TimelineCard({ facts }: { facts: TimelineFacts }): ReactElement 
         {happened.map((step, index) => (
           <Step
             key={index}
-            icon={STATUS_LOOKS[step.status].icon}
+            icon={step.status === 'NOTE' ? 'chatbox-outline' : STATUS_LOOKS[step.status].icon}
             joinsNext={index < happened.length - 1 ? 'done' : afterLast}
           >
             <Text isMedium>
-              {t(step.status === 'QUEUED' ? 'history.savedStep' : `history.status.${step.status}`)}
+              {t(
+                step.status === 'QUEUED' || step.status === 'NOTE'
+                  ? `history.step.${step.status}`
+                  : `history.status.${step.status}`,
+              )}
             </Text>
-            <Text variant="caption" color="muted">
-              {when(step.at, now)}
-              {step.sincePreviousMs !== undefined &&
-                ` · ${t('history.later', { duration: duration(step.sincePreviousMs) })}`}
-            </Text>
+            {step.at !== undefined && (
+              <Text variant="caption" color="muted">
+                {when(step.at, now)}
+                {step.sincePreviousMs !== undefined &&
+                  ` · ${t('history.later', { duration: duration(step.sincePreviousMs) })}`}
+              </Text>
+            )}
             {!!step.note && (
               <Text variant="label" color="secondary">
                 {inLanguage(step.note, step.noteHi)}

@@ -1,12 +1,13 @@
 import type { Direction } from '@contract/fields';
-import type { IncidentAction, IncidentType } from '@contract/incidents';
+import type { IncidentType } from '@contract/incidents';
+import type { IncidentAction } from '@contract/replies/incidents';
 import type { PhotoSource } from '@/components/photos/Photo';
 import { shownStatusOf, type OwnReport, type ShownStatus } from '@/domain/outbox/ownReport';
 import type { IncidentDetail } from '@/domain/timeline/detail';
 import type { FeedRow } from '@/domain/timeline/feed';
 import { currentNoteOf, mergeProgress, progressAt, statusOf } from '@/domain/timeline/progress';
 import type { TimelineFacts } from '@/domain/timeline/timeline';
-import { absolutePhotoUrl } from '@/services/api/incidents';
+import { absolutePhotoUrl } from '@/services/api/address';
 
 /** One incident as its screen shows it, whether it is an own report or somebody else's. */
 export interface IncidentView extends TimelineFacts {
@@ -27,7 +28,7 @@ export function viewOfOwn(report: OwnReport): IncidentView {
   const urls = (progress?.photoUrls ?? []).map(absolutePhotoUrl);
   // The backend lists the photos that reached it, in the order in which they were attached.
   const photos = report.photos
-    .filter(({ state }) => state === 'sent' || state === 'waiting')
+    .filter(({ state }) => state !== 'lost' && state !== 'skipped')
     .map(({ name, state }) => ({ name, url: state === 'sent' ? urls.shift() : undefined }));
   return {
     ...content,
@@ -35,7 +36,7 @@ export function viewOfOwn(report: OwnReport): IncidentView {
     status: shownStatusOf(report),
     latest: currentNoteOf(progress),
     savedAt,
-    submittedAt: receipt?.at,
+    receiptAt: receipt?.at,
     progress,
     photos: [...photos, ...urls.map((url) => ({ url }))],
     own: report,
@@ -49,14 +50,18 @@ export function viewOfPublic(
 ): IncidentView | undefined {
   const row = listed ?? detail?.row;
   if (!row) return undefined;
-  const fromRow = progressAt(row.status, row.updatedAt);
+  const fromRow = { ...progressAt(row.status, row.updatedAt), createdAt: row.createdAt };
   const progress = detail ? mergeProgress(fromRow, detail.progress) : fromRow;
   return {
     ...row,
     description: detail?.description,
     status: statusOf(progress),
-    latest: detail && detail.row.updatedAt >= row.updatedAt ? currentNoteOf(progress) : row,
-    submittedAt: row.createdAt,
+    latest:
+      detail &&
+      (detail.row.updatedAt >= row.updatedAt || detail.row.status !== row.status) &&
+      statusOf(detail.progress) === statusOf(progress)
+        ? currentNoteOf(progress)
+        : row,
     progress,
     photos: progress.photoUrls.map((url) => ({ url: absolutePhotoUrl(url) })),
   };

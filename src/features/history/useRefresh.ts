@@ -1,6 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
-import { showToast } from '@/components/toasts';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { showToast } from '@/components/toasts/showToast';
 import { currentFormat } from '@/stores/settings';
 
 export interface Refresh {
@@ -9,36 +9,28 @@ export interface Refresh {
   refresh: () => void;
 }
 
-/** Runs when the screen comes on show, and on request. A failure keeps what is there, and says so. */
-export function useRefresh(run: () => Promise<boolean>): Refresh {
-  const [running, setRunning] = useState(0);
-  const hasToldOfFailure = useRef(false);
-  const runAndTell = useCallback(
-    async (shouldTell = (): boolean => true): Promise<void> => {
-      if (await run()) {
-        hasToldOfFailure.current = false;
-      } else if (shouldTell()) {
-        hasToldOfFailure.current = true;
-        showToast(currentFormat().t('history.refreshFailed'));
-      }
-    },
-    [run],
-  );
+const tellOfFailure = (): void => showToast(currentFormat().t('history.refreshFailed'));
 
-  useFocusEffect(
-    useCallback(() => {
-      let isShown = true;
-      // Once is enough for one spell without signal. Said at every return, it would cover another toast's Undo.
-      void runAndTell(() => isShown && !hasToldOfFailure.current);
-      return () => (isShown = false);
-    }, [runAndTell]),
-  );
+/** A failure keeps what is there, and says so: each time that the user asked, and once for a spell of them. */
+export function useRefresh(
+  run: () => Promise<boolean>,
+  query: { isError: boolean; isFetchedAfterMount: boolean },
+): Refresh {
+  const [running, setRunning] = useState(0);
+  const isFailing = query.isError && query.isFetchedAfterMount;
+  const [hasTold, setHasTold] = useState(false);
+  if (hasTold && !query.isError) setHasTold(false);
+  // Said at every return, it would cover another toast's Undo.
+  if (useIsFocused() && isFailing && !hasTold) setHasTold(true);
+  useEffect(() => void (hasTold && tellOfFailure()), [hasTold]);
 
   return {
     isRefreshing: running > 0,
     refresh() {
       setRunning((count) => count + 1);
-      void runAndTell().finally(() => setRunning((count) => count - 1));
+      void run()
+        .then((isFresh) => isFresh || tellOfFailure())
+        .finally(() => setRunning((count) => count - 1));
     },
   };
 }

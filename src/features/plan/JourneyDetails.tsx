@@ -1,4 +1,5 @@
 import { memo, useMemo, useState, type ReactElement } from 'react';
+import { FeedAge } from '@/components/incidents/FeedAge';
 import { IncidentLinkRow } from '@/components/incidents/IncidentLinkRow';
 import { StripMap } from '@/components/road/StripMap';
 import { Button } from '@/components/ui/Button';
@@ -6,8 +7,8 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { filterFeed } from '@/domain/timeline/feed';
 import { towards } from '@/helpers/placeWords';
+import { useFeed } from '@/hooks/useAnswer';
 import { useNow } from '@/hooks/useClock';
-import { useFeed } from '@/hooks/useFeed';
 import { useFormat } from '@/hooks/useFormat';
 import { journeyStops } from './journeyStops';
 import { LiveTrip, YouOnStrip } from './LiveTrip';
@@ -30,11 +31,13 @@ export const JourneyDetails = memo(function JourneyDetails({
   const [isLive, setIsLive] = useState(false);
 
   const { journey } = result.route;
-  const open = useMemo(() => filterFeed(feed, { isOpenOnly: true, journey }), [feed, journey]);
+  const rows = feed.data?.rows;
+  const open = useMemo(() => filterFeed(rows ?? [], { isOpenOnly: true, journey }), [rows, journey]);
   const incidents = open.slice(0, MAX_INCIDENTS_SHOWN);
 
   return (
     <>
+      <FeedAge data={feed.data} isError={feed.isError} />
       {open.length > 0 && (
         <Card title={t('plan.incidents', { count: open.length })}>
           {incidents.map((row) => (

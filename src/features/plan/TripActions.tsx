@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { share } from '@/components/share';
-import { showToast } from '@/components/toasts';
+import { showToast } from '@/components/toasts/showToast';
 import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/layout';
 import { hasLostInterchange, isSameTrip, MAX_SAVED_TRIPS } from '@/domain/road/trip';

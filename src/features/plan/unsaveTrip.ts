@@ -1,4 +1,4 @@
-import { showToast } from '@/components/toasts';
+import { showToast } from '@/components/toasts/showToast';
 import { isSameTrip, type Trip } from '@/domain/road/trip';
 import type { Format } from '@/helpers/format';
 import { changeTrips, useTrips } from '@/stores/trips';

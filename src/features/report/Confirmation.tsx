@@ -9,17 +9,20 @@ import { Card } from '@/components/ui/Card';
 import { Page } from '@/components/ui/Page';
 import { Divider } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import type { OwnReport } from '@/domain/outbox/ownReport';
+import { awaitsFirstAnswer, type OwnReport } from '@/domain/outbox/ownReport';
+import { queuedWords } from '@/helpers/deliveryWords';
 import { incidentSummary } from '@/helpers/placeWords';
 import { useDelivery } from '@/hooks/useDelivery';
 import { useFormat } from '@/hooks/useFormat';
 import { useRoad } from '@/hooks/useRoad';
+import { useStayAwake } from '@/hooks/useStayAwake';
+import { SENDS_WHEN_CLOSED } from '@/services/device/wakeUps';
 
 /** On a good link the reference comes within this, and "Will send when online" need not flash by. */
 const FIRST_TRY_MS = 2_000;
 
 function NotReceived({ report }: { report: OwnReport }): ReactElement {
-  const { t } = useFormat();
+  const format = useFormat();
   const { job } = useDelivery(report);
   const [isFirstTry, setIsFirstTry] = useState(true);
   useEffect(() => {
@@ -28,7 +31,8 @@ function NotReceived({ report }: { report: OwnReport }): ReactElement {
   }, []);
 
   const state = report.refusal ? 'refused' : job && isFirstTry ? 'sending' : 'queued';
-  return <NotReceivedBanner report={report} title={t(`report.done.${state}`)} testID={`report-${state}`} />;
+  const title = state === 'queued' ? queuedWords(report, format) : format.t(`report.done.${state}`);
+  return <NotReceivedBanner report={report} title={title} testID={`report-${state}`} />;
 }
 
 /** Follows the report, and turns into its reference by itself when it goes. */
@@ -37,6 +41,7 @@ export function Confirmation({ report, onDone }: { report: OwnReport; onDone: ()
   const { t } = format;
   const summary = incidentSummary(useRoad(), report.content, format);
   const { receipt } = report;
+  useStayAwake(awaitsFirstAnswer(report));
   return (
     <Page>
       {receipt ? (
@@ -44,7 +49,7 @@ export function Confirmation({ report, onDone }: { report: OwnReport; onDone: ()
           tone="success"
           icon="checkmark-circle"
           title={t('report.done.received')}
-          detail={t('report.done.followIt')}
+          detail={t(`report.done.followIt.${SENDS_WHEN_CLOSED}`)}
         />
       ) : (
         <NotReceived report={report} />

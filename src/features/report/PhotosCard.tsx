@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { MAX_PHOTOS } from '@contract/limits';
 import { CameraCapture } from '@/components/camera/CameraCapture';
 import { PhotoGrid } from '@/components/photos/PhotoGrid';
-import { hideToast, showToast } from '@/components/toasts';
+import { hideToast, showToast } from '@/components/toasts/showToast';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/FieldError';

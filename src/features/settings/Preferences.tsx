@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Picker } from '@/components/pickers/Picker';
 import { VehicleClassPicker } from '@/components/pickers/VehicleClassPicker';
-import { showToast } from '@/components/toasts';
+import { showToast } from '@/components/toasts/showToast';
 import { Card } from '@/components/ui/Card';
 import { Divider, Row } from '@/components/ui/Row';
 import { formatFor, UNITS } from '@/helpers/format';

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { QuestionSheet } from '@/components/sheets/QuestionSheet';
-import { showToast } from '@/components/toasts';
+import { showToast } from '@/components/toasts/showToast';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { isUnsent, needsSending } from '@/domain/outbox/ownReport';
+import { isPartlyUnsent, isUnsent } from '@/domain/outbox/ownReport';
 import { eraseLocalData } from '@/core/erase/eraseLocalData';
 import { useFormat } from '@/hooks/useFormat';
 import { useMyReports } from '@/stores/myReports';
@@ -14,9 +14,12 @@ const FACTS = ['noAccount', 'report', 'public', 'map'] as const;
 export function PrivacyCard(): ReactElement {
   const { t } = useFormat();
   const unsent = useMyReports(
-    ({ byKey, unopenedKeys }) =>
-      unopenedKeys.length +
-      Object.values(byKey).filter((report) => isUnsent(report) || needsSending(report)).length,
+    ({ byKey, unopenedKeys }) => unopenedKeys.length + Object.values(byKey).filter(isPartlyUnsent).length,
+  );
+  const mayHaveArrived = useMyReports(({ byKey, sending }) =>
+    Object.values(byKey).some(
+      (report) => isUnsent(report) && (report.unanswered > 0 || sending?.key === report.key),
+    ),
   );
   const [step, setStep] = useState<'asking' | 'erasing'>();
 
@@ -27,7 +30,9 @@ export function PrivacyCard(): ReactElement {
   }
 
   const unsentWords =
-    unsent > 0 ? t('settings.erase.unsent', { count: unsent }) : t('settings.erase.noneUnsent');
+    unsent > 0
+      ? t(mayHaveArrived ? 'settings.erase.unconfirmed' : 'settings.erase.unsent', { count: unsent })
+      : t('settings.erase.noneUnsent');
   return (
     <Card title={t('settings.privacy.title')}>
       {FACTS.map((fact) => (

@@ -18,8 +18,14 @@ export const alerts = {
     title: 'Speed alerts are on',
     body: 'Your speed and position stay on this phone.',
   },
+  paused: {
+    title: 'Speed alerts are paused',
+    body: 'GPS is off, to save your battery. Open the app on the expressway to start them again.',
+  },
   background: {
-    on: 'Alerts also work behind other apps and with the screen off.',
+    on: 'Alerts also work behind other apps and with the screen off, until you leave the expressway.',
+    notYet:
+      'Alerts work only on screen for now. Open this app near the expressway, and they go on behind other apps.',
     off: 'Alerts work only while this app is on screen.',
     offer: 'Alert me behind other apps',
     question: 'Use location all the time?',
@@ -32,6 +38,8 @@ export const alerts = {
     none: 'No notices',
     unavailable: "Notices aren't available",
     failed: "Couldn't check for notices.",
+    unreadable_one: "{{count}} notice couldn't be read",
+    unreadable_other: "{{count}} notices couldn't be read",
     wholeRoad: 'Whole road',
     until: 'until {{when}}',
   },

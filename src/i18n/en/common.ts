@@ -24,6 +24,12 @@ export const common = {
   saveFailed: "Couldn't save that. The phone may be full.",
   screenFailed: "This screen couldn't open",
   screenFailedDetail: 'Your reports are safe, and SOS still works.',
+  elsewhere: {
+    title: 'The app is open in another tab',
+    detail: 'Your reports are there. SOS still works here.',
+    useHere: 'Use it here',
+  },
+  serverFailed: "The control centre's system isn't answering properly. Try again later.",
   photoOf: 'Photo {{number}} of {{total}}',
   photoUnavailable: 'Photo unavailable',
   datePattern: 'D MMM YYYY',

@@ -124,13 +124,24 @@ export const report = {
   },
   done: {
     received: 'The control centre has your report',
-    followIt: 'Keep the app open to hear what the patrol does.',
+    followIt: {
+      soon: 'The app keeps checking what the patrol does, even when it is closed.',
+      perhaps: 'Keep the app open for news. Closed, it may hear nothing for hours.',
+      never: 'Keep this page open to hear what the patrol does.',
+    },
+    serverFailing: "The control centre's system is failing. Will keep trying",
     sending: 'Saved on this phone. Sending…',
     queued: 'Will send when online',
     refused: 'Not sent',
-    notReceived:
-      'The control centre has not received it yet. It goes only while this app is open. In an emergency, use SOS.',
-    willNotGo: 'The control centre does not have it. Edit it or try again. In an emergency, use SOS.',
+    notReceived: 'The control centre has not received it yet.',
+    notConfirmed: 'It may have arrived, but the control centre has not confirmed it.',
+    promise: {
+      soon: 'It can go with the phone locked, and goes soonest with the app open.',
+      perhaps: 'Keep the app open if you can. Closed, it may wait for hours.',
+      never: 'It goes only while this page is open.',
+    },
+    willNotGo: 'Edit it or try again.',
+    inEmergency: 'In an emergency, use SOS.',
     useSos: 'Call for help',
     toHistory: 'Go to History',
   },
@@ -140,6 +151,8 @@ export const report = {
     sendingPhoto: 'Sending photo {{number}} of {{total}}',
     noSignal: 'Waiting for a signal',
     nextTry: 'Next try at {{time}}',
+    earlierTry: 'An earlier try may still be on its way',
+    leftOut: "{{name}} couldn't be used, and was left out",
     inLine: 'Waiting its turn',
     photos: {
       waiting_one: '{{count}} photo still to send',
@@ -154,8 +167,21 @@ export const report = {
   },
   actions: {
     sendNow: 'Send now',
-    stillOffline: 'No signal yet. It will go by itself.',
-    sendWithoutPhotos: 'Send without photos',
+    stillOffline: "It didn't get through: no signal yet. It will go by itself.",
+    serverStillFailing:
+      "It didn't get through: the control centre's system is failing. The app will try again.",
+    refusedAgain: "It didn't get through: it was refused again.",
+    hadArrived: 'An earlier try had got through. The control centre has this report.',
+    dropPhotos: {
+      question: 'Send it without its photos?',
+      consequence: 'It goes sooner, and its photos are deleted from this phone.',
+      confirm: 'Send without photos',
+    },
+    deletePhotos: {
+      question: 'Delete the photos that were not accepted?',
+      consequence: 'The patrol has the report, and will not get these photos.',
+      confirm: 'Delete',
+    },
     edit: 'Edit',
     delete: {
       question: 'Delete this report?',

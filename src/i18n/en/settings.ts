@@ -28,6 +28,10 @@ export const settings = {
     question: 'Delete your data from this phone?',
     unsent_one: '{{count}} report is unsent, or partly so. What is left will never reach the patrol.',
     unsent_other: '{{count}} reports are unsent, or partly so. What is left will never reach the patrol.',
+    unconfirmed_one:
+      '{{count}} report is unconfirmed. It may have arrived, and this does not call the patrol off. If not, it never will.',
+    unconfirmed_other:
+      '{{count}} reports are unsent or unconfirmed. Some may have arrived, and this does not call the patrol off. The rest never will.',
     noneUnsent: 'No reports are unsent.',
     consequence:
       'Your reports, draft, photos, saved trips and install ID are erased, and speed alerts are switched off. Rates and language stay. The operator keeps reports that it has received.',

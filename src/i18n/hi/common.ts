@@ -26,6 +26,12 @@ export const common: Strings['common'] = {
   saveFailed: 'सेव नहीं हो सका। शायद फ़ोन में जगह नहीं है।',
   screenFailed: 'यह स्क्रीन नहीं खुल सकी',
   screenFailedDetail: 'आपकी रिपोर्ट सुरक्षित हैं और SOS काम कर रहा है।',
+  elsewhere: {
+    title: 'ऐप दूसरे टैब में खुला है',
+    detail: 'आपकी रिपोर्ट वहाँ हैं। SOS यहाँ भी काम करता है।',
+    useHere: 'यहाँ चलाएँ',
+  },
+  serverFailed: 'कंट्रोल रूम का सिस्टम ठीक से जवाब नहीं दे रहा। बाद में फिर कोशिश करें।',
   photoOf: 'फ़ोटो {{number}} / {{total}}',
   photoUnavailable: 'फ़ोटो नहीं खुली',
   datePattern: 'D MMMM YYYY',

@@ -1,7 +1,7 @@
 /**
  * Why a call to the backend gave no usable reply.
  * - `network`: no reply, or one that broke off
- * - `timeout`: no whole reply in the time allowed
+ * - `timeout`: silence for longer than is allowed
  * - `cancelled`: the caller gave up
  * - `status`: a reply outside 2xx
  * - `unreadable`: a 2xx that is too large or is not what the contract says, such as a Wi-Fi login page
@@ -24,6 +24,10 @@ export class RequestFailure extends Error {
     this.name = 'RequestFailure';
   }
 }
+
+/** No reply came, as opposed to a reply that was no use. */
+export const isLackOfSignal = (error: unknown): boolean =>
+  error instanceof RequestFailure && (error.kind === 'network' || error.kind === 'timeout');
 
 export const isNotFound = (error: unknown): boolean =>
   error instanceof RequestFailure && error.detail.status === 404;

@@ -1,96 +1,96 @@
-import * as v from 'valibot';
-import { ErrorReplySchema } from '@contract/fields';
-import { READ_TIMEOUT_MS } from '@contract/limits';
-import { SECOND_MS } from '@/domain/time';
-import { RequestFailure } from '@/services/api/RequestFailure';
-import { backendUrl } from './backendUrl';
+import type * as v from 'valibot';
+import { LONGEST_READ_MS, READ_TIMEOUT_MS } from '@contract/limits';
+import { mapInSlices } from '@/lib/inSlices';
+import { urlOf } from './address';
+import { bodyOf, type Reply } from './reply';
+import { RequestFailure } from './RequestFailure';
+import { startWatchdog } from './watchdog';
+
+/** A phone decodes text in JavaScript, so a large chunk is taken a piece at a time. */
+const DECODED_AT_ONCE = 16_384;
 
 export interface RequestOptions {
-  method?: 'GET' | 'POST' | 'PUT';
   headers?: Record<string, string>;
-  body?: BodyInit;
-  timeoutMs?: number;
   maxBytes?: number;
+  /** It is asked for again and again, so a backend that gives an ETag need send it only when it changes. */
+  isPolled?: boolean;
   signal?: AbortSignal;
 }
 
-/** Null for an empty body, and undefined for one that is not JSON. */
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text || 'null');
-  } catch {
-    return undefined;
-  }
+async function textOf(chunks: readonly Uint8Array[]): Promise<string> {
+  const decoder = new TextDecoder();
+  const pieces = chunks.flatMap((chunk) =>
+    Array.from({ length: Math.ceil(chunk.length / DECODED_AT_ONCE) }, (_, index) =>
+      chunk.subarray(index * DECODED_AT_ONCE, (index + 1) * DECODED_AT_ONCE),
+    ),
+  );
+  return (await mapInSlices(pieces, (piece) => decoder.decode(piece, { stream: true }))).join('');
 }
 
-/** Retry-After is a number of seconds or an HTTP date, which is by the backend's clock and not the phone's. */
-function retryAfterMs(response: Response): number | undefined {
-  const header = response.headers.get('Retry-After')?.trim() ?? '';
-  const now = Date.parse(response.headers.get('Date') ?? '') || Date.now();
-  const waitMs = /^\d+$/.test(header) ? Number(header) * SECOND_MS : Date.parse(header) - now;
-  return waitMs > 0 ? waitMs : undefined;
-}
-
-async function exchange(
-  path: string,
-  options: RequestOptions,
-): Promise<{ response: Response; text: string }> {
-  const { method = 'GET', headers, body, signal, timeoutMs = READ_TIMEOUT_MS, maxBytes = Infinity } = options;
-  const controller = new AbortController();
-  const abort = (): void => controller.abort();
-  // The timer runs until the body is read: a reply can stall after its headers.
-  const timer = setTimeout(abort, timeoutMs);
-  signal?.addEventListener('abort', abort);
-  if (signal?.aborted) abort();
+async function get(path: string, { headers, signal, maxBytes = Infinity }: RequestOptions): Promise<Reply> {
+  const watchdog = startWatchdog(READ_TIMEOUT_MS, signal);
+  const startedAt = performance.now();
+  const chunks: Uint8Array[] = [];
+  let response: Response;
+  let heardAt: number;
   try {
-    const response = await fetch(backendUrl().replace(/\/+$/, '') + path, {
-      method,
+    response = await fetch(urlOf(path), {
       headers: { Accept: 'application/json', ...headers },
-      body,
+      cache: 'no-store',
       credentials: 'omit',
-      signal: controller.signal,
+      signal: watchdog.signal,
     });
-    if (Number(response.headers.get('Content-Length')) > maxBytes) {
-      abort();
-      throw new RequestFailure('unreadable');
+    heardAt = Date.now();
+    if (Number(response.headers.get('Content-Length')) > maxBytes) throw new RequestFailure('unreadable');
+    const reader = response.body?.getReader();
+    for (let bytes = 0; ;) {
+      watchdog.allow(Math.min(READ_TIMEOUT_MS, startedAt + LONGEST_READ_MS - performance.now()));
+      const chunk = (await reader?.read())?.value;
+      // On Android an abort after the headers can end the body as if it were whole.
+      if (watchdog.signal.aborted) throw watchdog.failure();
+      if (!chunk) break;
+      if ((bytes += chunk.length) > maxBytes) throw new RequestFailure('unreadable');
+      chunks.push(chunk);
     }
-    // On Android, text() never settles if the abort came after the whole reply.
-    if (controller.signal.aborted) throw new Error('Aborted');
-    const text = await response.text();
-    // On Android an abort after the headers resolves with the part read so far.
-    if (controller.signal.aborted) throw new Error('Aborted');
-    if (maxBytes < Infinity && new TextEncoder().encode(text).length > maxBytes) {
-      throw new RequestFailure('unreadable');
-    }
-    return { response, text };
   } catch (error) {
-    if (error instanceof RequestFailure) throw error;
-    // Expo's fetch rejects an abort with a plain Error, so only the signals tell the causes apart.
-    throw new RequestFailure(
-      signal?.aborted ? 'cancelled' : controller.signal.aborted ? 'timeout' : 'network',
-    );
+    throw error instanceof RequestFailure ? error : watchdog.failure();
   } finally {
-    clearTimeout(timer);
-    signal?.removeEventListener('abort', abort);
+    watchdog.end();
   }
+  return {
+    status: response.status,
+    header: (name) => response.headers.get(name),
+    heardAt,
+    text: await textOf(chunks),
+  };
 }
 
-/** The app's only HTTP call. It gives a reply that the schema accepts, or throws a RequestFailure. */
+/** The phone's own HTTP cache is off, since it would keep incidents on disk. */
+let lastPolled: { path: string; tag: string; text: string } | undefined;
+
+export const forgetPolledReply = (): void => (lastPolled = undefined);
+
+async function poll(path: string, options: RequestOptions): Promise<Reply> {
+  const known = lastPolled?.path === path ? lastPolled : undefined;
+  const reply = await get(path, { ...options, headers: known && { 'If-None-Match': known.tag } });
+  if (known && reply.status === 304) return { ...reply, status: 200, text: known.text };
+  const tag = reply.status === 200 && reply.header('ETag');
+  lastPolled = tag ? { path, tag, text: reply.text } : undefined;
+  return reply;
+}
+
+/** Every read of the backend. It gives a reply that the schema accepts, or throws a RequestFailure. */
 export async function request<S extends v.GenericSchema>(
   path: string,
   schema: S,
   options: RequestOptions = {},
 ): Promise<v.InferOutput<S>> {
-  const { response, text } = await exchange(path, options);
-  const body = parseJson(text);
-  if (!response.ok) {
-    throw new RequestFailure('status', {
-      status: response.status,
-      serverMessage: v.is(ErrorReplySchema, body) ? body.message : undefined,
-      retryAfterMs: retryAfterMs(response),
-    });
+  const reply = await (options.isPolled ? poll : get)(path, options);
+  try {
+    return bodyOf(reply, schema);
+  } catch (error) {
+    // It may have been cut short, and the backend would go on saying that it has not changed.
+    if (options.isPolled) forgetPolledReply();
+    throw error;
   }
-  const parsed = v.safeParse(schema, body);
-  if (body === undefined || !parsed.success) throw new RequestFailure('unreadable');
-  return parsed.output;
 }

@@ -39,6 +39,8 @@ export async function startDrivingTask(notice: { title: string; body: string }):
   if (!(await isGpsSwitchedOn())) throw new Error('Location services are off');
   await Location.startLocationUpdatesAsync(TASK, {
     accuracy: Location.Accuracy.BestForNavigation,
+    // Android would otherwise schedule a job for a fix every 500 ms.
+    timeInterval: 1000,
     activityType: Location.ActivityType.AutomotiveNavigation,
     // iOS would otherwise stop for good in a toll queue.
     pausesUpdatesAutomatically: false,
@@ -46,11 +48,17 @@ export async function startDrivingTask(notice: { title: string; body: string }):
     foregroundService: {
       notificationTitle: notice.title,
       notificationBody: notice.body,
-      killServiceOnDestroy: true,
+      // A swipe-away would end the service and leave GPS running, with nothing to show for it.
+      killServiceOnDestroy: false,
     },
   });
 }
 
-export async function stopDrivingTask(): Promise<void> {
-  if (await TaskManager.isTaskRegisteredAsync(TASK)) await Location.stopLocationUpdatesAsync(TASK);
+export const isDrivingTaskRunning = (): Promise<boolean> => TaskManager.isTaskRegisteredAsync(TASK);
+
+/** Tells whether it was running. */
+export async function stopDrivingTask(): Promise<boolean> {
+  const wasRunning = await isDrivingTaskRunning();
+  if (wasRunning) await Location.stopLocationUpdatesAsync(TASK);
+  return wasRunning;
 }

@@ -4,4 +4,5 @@ export const defineDrivingTask = (): void => undefined;
 export const readAlwaysPermission = async (): Promise<undefined> => undefined;
 export const requestAlwaysPermission = readAlwaysPermission;
 export const startDrivingTask = async (): Promise<void> => undefined;
-export const stopDrivingTask = startDrivingTask;
+export const isDrivingTaskRunning = async (): Promise<boolean> => false;
+export const stopDrivingTask = isDrivingTaskRunning;

@@ -58,13 +58,13 @@ export async function showNotification(
   body: string,
   options: LocalNotificationOptions,
 ): Promise<void> {
-  const { topic = 'report', reportKey, isQuiet = false } = options;
+  const { topic = 'report', id, reportKey, isQuiet = false } = options;
   // iOS keeps this as a property list, which has no place for an absent value.
   const data = reportKey === undefined ? { isQuiet } : { isQuiet, reportKey };
   await ensureChannels();
   await Notifications.scheduleNotificationAsync({
     // Each speed alert replaces the last. Piled up, they would reach Android's cap and shut out the rest.
-    identifier: topic === 'speed' ? topic : undefined,
+    identifier: topic === 'speed' ? topic : id,
     content: { title, body, sound: topic === 'speed' ? SPEED_SOUND : true, data },
     trigger: { channelId: topic },
   });

@@ -24,7 +24,7 @@ export async function showNotification(
   body: string,
   options: LocalNotificationOptions,
 ): Promise<void> {
-  const notification = new Notification(title, { body, silent: options.isQuiet });
+  const notification = new Notification(title, { body, tag: options.id, silent: options.isQuiet });
   shown.add(notification);
   notification.onclose = () => shown.delete(notification);
   notification.onclick = () => {

@@ -20,11 +20,7 @@ export async function keepPhoto(workUri: string, name: string, size: PhotoSize):
   await new File(workUri).move(new File(folder, name));
 }
 
-/** The photo to upload, or undefined when its file is gone. */
-export async function readPhoto(name: string): Promise<Blob | undefined> {
-  const file = new File(folderOf('full'), name);
-  return file.exists ? file : undefined;
-}
+export const hasPhoto = async (name: string): Promise<boolean> => new File(folderOf('full'), name).exists;
 
 export async function photoUri(name: string, size: PhotoSize): Promise<string | undefined> {
   const file = new File(folderOf(size), name);

@@ -15,6 +15,8 @@ export async function keepPhoto(workUri: string, name: string, size: PhotoSize):
 
 export const readPhoto = (name: string): Promise<Blob | undefined> => get(keyOf(name, 'full'), store);
 
+export const hasPhoto = async (name: string): Promise<boolean> => (await readPhoto(name)) !== undefined;
+
 export async function photoUri(name: string, size: PhotoSize): Promise<string | undefined> {
   const key = keyOf(name, size);
   const blob = await get<Blob>(key, store);

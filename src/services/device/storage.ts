@@ -18,6 +18,16 @@ const EnvelopeSchema = v.object({ version: v.number(), data: v.unknown() });
 // A failed read is not "empty", and a later release's data is not ours to replace.
 const keysToLeaveAlone = new Set<string>();
 
+let isOurs = true;
+
+/** Another copy of the app has taken over, and nothing that is still under way here may write. */
+export const giveUpStorage = (): void => void (isOurs = false);
+
+function writable(): typeof AsyncStorage {
+  if (!isOurs) throw new Error('Another copy of the app has the storage');
+  return AsyncStorage;
+}
+
 /**
  * A versioned format, stored as `{version, data}` and parsed before it is trusted. `upgrade` turns an
  * earlier version's data into this one's, which is then parsed like any other.
@@ -49,7 +59,7 @@ export function storedFormat<S extends v.GenericSchema>(
     },
     async write(key, data) {
       if (keysToLeaveAlone.has(key)) throw new Error(`${key} holds data that this release could not read`);
-      await AsyncStorage.setItem(key, JSON.stringify({ version, data }));
+      await writable().setItem(key, JSON.stringify({ version, data }));
     },
   };
 }
@@ -60,7 +70,7 @@ export async function storedKeys(prefix: string): Promise<string[]> {
 
 export async function removeStored(keys: readonly string[]): Promise<void> {
   // iOS and Android both reject an empty list.
-  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+  if (keys.length > 0) await writable().multiRemove(keys);
   for (const key of keys) keysToLeaveAlone.delete(key);
 }
 
@@ -69,8 +79,8 @@ const CACHE_PREFIX = 'cache:';
 /** Text that can be downloaded again, and so gives way when a report needs the room. */
 export const cacheStorage = {
   getItem: (key: string): Promise<string | null> => AsyncStorage.getItem(CACHE_PREFIX + key),
-  setItem: (key: string, text: string): Promise<void> => AsyncStorage.setItem(CACHE_PREFIX + key, text),
-  removeItem: (key: string): Promise<void> => AsyncStorage.removeItem(CACHE_PREFIX + key),
+  setItem: async (key: string, text: string): Promise<void> => writable().setItem(CACHE_PREFIX + key, text),
+  removeItem: async (key: string): Promise<void> => writable().removeItem(CACHE_PREFIX + key),
 };
 
 export async function dropCache(): Promise<void> {

@@ -1,6 +1,9 @@
+import { Buffer } from 'node:buffer';
 import { randomUUID } from 'node:crypto';
 import { posix } from 'node:path';
+import { Platform } from 'react-native';
 import { nativeCall, phone } from '../phone';
+import { exchange } from './network';
 
 const root = () => `file:///${phone.container}/`;
 
@@ -31,7 +34,6 @@ class Entry {
   }
 }
 
-/** Like the real one, it has a Blob's methods without being one. */
 export class File extends Entry {
   get exists() {
     return Boolean(phone.files.get(pathOf(this.uri)));
@@ -41,10 +43,6 @@ export class File extends Entry {
     return this.exists ? this.bytesSync().length : 0;
   }
 
-  get type() {
-    return this.exists && this.name.endsWith('.jpg') ? 'image/jpeg' : '';
-  }
-
   bytesSync() {
     if (!this.exists) throw new Error(`${this.uri} does not exist`);
     return new Uint8Array(phone.files.get(pathOf(this.uri)));
@@ -52,7 +50,40 @@ export class File extends Entry {
 
   bytes = nativeCall(() => this.bytesSync());
 
-  arrayBuffer = async () => (await this.bytes()).buffer;
+  create() {
+    put(pathOf(this.uri), Buffer.alloc(0));
+  }
+
+  write(contents, { append = false } = {}) {
+    if (phone.isDiskFull) throw new Error('No space left on device');
+    phone.files.set(
+      pathOf(this.uri),
+      Buffer.concat([...(append ? [this.bytesSync()] : []), Buffer.from(contents)]),
+    );
+  }
+
+  /** After FileSystemUploadTask: any status resolves, and iOS's background session waits for a link, even after a kill. */
+  upload = nativeCall((url, { httpMethod: method, headers, sessionType, signal, onProgress }) => {
+    const body = Buffer.from(this.bytesSync());
+    const waitsForLink = Platform.OS === 'ios' && sessionType === 'background';
+    return new Promise((resolve, reject) => {
+      const abort = () => reject(new Error('The operation was aborted.'));
+      const { process: caller } = phone;
+      const isCalledOff = () => signal.aborted && phone.process === caller;
+      async function send() {
+        if (isCalledOff()) return abort();
+        if (waitsForLink && !phone.isConnected) return void phone.waitingUploads.push(send);
+        if (phone.isConnected && phone.process === caller)
+          onProgress({ bytesSent: body.length, totalBytes: body.length });
+        await exchange({ url, method, headers, body }).then(
+          (reply) => resolve({ ...reply, body: reply.body.toString() }),
+          reject,
+        );
+      }
+      signal.addEventListener('abort', abort);
+      void send();
+    });
+  });
 
   move = nativeCall((target) => {
     if (phone.isDiskFull) throw new Error('No space left on device');

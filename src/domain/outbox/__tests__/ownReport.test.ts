@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 import * as v from 'valibot';
 import { holds, NOON } from '../../__tests__/support';
+import { DAY_MS } from '../../time';
 import { progressAt } from '../../timeline/progress';
 import { inListOrder, isFollowed, OwnReportSchema, queuedReport, shownStatusOf } from '../ownReport';
-import { beginJob, endWait, failureForStatus, finishJob, nextJob, retryRefused } from '../transitions';
+import { beginPost, failureForStatus, finishJob, nextJob, urged } from '../transitions';
 
 const queued = (key = 'key', savedAt = NOON) =>
   queuedReport({ key, installId: 'install', savedAt }, { type: 'FIRE', lat: 12, lng: 77 }, [
@@ -37,10 +38,15 @@ test('after any outcomes a report can be stored, and is SUBMITTED from its recei
       let report = queued();
       let isReceived = false;
       for (const [drawn, canSendTextFirst] of attempts) {
-        const job = nextJob([retryRefused(endWait(report))], canSendTextFirst);
+        const job = nextJob([{ ...urged(report), wait: undefined }], canSendTextFirst);
         if (!job) break;
-        const success = job.part === 'photo' ? { result: 'photoStored' } : received;
-        report = finishJob(beginJob(report, job), job, drawn.result === 'success' ? success : drawn, NOON);
+        const success = job.part === 'photo' ? { result: 'stored' } : received;
+        report = finishJob(
+          job.part === 'photo' ? report : beginPost(report, job, true),
+          job,
+          drawn.result === 'success' ? success : drawn,
+          NOON,
+        );
         isReceived ||= drawn.result === 'success';
         expect(shownStatusOf(report) === 'SUBMITTED').toBe(isReceived);
         expect(v.parse(OwnReportSchema, JSON.parse(JSON.stringify(report)))).toEqual(report);
@@ -54,12 +60,13 @@ test('the list has unsent reports first, then the newest', () => {
   expect(inListOrder(reports).map(({ key }) => key)).toEqual(['unsent', 'new', 'old']);
 });
 
-test('a report is followed only while it is delivered, open and not hidden', () => {
+test('a report is followed only while it is delivered, open, not hidden, and not a week missing', () => {
   const reports = [
     delivered(queued()),
     queued(),
     delivered(queued(), 'REJECTED'),
     { ...delivered(queued()), isHidden: true },
+    { ...delivered(queued()), missingSince: NOON - 7 * DAY_MS },
   ];
-  expect(reports.map(isFollowed)).toEqual([true, false, false, false]);
+  expect(reports.map((report) => isFollowed(report, NOON))).toEqual([true, false, false, false, false]);
 });

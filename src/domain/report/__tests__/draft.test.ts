@@ -47,7 +47,9 @@ test('the call-back number may be empty, goes as 10 digits, and when wrong stops
 
 test('a report put back in the form a day later says the same', () => {
   const content = contentOf(draft({ description: 'smoke', phone: '9000000000' }), line);
-  expect(contentOf(draftFrom({ content, key: 'key' }, [], 'key', NOON + DAY_MS), line)).toEqual(content);
+  expect(
+    contentOf(draftFrom({ content, key: 'key', photos: [], messages: [] }, 'key', NOON + DAY_MS), line),
+  ).toEqual(content);
 });
 
 test.each([

@@ -1,26 +1,40 @@
 import { incident, minutesPastNoon, NOON } from '../../__tests__/support';
 import { journeyBetween } from '../../road/journey';
-import { alreadyReported, feedRowOf, filterFeed, replaceFeed, withDayHeadings } from '../feed';
+import { HOUR_MS } from '../../time';
+import { alreadyReported, feedRowOf, filterFeed, mergeFeed, withDayHeadings } from '../feed';
 
 const row = (fields) => feedRowOf(incident(fields));
 const ids = (rows) => rows.map(({ id }) => id);
 
-test('a reply replaces the list, keeping the newest 2,000 once each', () => {
+test('a reply replaces the part of the list that it covers, keeping the newest 2,000 once each', () => {
   const reply = Array.from({ length: 2_001 }, (_, index) =>
-    incident({ id: `i${index}`, createdAt: minutesPastNoon(index) }),
+    row({ id: `i${index}`, createdAt: minutesPastNoon(index) }),
   );
-  const feed = ids(replaceFeed([row({ id: 'gone' })], [...reply, reply[7]]));
-  expect(feed).toEqual(ids(reply.slice(1).reverse()));
+  expect(ids(mergeFeed([], [...reply, reply[7]], () => true, NOON))).toEqual(ids(reply.slice(1).reverse()));
+  const known = [row({ id: 'gone' }), row({ id: 'older' })];
+  expect(ids(mergeFeed(known, [reply[1]], ({ id }) => id === 'gone', NOON))).toEqual(['i1', 'older']);
+  expect(mergeFeed(known, [row({ id: 'gone' })], () => false, NOON)).toBe(known);
 });
 
 test('a row does not step back, and stays the same object until it changes', () => {
   const fields = { status: 'TEAM_DISPATCHED', updatedAt: minutesPastNoon(5) };
   const known = row(fields);
-  const after = (change) => replaceFeed([known], [incident({ ...fields, ...change })])[0];
+  const after = (change) =>
+    mergeFeed([known], [row({ ...fields, ...change })], () => true, NOON + HOUR_MS)[0];
 
   expect(after({})).toBe(known);
   expect(after({ status: 'ACKNOWLEDGED' })).toBe(known);
   expect(after({ status: 'RESOLVED', updatedAt: minutesPastNoon(9) }).status).toBe('RESOLVED');
+});
+
+test('one time that is 5.5 hours ahead holds back neither a later status nor a later note', () => {
+  const known = row({ status: 'ACKNOWLEDGED', updatedAt: minutesPastNoon(335) });
+  const after = (fields) =>
+    mergeFeed([known], [row({ updatedAt: minutesPastNoon(9), ...fields })], () => true, NOON + HOUR_MS)[0];
+  expect(after({ status: 'RESOLVED' }).status).toBe('RESOLVED');
+  expect(after({ status: 'ACKNOWLEDGED', actions: [{ status: 'ACKNOWLEDGED', note: 'Crane' }] }).note).toBe(
+    'Crane',
+  );
 });
 
 test('a row does not carry an earlier step’s note', () => {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { holds, incident, minutesPastNoon, NOON } from '../../__tests__/support';
 import { detailOf } from '../detail';
-import { isNews, latestNoteOf, mergeProgress, progressAt, progressOf, rankOf, statusOf } from '../progress';
+import { mergeProgress, newsBetween, progressAt, progressOf, rankOf, statusOf } from '../progress';
 import { timelineOf } from '../timeline';
 
 const RECEIVED = progressAt('SUBMITTED', 0);
@@ -23,13 +23,13 @@ function hear(replies) {
   const told = [];
   for (const reply of replies) {
     const merged = mergeProgress(progress, progressOf(reply));
-    if (isNews(progress, merged))
-      told.push(`${statusOf(merged)} ${merged.newest.at} ${latestNoteOf(merged)?.at}`);
+    const news = newsBetween(progress, merged);
+    if (news) told.push(`${statusOf(merged)} ${merged.newest.at} ${news.notes.map(({ note }) => note)}`);
     ranks.push(rankOf(merged.furthest));
     // Through storage, as at a restart.
     progress = JSON.parse(JSON.stringify(merged));
   }
-  return { progress, ranks, told, timeline: timelineOf({ savedAt: NOON, submittedAt: NOON, progress }) };
+  return { progress, ranks, told, timeline: timelineOf({ savedAt: NOON, progress }) };
 }
 
 test('any order and repetition of replies ends in the same timeline, with no notification repeated', () => {
@@ -69,13 +69,15 @@ describe('a report that is acknowledged, then has a team dispatched', () => {
   test('an older reply that lands late is no step back and no news', () => {
     const { progress, told } = hear([dispatched, acknowledged, submitted]);
     expect([statusOf(progress), told.length]).toEqual(['TEAM_DISPATCHED', 1]);
-    expect(detailOf(acknowledged, detailOf(dispatched))).toEqual(detailOf(dispatched));
+    expect(detailOf(acknowledged, detailOf(dispatched, undefined, NOON), NOON)).toEqual(
+      detailOf(dispatched, undefined, NOON),
+    );
   });
 
-  test('two changes between refreshes give both steps and one notification', () => {
+  test('two changes between refreshes give both steps and one notification, with both notes', () => {
     const { timeline, told } = hear([submitted, dispatched, dispatched]);
     expect(timeline.happened.map(({ note }) => note).slice(2)).toEqual(['Seen', 'On the way']);
-    expect(told).toHaveLength(1);
+    expect(told).toEqual([expect.stringMatching(/Seen,On the way$/)]);
   });
 
   test('a reply with nothing new gives back the same object', () => {

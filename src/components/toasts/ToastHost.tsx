@@ -1,19 +1,14 @@
-import type { ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
 import { makeStyles, radius, size, space } from '@/theme';
-import { Text } from './ui/Text';
-import { Touchable } from './ui/Touchable';
-import { Inline } from './ui/layout';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { Inline } from '../ui/layout';
+import { hideToast, hostToasts, type ToastProps } from './showToast';
 
 const SHOWN_MS = 4_000;
 const SHOWN_WITH_ACTION_MS = 8_000;
-
-interface ToastProps {
-  message: string;
-  action?: { label: string; onPress: () => void };
-}
 
 function Toast({ message, action }: ToastProps): ReactElement {
   const styles = useStyles();
@@ -39,25 +34,18 @@ function Toast({ message, action }: ToastProps): ReactElement {
   );
 }
 
-/** The same message replaces itself instead of stacking. `top` is for a screen whose main button is at its foot. */
-export function showToast(
-  message: string,
-  action?: ToastProps['action'],
-  edge: 'top' | 'bottom' = 'bottom',
-): void {
-  toast.custom(<Toast message={message} action={action} />, {
-    id: message,
-    position: `${edge}-center`,
-    duration: action ? SHOWN_WITH_ACTION_MS : SHOWN_MS,
+/** The same message replaces itself instead of stacking. */
+function present(props: ToastProps): void {
+  toast.custom(<Toast {...props} />, {
+    id: props.message,
+    position: `${props.edge}-center`,
+    duration: props.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS,
   });
-  // iOS ignores the library's live region.
-  AccessibilityInfo.announceForAccessibility(message);
 }
-
-export const hideToast = (message: string): void => void toast.dismiss(message);
 
 /** At the bottom, above the tabs: the library's own position would cover SOS. */
 export function ToastHost(): ReactElement {
+  useEffect(() => hostToasts({ present, dismiss: toast.dismiss }), []);
   const offset = useSafeAreaInsets().bottom + size.tabBar + space.sm;
   return <Toaster position="bottom-center" offset={offset} visibleToasts={1} fullWindowOverlay={false} />;
 }

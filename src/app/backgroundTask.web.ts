@@ -1,2 +1,0 @@
-// A browser has no background location.
-export {};

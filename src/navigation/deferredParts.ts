@@ -1,0 +1,12 @@
+// All that Plan's first paint and SOS do without. These bring in Reanimated, the sliding sheet and FlashList.
+export { SwipeSheet } from '@/components/sheets/SwipeSheet';
+export { ToastHost } from '@/components/toasts/ToastHost';
+export { JourneyDetails } from '@/features/plan/JourneyDetails';
+export { TryPosition } from '@/features/settings/TryPosition';
+export { AlertsScreen } from '@/screens/AlertsScreen';
+export { AmenitiesScreen } from '@/screens/AmenitiesScreen';
+export { HistoryScreen } from '@/screens/HistoryScreen';
+export { IncidentScreen } from '@/screens/IncidentScreen';
+export { ReportScreen } from '@/screens/ReportScreen';
+export { SettingsScreen } from '@/screens/SettingsScreen';
+export { TollInfoScreen } from '@/screens/TollInfoScreen';
