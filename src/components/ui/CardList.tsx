@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/theme';
+import { useListData } from './useListData';
 
 // Left on, FlashList holds its place after a re-sort, and the new first row hides above the fold.
 const FROM_THE_TOP = { disabled: true };
@@ -16,6 +17,7 @@ export function CardList<Item>(props: FlashListProps<Item>): ReactElement {
       contentContainerStyle={styles.content}
       ItemSeparatorComponent={Gap}
       {...props}
+      data={useListData(props.data)}
     />
   );
 }

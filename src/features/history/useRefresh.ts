@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { showToast } from '@/components/toasts/showToast';
 import { currentFormat } from '@/stores/settings';
 
@@ -17,12 +17,14 @@ export function useRefresh(
   query: { isError: boolean; isFetchedAfterMount: boolean },
 ): Refresh {
   const [running, setRunning] = useState(0);
-  const isFailing = query.isError && query.isFetchedAfterMount;
-  const [hasTold, setHasTold] = useState(false);
-  if (hasTold && !query.isError) setHasTold(false);
+  const { isError } = query;
+  const isFailing = useIsFocused() && isError && query.isFetchedAfterMount;
   // Said at every return, it would cover another toast's Undo.
-  if (useIsFocused() && isFailing && !hasTold) setHasTold(true);
-  useEffect(() => void (hasTold && tellOfFailure()), [hasTold]);
+  const hasTold = useRef(false);
+  useEffect(() => {
+    if (isFailing && !hasTold.current) tellOfFailure();
+    hasTold.current = isError && (isFailing || hasTold.current);
+  }, [isError, isFailing]);
 
   return {
     isRefreshing: running > 0,

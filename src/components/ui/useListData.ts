@@ -1,0 +1,1 @@
+export const useListData = <Data>(data: Data): Data => data;
