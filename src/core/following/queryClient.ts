@@ -8,7 +8,7 @@ import {
   type QueryObserverOptions,
 } from '@tanstack/query-core';
 import { FEED_DAYS } from '@contract/limits';
-import { DAY_MS, SECOND_MS } from '@/domain/time';
+import { DAY_MS } from '@/domain/time';
 import { stopAll, type Stop } from '@/lib/async';
 import { logError } from '@/lib/logger';
 import { RequestFailure } from '@/services/api/RequestFailure';
@@ -36,7 +36,7 @@ export const queryClient = new QueryClient({
       networkMode: 'always',
       refetchOnReconnect: true,
       retry: false,
-      staleTime: freshFor(5 * SECOND_MS),
+      staleTime: STALE,
       // Rows keep their identity by id. The default compares by index, and one new row shifts them all.
       structuralSharing: false,
     },

@@ -4,14 +4,11 @@ import { chargesByPair } from '@/domain/tolls/tariff';
 import { stopAll, type Stop } from '@/lib/async';
 import { logError } from '@/lib/logger';
 import { getReference } from '@/services/api/reference';
-import { RequestFailure } from '@/services/api/RequestFailure';
+import { isLackOfSignal, RequestFailure } from '@/services/api/RequestFailure';
 import { now, onClockCorrected } from '@/services/clock';
 import { onFrontChange } from '@/services/device/foreground';
 import { onReconnect } from '@/stores/connection';
 import { loadRestOfRoad, takeReference, useReference } from '@/stores/reference';
-
-const isLackOfSignal = (error: unknown): boolean =>
-  error instanceof RequestFailure && (error.kind === 'network' || error.kind === 'timeout');
 
 /** A road that charges by entry and exit need list no plazas, so a reply that lost its fares reads as a free road. */
 function hasLostItsFares(reply: ReferenceReply): boolean {
