@@ -11,6 +11,11 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
+  projects: [
+    { name: 'full-backend' },
+    // The spec's acceptance checks, against a backend that has only the spec and spells its replies loosely.
+    { name: 'bare-backend', grep: /check \d+:/, use: { isBare: true } },
+  ],
   use: {
     launchOptions: chromiumLaunchOptions(),
     viewport: { width: 390, height: 844 },

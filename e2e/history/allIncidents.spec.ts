@@ -9,16 +9,18 @@ test("the last 7 days are grouped by India's days, and filtered by type, open an
   app,
   page,
 }) => {
-  await page.clock.install({ time: '2027-01-06T19:30:00Z' });
+  await app.setClocks('2027-01-06T19:30:00Z');
   await serveFeed(app, [
     cannedIncident('old', { createdAt: '2027-01-03T06:00:00Z', chainageKm: 20, type: 'FIRE' }),
     cannedIncident('new', { createdAt: '2027-01-06T18:45:00Z', type: 'FIRE', status: 'RESOLVED' }),
     cannedIncident('across', { createdAt: '2027-01-06T18:15:00Z', direction: 'DOWN' }),
     cannedIncident('ahead', { createdAt: '2027-01-06T10:00:00Z' }),
   ]);
-  const listCall = page.waitForRequest(/since=/);
+  const weekCall = page.waitForRequest((request) =>
+    decodeURIComponent(request.url()).endsWith('since=2026-12-30T19:30:00Z'),
+  );
   await openAllIncidents(app);
-  expect(new URL((await listCall).url()).searchParams.get('since')).toMatch(/^2026-12-30T19:3/);
+  await weekCall;
   await expectRefs(app, ['new', 'across', 'ahead', 'old']);
   await expect(page.getByRole('heading', { level: 2 })).toHaveText(['Today', 'Yesterday', '3 Jan 2027']);
   await expect(app.id('incident-row').first()).toContainText(

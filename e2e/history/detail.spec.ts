@@ -2,8 +2,8 @@ import { cannedIncident, openAllIncidents, serveFeed } from '../support/cannedFe
 import { smallPhotos } from '../support/reportSteps';
 import { expect, test } from '../support/test';
 
-test("actions out of order and in two zones are shown in order, in India's time", async ({ app, page }) => {
-  await page.clock.install({ time: '2027-01-06T19:30:00Z' });
+test("actions out of order and in two zones are shown in order, in India's time", async ({ app }) => {
+  await app.setClocks('2027-01-06T19:30:00Z');
   await serveFeed(app, [
     cannedIncident('1', {
       status: 'TEAM_DISPATCHED',

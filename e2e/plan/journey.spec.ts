@@ -6,18 +6,23 @@ async function expectFigures(app, figures) {
   await expect(app.id(/^plan-(distance|time|toll)$/)).toHaveText(figures);
 }
 
-test('check 1: first to last interchange by car, and again with the backend gone', async ({ app }) => {
+test('check 1: first to last interchange by car, and again with the backend gone', async ({
+  app,
+  isBare,
+}) => {
+  // The spec's plazas have no direction, so both of a one-way pair are charged.
+  const [car, truck] = isBare ? ['₹535', '₹1,785'] : ['₹355', '₹1,185'];
   await app.open();
   await expect(app.id('plan-class')).toContainText('Car/Jeep/Van');
   await app.plan();
-  await expectFigures(app, ['116.6 km', '89 min', '₹355']);
-  await expect(app.text(/^Demo data/)).toBeVisible();
+  await expectFigures(app, ['116.6 km', '89 min', car]);
+  await expect(app.text(/^Demo data/)).toHaveCount(isBare ? 0 : 1);
 
   await app.cutBackend();
   await app.open();
-  await expectFigures(app, ['116.6 km', '89 min', '₹355']);
+  await expectFigures(app, ['116.6 km', '89 min', car]);
   await app.choose('plan-class', 'BUS_TRUCK');
-  await expect(app.id('plan-toll')).toHaveText('₹1,185');
+  await expect(app.id('plan-toll')).toHaveText(truck);
 });
 
 test('check 2: equal points give a message and no result', async ({ app }) => {
@@ -51,6 +56,7 @@ test('swapping passes the other one-way plaza, and a stretch with no plaza is fr
 });
 
 test('the day turns at midnight in India, whatever the phone’s zone', async ({ app, page }) => {
+  await app.standIn.setFaults({ undated: true });
   await page.clock.setFixedTime('2026-03-31T18:29:00Z');
   await app.open();
   await app.plan('mandya-west', LAST);
@@ -136,19 +142,6 @@ test('up to five trips are saved, each one tap away or removed with an undo, and
   await expect(app.id('saved-trip')).toHaveText([/Mysuru/, /Maddur/, /Ramanagara/, /Channapatna/, /Mandya/]);
   await app.tap('plan-save');
   await expect(app.id('saved-trip')).toHaveCount(4);
-});
-
-test.describe('a backend with none of the optional fields', () => {
-  test.use({ backend: { bare: true } });
-
-  test('gives the spec’s plain sum', async ({ app }) => {
-    await app.open();
-    await app.plan();
-    await expectFigures(app, ['116.6 km', '89 min', '₹535']);
-    await app.tap('plan-toll-details', 'toll-trip-monthly');
-    await expect(app.id('toll-total')).toHaveText('₹17,620');
-    await expect(app.text(/no cap on journeys assumed/)).toBeVisible();
-  });
 });
 
 test('the full real road gives the same figures', async ({ app, standIn }) => {

@@ -12,6 +12,7 @@ const BAD_REPLIES = {
 };
 
 test('a bad reply leaves the cache and its age as they were', async ({ app, page }) => {
+  await app.standIn.setFaults({ undated: true });
   await app.open();
   await app.plan();
   await expect.poll(() => stored(page)).not.toBeNull();
@@ -71,6 +72,7 @@ test('asks at most every 6 h, and a removed interchange clears the choice with a
   page,
   standIn,
 }) => {
+  await standIn.setFaults({ undated: true });
   let downloads = 0;
   page.on('request', (request) => (downloads += Number(request.url().endsWith('/reference'))));
   await app.open();

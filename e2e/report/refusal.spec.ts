@@ -76,3 +76,21 @@ test('a refused report can be retried or deleted, and so can a queued one be del
   await expect(app.id('incident-status')).toHaveText(['Submitted']);
   expect((await standIn.incidents()).map(({ type }) => type)).toEqual(['FIRE']);
 });
+
+test('a photo that a proxy refuses is kept, with the reason, and goes on Retry', async ({
+  app,
+  page,
+  standIn,
+}) => {
+  await openForm(app);
+  await page.route(
+    '**/photos/0',
+    (route) => route.fulfill({ status: 403, contentType: 'text/html', body: '<h1>No</h1>' }),
+    { times: 1 },
+  );
+  await submitReport(app, 'FIRE', { photos: 1 });
+  await expect(app.id('delivery-status')).toContainText('1 photo was not accepted');
+  await app.tap('retry');
+  await expect.poll(async () => (await standIn.incidents())[0].photoUrls).toHaveLength(1);
+  await expect(app.id('delivery-status')).toBeHidden();
+});

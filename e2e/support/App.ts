@@ -73,6 +73,12 @@ export class App {
     return (await call).url();
   }
 
+  /** Sets the phone's clock, with a backend that does not say what the time really is. */
+  async setClocks(time: string | number) {
+    await this.standIn.setFaults({ undated: true });
+    await this.page.clock.install({ time });
+  }
+
   /** Airplane mode. A page cannot be reloaded in it: to launch with no backend, use `cutBackend`. */
   setOffline(isOffline: boolean) {
     return this.page.context().setOffline(isOffline);
