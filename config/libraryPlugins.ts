@@ -47,10 +47,7 @@ export function libraryPlugins({ release, mapsKeys }: Options): ExpoConfig['plug
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
-    [
-      'expo-notifications',
-      { icon: NOTIFICATION_ICON, color: BRAND.blue, sounds: ['./assets/speed_alert.wav'] },
-    ],
+    ['expo-notifications', { icon: NOTIFICATION_ICON, color: BRAND.blue }],
     'expo-background-task',
     // Both languages run left to right, also on a phone that is set to Urdu.
     ['expo-localization', { supportsRTL: false }],

@@ -50,12 +50,11 @@ async function drawPictures(): Promise<void> {
   }
 }
 
-/** Three rising notes, pitched above road noise and within reach of a phone's small speaker. */
-function speedAlertTone(): Buffer {
+/** Notes in a row, pitched above road noise and within reach of a phone's small speaker. */
+function tone(notes: number[], noteSeconds: number): Buffer {
   const rate = 16_000;
-  const notes = [1047, 1319, 1568];
-  const samplesPerNote = rate * 0.25;
-  const soundingSeconds = 0.2;
+  const samplesPerNote = rate * noteSeconds;
+  const soundingSeconds = 0.8 * noteSeconds;
   const fadeSeconds = 0.015;
 
   const samples = Buffer.alloc(notes.length * samplesPerNote * 2);
@@ -72,7 +71,7 @@ function speedAlertTone(): Buffer {
   return monoWav(samples, rate);
 }
 
-/** 16-bit PCM, which both Android and iOS accept as a notification sound. */
+/** 16-bit PCM, which both Android and iOS play. */
 function monoWav(samples: Buffer, rate: number): Buffer {
   const header = Buffer.alloc(44);
   header.write('RIFF', 0);
@@ -90,5 +89,8 @@ function monoWav(samples: Buffer, rate: number): Buffer {
   return Buffer.concat([header, samples]);
 }
 
-writeFileSync(join(ASSETS, 'speed_alert.wav'), speedAlertTone());
+// Three rising notes mean "slow down", and two falling ones "listen".
+writeFileSync(join(ASSETS, 'speed_alert.wav'), tone([1047, 1319, 1568], 0.25));
+writeFileSync(join(ASSETS, 'chime.wav'), tone([1175, 880], 0.16));
+writeFileSync(join(ASSETS, 'silence.wav'), monoWav(Buffer.alloc(16 * 8_000 * 2), 8_000));
 void drawPictures();

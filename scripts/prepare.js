@@ -1,5 +1,5 @@
-// Puts the web build and the compiled command into a package. npm also runs `prepare` after each install in a
-// checkout, which needs neither.
+// After each install in a checkout, applies patches/ to the libraries. For a package, also puts the web build and the
+// compiled command into it.
 const { execSync } = require('node:child_process');
 const { existsSync, realpathSync } = require('node:fs');
 const { basename, join } = require('node:path');
@@ -27,11 +27,12 @@ if (isLinkedToDoomedClone) {
   process.exit(1);
 }
 
+// Standard output is kept for npm, which prints a tarball's name there.
+const run = (script) => execSync(script, { cwd: project, stdio: ['ignore', process.stderr, process.stderr] });
+
+if (existsSync(join(project, 'node_modules/patch-package')))
+  run('node node_modules/patch-package --error-on-fail');
+
 if (isPacking || isDependency) {
-  for (const script of ['build:web -- --demo', 'build:cli']) {
-    execSync(`npm run --silent --no-global ${script}`, {
-      cwd: project,
-      stdio: ['ignore', process.stderr, process.stderr],
-    });
-  }
+  for (const script of ['build:web -- --demo', 'build:cli']) run(`npm run --silent --no-global ${script}`);
 }

@@ -143,9 +143,17 @@ describe('Android', () => {
     });
   });
 
-  test('has the alert tone, a themed icon, a night splash and a Hindi name', () => {
+  test('builds speech and audio from their patched source', () => {
+    const { buildFromSource } = autolinking('resolve').configuration;
+    expect(buildFromSource).toEqual(expect.arrayContaining(['expo-speech', 'expo-audio']));
+    const kotlin = (name, file) =>
+      librarySource(`expo-${name}/android/src/main/java/expo/modules/${name}/${file}`);
+    expect(kotlin('speech', 'SpeechModule.kt')).toMatch(/OnDestroy \{\s+textToSpeech.shutdown/);
+    expect(kotlin('audio', 'AudioModule.kt')).not.toMatch(/releaseAudioFocus\(\) \{\s+if \(!focusAcquired/);
+  });
+
+  test('has a themed icon, a night splash and a Hindi name', () => {
     const resource = (file) => release.read(`${ANDROID_MAIN}/res/${file}`);
-    expect(resource('raw/speed_alert.wav')).toMatch(/^RIFF/);
     expect(resource('mipmap-anydpi-v26/ic_launcher.xml')).toContain('<monochrome');
     expect(resource('values-night/colors.xml')).toContain('#0E1422');
     expect(resource('values-b+hi/strings.xml')).toMatch(/"app_name">"\p{Script=Devanagari}/u);
@@ -175,7 +183,6 @@ describe('iOS', () => {
     expect(infoPlist()).toMatch(
       /BGTaskSchedulerPermittedIdentifiers<\/key>\s*<array>\s*<string>com.expo.modules.backgroundtask.processing<\/string>\s*<\/array>/,
     );
-    expect(release.read(`${IOS_APP}.xcodeproj/project.pbxproj`)).toContain('speed_alert.wav in Resources');
   });
 
   test('keeps documents out of backups, and replies and photos out of caches, before React Native loads', () => {

@@ -9,6 +9,7 @@ import { followConnection } from '@/stores/connection';
 import { loadReference, loadRestOfRoad } from '@/stores/reference';
 import { loadSettings, selectLanguage, useSettings } from '@/stores/settings';
 import { loadTrips } from '@/stores/trips';
+import { keepGivingAudioBack } from './audio/audioQueue';
 import { startWakeUps } from './background/wakeUps';
 import { addPhotos } from './drafting/draftPhotos';
 import { placeDraftByGps } from './drafting/editDraft';
@@ -70,6 +71,7 @@ async function startInOrder(run: Run): Promise<void> {
   await run(startQueryPersistence);
   await run(startFollowingReports);
   await run(startGpsBehind);
+  await run(keepGivingAudioBack);
   await run(startSpeedAlerts);
   await run(settleGpsBehind);
   await run(() => useCorePhase.setState('running'));

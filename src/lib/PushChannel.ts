@@ -10,7 +10,8 @@ export interface StatusChange {
 }
 
 export interface LocalNotificationOptions {
-  topic?: 'report' | 'speed';
+  /** Only a report's has a sound: the app plays those of the other two itself. */
+  topic?: 'report' | 'speed' | 'drive';
   /** Raised again under the same id, it replaces itself. */
   id?: string;
   /** The own report that a tap opens. */

@@ -43,8 +43,17 @@ const freshPhone = () => ({
   notified: [],
   shade: [],
   lastTap: null,
-  tones: 0,
+
+  /** All that came out of the speaker, in order: `{clip}`, or `{text, voice}`, each with `isOverMusic` and `overlaps`. */
+  heard: [],
+  vibrations: 0,
   audioModes: [],
+  isOnCall: false,
+  voices: ['en-US', 'en-IN', 'hi-IN'],
+  /** Listed, but they need a signal or a download that the phone lacks. */
+  brokenVoices: [],
+  /** Given each sentence as it starts, to keep it going until the promise settles. */
+  whileSpeaking: undefined,
 
   requests: [],
   /** Given each request once the backend has answered it, to hold the reply back. */
@@ -62,6 +71,9 @@ const freshProcess = () => ({
   tasks: new Map(),
   asked: new Set(),
   runningTasks: 0,
+  audio: { mode: {}, isEnabled: true, isMusicLowered: false, isFocusDelayed: false, playing: new Set() },
+  /** Android's, once its activity has been destroyed. */
+  isSpeechShutDown: false,
   /** Timers that fell due while they were stopped. */
   overdue: new Map(),
 });

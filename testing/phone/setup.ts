@@ -1,11 +1,14 @@
 // Fakes for the native side of each library. Everything above them runs for real.
-import { Linking, NativeModules } from 'react-native';
+import { Linking, NativeModules, Vibration } from 'react-native';
 import { installClock } from './clock';
 import netInfoModule from './fakes/netInfoModule';
 import { nativeCall, phone } from './phone';
 
 jest.mock('@react-native-async-storage/async-storage', () => require('./fakes/asyncStorage'));
 jest.mock('@/lib/logger', () => ({ logError: (error) => require('./phone').phone.logged.push(error) }));
+jest.mock('../../assets/speed_alert.wav', () => 'speedAlert');
+jest.mock('../../assets/chime.wav', () => 'chime');
+jest.mock('../../assets/silence.wav', () => 'silence');
 jest.mock('expo-audio', () => require('./fakes/audio'));
 jest.mock('expo-background-task', () => require('./fakes/backgroundTask'));
 jest.mock('expo-camera', () => require('./fakes/camera'));
@@ -17,6 +20,7 @@ jest.mock('expo-image-manipulator', () => require('./fakes/imageManipulator'));
 jest.mock('expo-image-picker', () => require('./fakes/imagePicker'));
 jest.mock('expo-location', () => require('./fakes/location'));
 jest.mock('expo-notifications', () => require('./fakes/notifications'));
+jest.mock('expo-speech', () => require('./fakes/speech'));
 jest.mock('expo-task-manager', () => require('./fakes/taskManager'));
 jest.mock('expo/src/winter/fetch/ExpoFetchModule', () => require('./fakes/fetchModule'));
 jest.mock('react-native/Libraries/AppState/AppState', () => require('./fakes/appState'));
@@ -49,6 +53,7 @@ jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNode
 Object.defineProperty(NativeModules, 'RNCNetInfo', { value: netInfoModule });
 Linking.openURL = nativeCall((url) => void phone.openedUrls.push(url));
 Linking.openSettings = nativeCall(() => void (phone.settingsVisits += 1));
+Vibration.vibrate = () => void (phone.vibrations += 1);
 
 // As on a phone.
 global.fetch = (...args) => require('expo/src/winter/fetch/fetch').fetch(...args);

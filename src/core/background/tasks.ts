@@ -6,6 +6,7 @@ import { defineDrivingTask } from '@/services/device/drivingTask';
 import { isInFront } from '@/services/device/foreground';
 import { defineWakeUp, WAKE_UP_MS } from '@/services/device/wakeUps';
 import { usePosition } from '@/stores/position';
+import { audioSettled } from '../audio/audioQueue';
 import { tellNews } from '../following/news';
 import { followIfDue } from '../following/ownReports';
 import { sendFor } from '../outbox/sender';
@@ -43,7 +44,7 @@ async function onFixes(fixes: Fix[]): Promise<void> {
   await settleGpsBehind();
   if (!usePosition.getState().runsBehind) return;
   acceptFixes(fixes);
-  await alertRaised();
+  await Promise.all([alertRaised(), audioSettled()]);
   // One batch at a time carries the other work, so that the rest do not pile up behind it.
   if (!working) await (working = workFor(WORK_AFTER_FIXES_MS).finally(() => (working = undefined)));
 }

@@ -1,11 +1,10 @@
 import { isCurrent, type Whereabouts } from '@/domain/position/whereabouts';
 import { judgeSpeed, type SpeedWatch } from '@/domain/speed/speedRule';
 import { succeeds, type Stop } from '@/lib/async';
-import { playAlertTone } from '@/services/device/alertTone';
-import { isInFront } from '@/services/device/foreground';
-import { willSpeedNotificationSound } from '@/services/device/notifications';
+import { playSound, vibrate } from '@/services/device/sounds';
 import { currentFormat, useSettings } from '@/stores/settings';
 import { usePosition } from '@/stores/position';
+import { soundInTurn } from '../audio/audioQueue';
 import { pushChannel } from '../following/pushChannel';
 import { limitFor } from './speedLimit';
 
@@ -19,13 +18,13 @@ async function sound(speedKmh: number, limitKmh: number): Promise<void> {
     speed: speedBeside(speedKmh, limitKmh),
     limit: speed(limitKmh),
   });
-  const notifying = succeeds(
-    pushChannel.showLocal(t('alerts.notification.title'), body, { topic: 'speed', isQuiet: true }),
-  );
-  // Behind other apps the notification carries the tone, unless it is refused or muted.
-  const isCarried = !isInFront() && (await willSpeedNotificationSound().catch(() => false));
-  if (!isCarried) await succeeds(playAlertTone());
-  await notifying;
+  const title = t('alerts.notification.title');
+  await Promise.all([
+    // A notification's sound would obey the ringer switch and a Driving Focus, and the app's own does not.
+    soundInTurn(() => playSound('speedAlert')),
+    succeeds(pushChannel.showLocal(title, body, { topic: 'speed', isQuiet: true })),
+    succeeds(vibrate()),
+  ]);
 }
 
 function judge(here: Whereabouts): void {
@@ -40,7 +39,7 @@ function judge(here: Whereabouts): void {
   if (verdict.alerts) sounding = succeeds(sound(here.speedKmh!, limitKmh!));
 }
 
-/** Settles once the latest alert has been handed to the phone. */
+/** Settles once the latest alert has sounded. */
 export const alertRaised = (): Promise<unknown> => sounding;
 
 export const listenForSpeeding = (): Stop =>

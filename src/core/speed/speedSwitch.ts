@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import { stopAll, succeeds, type Stop } from '@/lib/async';
-import { prepareAlertTone } from '@/services/device/alertTone';
+import { prepareSounds } from '@/services/device/sounds';
 import { usePosition } from '@/stores/position';
 import { changeSettings, currentFormat, useSettings } from '@/stores/settings';
 import { pushChannel } from '../following/pushChannel';
@@ -42,7 +42,7 @@ export async function startSpeedAlerts(): Promise<Stop> {
   function followSwitch(): void {
     if (!isOn()) return letGo();
     releaseGps ??= stopAll(holdGps(), holdGpsBehind(ALERTS));
-    void succeeds(prepareAlertTone());
+    void succeeds(prepareSounds());
   }
   function followPermission(): void {
     if (!isOn() || usePosition.getState().permission === 'granted') return;

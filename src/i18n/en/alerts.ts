@@ -1,5 +1,6 @@
 export const alerts = {
   switch: 'Speed alerts',
+  channel: 'Speed alerts and drive warnings',
   speed: 'Your speed',
   limit: 'Limit here',
   classUsed: 'Limit for {{vehicle}}. Of the classes on Plan and in Settings, the lower limit counts.',

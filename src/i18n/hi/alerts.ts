@@ -2,6 +2,7 @@ import type { Strings } from '../en';
 
 export const alerts: Strings['alerts'] = {
   switch: 'स्पीड अलर्ट',
+  channel: 'स्पीड अलर्ट और सफ़र की चेतावनियाँ',
   speed: 'आपकी स्पीड',
   limit: 'यहाँ की सीमा',
   classUsed: 'सीमा {{vehicle}} के लिए है। यात्रा और सेटिंग में चुनी गाड़ियों में से कम सीमा वाली मानी जाती है।',

@@ -5,10 +5,6 @@ import type { LocalNotificationOptions } from '@/lib/PushChannel';
 import type { Stop } from '@/lib/async';
 import { phonePermission } from './permission';
 
-const SPEED_SOUND = 'speed_alert.wav';
-/** Android's interruption filters while Do Not Disturb is on. */
-const DO_NOT_DISTURB = { priorityOnly: 2, nothing: 3, alarmsOnly: 4 };
-
 // Without a handler, nothing is shown while the app is in front. On Android, no sound also means no banner.
 Notifications.setNotificationHandler({
   async handleNotification({ request }) {
@@ -25,33 +21,20 @@ async function ensureChannels(): Promise<void> {
     name: t('history.channel'),
     importance: Notifications.AndroidImportance.HIGH,
   });
-  // DEFAULT sounds without dropping a banner over the driver's map.
-  await Notifications.setNotificationChannelAsync('speed', {
-    name: t('alerts.switch'),
+  // Silent, since the app plays its own sounds. DEFAULT drops no banner over the driver's map.
+  await Notifications.setNotificationChannelAsync('driving', {
+    name: t('alerts.channel'),
     importance: Notifications.AndroidImportance.DEFAULT,
-    sound: SPEED_SOUND,
+    sound: null,
   });
+  // Release 1.0.0 made this one with a sound, which cannot be taken off a channel.
+  await Notifications.deleteNotificationChannelAsync('speed');
 }
 
 export const { read: readNotificationPermission, request: requestNotificationPermission } = phonePermission(
   Notifications.getPermissionsAsync,
   () => ensureChannels().then(() => Notifications.requestPermissionsAsync()),
 );
-
-/** As far as the phone will say: it does not tell of the mute switch, the ringer or an iOS Focus. */
-export async function willSpeedNotificationSound(): Promise<boolean> {
-  const { status, ios, android } = await Notifications.getPermissionsAsync();
-  if (status !== 'granted') return false;
-  if (Platform.OS === 'ios') return Boolean(ios?.allowsSound);
-
-  // Null before Android 8, and until the channel is first made.
-  const channel = await Notifications.getNotificationChannelAsync('speed');
-  if (channel && (!channel.sound || channel.importance < Notifications.AndroidImportance.DEFAULT))
-    return false;
-  const filter = android?.interruptionFilter;
-  if (filter === DO_NOT_DISTURB.priorityOnly) return Boolean(channel?.bypassDnd);
-  return filter !== DO_NOT_DISTURB.nothing && filter !== DO_NOT_DISTURB.alarmsOnly;
-}
 
 export async function showNotification(
   title: string,
@@ -63,10 +46,10 @@ export async function showNotification(
   const data = reportKey === undefined ? { isQuiet } : { isQuiet, reportKey };
   await ensureChannels();
   await Notifications.scheduleNotificationAsync({
-    // Each speed alert replaces the last. Piled up, they would reach Android's cap and shut out the rest.
-    identifier: topic === 'speed' ? topic : id,
-    content: { title, body, sound: topic === 'speed' ? SPEED_SOUND : true, data },
-    trigger: { channelId: topic },
+    // Each alert or warning replaces the last. Piled up, they would reach Android's cap and shut out the rest.
+    identifier: topic === 'report' ? id : topic,
+    content: { title, body, sound: topic === 'report', data },
+    trigger: { channelId: topic === 'report' ? topic : 'driving' },
   });
 }
 

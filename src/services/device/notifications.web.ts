@@ -16,9 +16,6 @@ export async function requestNotificationPermission(): Promise<Permission> {
   return isOffered() ? permissionFrom({ status: await Notification.requestPermission() }) : 'denied';
 }
 
-// A speed alert is quiet, and a browser keeps it so even for a hidden page.
-export const willSpeedNotificationSound = async (): Promise<boolean> => false;
-
 export async function showNotification(
   title: string,
   body: string,

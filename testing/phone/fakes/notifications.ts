@@ -4,18 +4,7 @@ import { readPermission, requestPermission } from './permissions';
 
 export const AndroidImportance = { NONE: 2, LOW: 4, DEFAULT: 5, HIGH: 6 };
 
-/** What the user has changed in the phone's settings, named as the library reports it. */
-export const userSettings = { ios: {}, android: {}, channel: {} };
-
-export const resetUserSettings = () =>
-  void Object.assign(userSettings, { ios: {}, android: {}, channel: {} });
-
-export const getPermissionsAsync = async () => ({
-  ...(await readPermission('notifications')()),
-  ...(Platform.OS === 'ios'
-    ? { ios: { allowsSound: true, ...userSettings.ios } }
-    : { android: { interruptionFilter: 1, ...userSettings.android } }),
-});
+export const getPermissionsAsync = readPermission('notifications');
 export const requestPermissionsAsync = requestPermission('notifications');
 
 export function setNotificationHandler(handler) {
@@ -27,17 +16,7 @@ export const setNotificationChannelAsync = nativeCall((id, channel) => {
   else console.debug('Notification channels feature is only supported on Android.');
 });
 
-export const getNotificationChannelAsync = nativeCall((id) => {
-  if (Platform.OS !== 'android') console.debug('Notification channels feature is only supported on Android.');
-  const channel = phone.channels.get(id);
-  if (!channel) return null;
-  return {
-    ...channel,
-    sound: channel.sound ? 'custom' : 'default',
-    bypassDnd: false,
-    ...userSettings.channel,
-  };
-});
+export const deleteNotificationChannelAsync = nativeCall((id) => void phone.channels.delete(id));
 
 const BEHIND_OTHER_APPS = { shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true };
 
@@ -51,7 +30,7 @@ export const scheduleNotificationAsync = nativeCall(async ({ identifier, content
   if (!behaviour?.shouldShowBanner && !behaviour?.shouldShowList) return;
 
   const channel = phone.channels.get(trigger?.channelId);
-  const sound = Platform.OS === 'android' ? (channel?.sound ?? true) : content.sound;
+  const sound = Platform.OS === 'android' ? channel?.sound !== null : content.sound;
   const notification = {
     ...content,
     identifier,
