@@ -24,7 +24,6 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/{src,__integration__}/**/*.test.{ts,tsx}'],
   testPathIgnorePatterns: ['<rootDir>/src/domain/', '<rootDir>/__integration__/(queue|road)/'],
-  runtime: '<rootDir>/testing/phone/runtime.js',
   resolver: 'react-native-worklets/jest/resolver.js',
   moduleNameMapper: { ...ALIASES, '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/testing/phone/setup.ts'],

@@ -29,7 +29,7 @@ describe('the photo store', () => {
     expect(await listPhotos('full')).toEqual(['a.jpg', 'b.jpg']);
   });
 
-  test('Q10: an emptied cache costs only the small copy, and a moved folder nothing', async () => {
+  test('an emptied cache costs only the small copy, and a moved folder nothing', async () => {
     await keep('a.jpg');
     await keep('a.jpg', 'small');
     emptyCache();
@@ -87,24 +87,21 @@ describe('the encoder', () => {
     ['a wide photo', { width: 2000, height: 1500 }, 1, [1600, 1200], [640, 480]],
     ['one stored on its side', { width: 2000, height: 1500 }, 8, [1200, 1600], [480, 640]],
     ['a small one', { width: 640, height: 480 }, 1, [640, 480], [640, 480]],
-  ])(
-    'Q15: %s comes out upright, never enlarged, with no EXIF',
-    async (_name, size, orientation, full, small) => {
-      const original = await drawnPhoto(size)
-        .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '12/1 35/1 0/1' } })
-        .withMetadata({ orientation })
-        .toBuffer();
-      const { fullUri, smallUri } = await encodePhoto(picked(original));
-      for (const [uri, [width, height]] of [
-        [fullUri, full],
-        [smallUri, small],
-      ]) {
-        const facts = await factsOf(uri);
-        expect(facts).toMatchObject({ format: 'jpeg', width, height });
-        expect(facts.exif).toBeUndefined();
-      }
-    },
-  );
+  ])('%s comes out upright, never enlarged, with no EXIF', async (_name, size, orientation, full, small) => {
+    const original = await drawnPhoto(size)
+      .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '12/1 35/1 0/1' } })
+      .withMetadata({ orientation })
+      .toBuffer();
+    const { fullUri, smallUri } = await encodePhoto(picked(original));
+    for (const [uri, [width, height]] of [
+      [fullUri, full],
+      [smallUri, small],
+    ]) {
+      const facts = await factsOf(uri);
+      expect(facts).toMatchObject({ format: 'jpeg', width, height });
+      expect(facts.exif).toBeUndefined();
+    }
+  });
 
   test('a photo too large to hold in memory is decoded small, and no copy stays in the image cache', async () => {
     const create = { width: 6000, height: 4500, channels: 3, background: 'grey' };
@@ -132,7 +129,7 @@ describe('the encoder', () => {
     expect(new File(lowered.fullUri).size).toBeLessThan(new File(usual.fullUri).size);
   });
 
-  test('Q16: a PDF renamed .jpg is refused', async () => {
+  test('a PDF renamed .jpg is refused', async () => {
     await expect(encodePhoto(picked(Buffer.from('%PDF-1.7')))).rejects.toThrow();
   });
 });

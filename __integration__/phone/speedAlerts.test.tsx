@@ -12,6 +12,7 @@ import {
   screen,
   settle,
   shows,
+  standAt,
   startWithoutScreen,
   tap,
   until,
@@ -49,7 +50,7 @@ async function switchOnWithAlways() {
   await switchOn();
   await tap('alerts-background', 'confirm');
   await findText(/only on screen for now/);
-  await fixAt(84);
+  await standAt(84);
   await findText(/Alerts also work behind other apps/);
 }
 

@@ -4,6 +4,7 @@ import { AppRegistry, DeviceEventEmitter } from 'react-native';
 import { FIRST, LAST, pointAtKm } from '../roads';
 import { endTimers, passTime, testTimeout } from './clock';
 import { connectionState } from './fakes/netInfoModule';
+import { forgetApp } from './modules';
 import { endProcess, phone, resumeTimers, setAppState } from './phone';
 
 export { screen };
@@ -85,7 +86,7 @@ export async function kill() {
 /** Starts the bundle, as the phone does for a background task: no screen is drawn. */
 export async function startWithoutScreen() {
   await kill();
-  jest.resetModules();
+  await forgetApp();
   const register = jest.spyOn(AppRegistry, 'registerComponent').mockImplementation(() => undefined);
   require('../../index');
   const [, provideRoot] = register.mock.lastCall;

@@ -2,6 +2,7 @@ import { shippedRoad } from '../roads';
 import { startStandIn } from '../standIn';
 import { kill } from './app';
 import { setClock } from './clock';
+import { keepLibraries } from './modules';
 import { resetPhone } from './phone';
 
 /** Gives each test a new phone and a stand-in without faults, and fails it on any console output. */
@@ -11,6 +12,7 @@ export function freshPhoneEachTest() {
   // Compiling every library takes a long time with a cold cache, so it is done here, where nothing times out.
   require('@/app/App');
   require('@/navigation/deferredParts');
+  keepLibraries();
 
   beforeAll(async () => {
     Object.assign(standIn, await startStandIn());

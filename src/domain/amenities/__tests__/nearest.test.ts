@@ -4,7 +4,7 @@ import { isAhead, metresTo, nearestFirst, servedDirection } from '../nearest';
 
 const HERE = { lat: 12.6, lng: 77 };
 
-test('S7: at km 50 going up, fuel is on the other side, behind and ahead', () => {
+test('at km 50 going up, fuel is on the other side, behind and ahead', () => {
   expect(servedDirection({ chainageKm: 50.2, side: 'RHS' })).toBe('DOWN');
   expect(isAhead({ chainageKm: 49.5 }, 50_000, 'UP')).toBe(false);
   expect(isAhead({ chainageKm: 56 }, 50_000, 'UP')).toBe(true);
