@@ -2,13 +2,27 @@
 import * as v from 'valibot';
 import { DIRECTIONS } from '../fields';
 import { INCIDENT_TYPES, SERVER_STATUSES } from '../incidents';
-import { LooseFinite, LooseId, LooseInstant, LooseText, looseEnum, looseLatLng, orBlank, readRow } from './fields';
+import {
+  LooseFinite,
+  LooseId,
+  LooseInstant,
+  LooseText,
+  looseEnum,
+  looseLatLng,
+  orBlank,
+  readRow,
+} from './fields';
 
-const knownOr = <const Known extends readonly string[], const Other extends string>(known: Known, other: Other) => {
+const knownOr = <const Known extends readonly string[], const Other extends string>(
+  known: Known,
+  other: Other,
+) => {
   const schema = looseEnum(known);
   return v.pipe(
     v.string(),
-    v.transform((text): Known[number] | Other => (known.includes(text) ? text : (readRow(schema, text) ?? other))),
+    v.transform((text): Known[number] | Other =>
+      known.includes(text) ? text : (readRow(schema, text) ?? other),
+    ),
   );
 };
 
@@ -31,7 +45,12 @@ export const MessageReceiptReplySchema = v.object({ id: LooseId });
 
 /** An operator's note is worth showing whatever else is wrong with its action. */
 const ActionReplySchema = v.pipe(
-  v.object({ at: orBlank(LooseInstant), status: orBlank(Status), note: orBlank(LooseText), noteHi: orBlank(LooseText) }),
+  v.object({
+    at: orBlank(LooseInstant),
+    status: orBlank(Status),
+    note: orBlank(LooseText),
+    noteHi: orBlank(LooseText),
+  }),
   v.check(({ status, note }) => status !== undefined || note !== undefined),
 );
 

@@ -21,7 +21,11 @@ export function hostToasts(next: Host): Stop {
   return () => (host = undefined);
 }
 
-export function showToast(message: string, action?: ToastProps['action'], edge: ToastProps['edge'] = 'bottom'): void {
+export function showToast(
+  message: string,
+  action?: ToastProps['action'],
+  edge: ToastProps['edge'] = 'bottom',
+): void {
   host?.present({ message, action, edge });
   // iOS ignores the library's live region.
   AccessibilityInfo.announceForAccessibility(message);

@@ -24,4 +24,6 @@ const place = ({ lat, lng }: NewIncident | Incident): string =>
 
 /** Taking a stranger's report for ours would be a loss, which is worse than a duplicate, so nothing less counts. */
 export const isSameReport = (content: NewIncident, incident: Incident): boolean =>
-  content.type === incident.type && place(content) === place(incident) && plain(content.description) === plain(incident.description);
+  content.type === incident.type &&
+  place(content) === place(incident) &&
+  plain(content.description) === plain(incident.description);

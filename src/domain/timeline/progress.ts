@@ -39,9 +39,11 @@ export function progressAt(status: IncidentStatus, at: number): Progress {
   return { furthest, newest: { status, at }, actions: [], photoUrls: [] };
 }
 
-export const timeOf = ({ at }: IncidentAction): number | undefined => (at === undefined ? undefined : Date.parse(at));
+export const timeOf = ({ at }: IncidentAction): number | undefined =>
+  at === undefined ? undefined : Date.parse(at);
 
-const identityOf = (action: IncidentAction): string => `${timeOf(action)} ${action.status} ${action.note ?? ''}`;
+const identityOf = (action: IncidentAction): string =>
+  `${timeOf(action)} ${action.status} ${action.note ?? ''}`;
 
 /** An action that gives no time goes after those of its status and of earlier ones. */
 function inTimeOrder(actions: IncidentAction[]): IncidentAction[] {
@@ -53,14 +55,30 @@ function inTimeOrder(actions: IncidentAction[]): IncidentAction[] {
   }
   const placeOf = (action: IncidentAction): number =>
     timeOf(action) ??
-    Math.max(0, ...actions.map((other) => (!action.status || rankOf(other.status) <= rankOf(action.status) ? (timeOf(other) ?? 0) + 1 : 0)));
+    Math.max(
+      0,
+      ...actions.map((other) =>
+        !action.status || rankOf(other.status) <= rankOf(action.status) ? (timeOf(other) ?? 0) + 1 : 0,
+      ),
+    );
   return [...distinct]
     .map(([identity, action]) => ({ identity, action, place: placeOf(action) }))
-    .sort((a, b) => a.place - b.place || rankOf(a.action.status) - rankOf(b.action.status) || (a.identity < b.identity ? -1 : 1))
+    .sort(
+      (a, b) =>
+        a.place - b.place ||
+        rankOf(a.action.status) - rankOf(b.action.status) ||
+        (a.identity < b.identity ? -1 : 1),
+    )
     .map(({ action }) => action);
 }
 
-export function progressOf({ status, createdAt, updatedAt = createdAt, actions, photoUrls }: Incident): Progress {
+export function progressOf({
+  status,
+  createdAt,
+  updatedAt = createdAt,
+  actions,
+  photoUrls,
+}: Incident): Progress {
   return {
     ...progressAt(status, Date.parse(updatedAt)),
     createdAt: Date.parse(createdAt),
@@ -71,7 +89,8 @@ export function progressOf({ status, createdAt, updatedAt = createdAt, actions, 
 
 /** Gives `known` itself when nothing was learnt, so that nothing is redrawn or written. */
 export function mergeProgress(known: Progress, heard: Progress): Progress {
-  const newerBy = heard.newest.at - known.newest.at || rankOf(heard.newest.status) - rankOf(known.newest.status);
+  const newerBy =
+    heard.newest.at - known.newest.at || rankOf(heard.newest.status) - rankOf(known.newest.status);
   const hasBetterPhotos = (heard.photoUrls.length - known.photoUrls.length || newerBy || 1) > 0;
   const merged: Progress = {
     furthest: rankOf(heard.furthest) > rankOf(known.furthest) ? heard.furthest : known.furthest,
@@ -86,7 +105,10 @@ export function mergeProgress(known: Progress, heard: Progress): Progress {
 }
 
 /** The backend's own record of receiving the report. A note that came any later is the operator's. */
-export function receiptActionOf({ actions: [first], createdAt = Infinity }: Progress): IncidentAction | undefined {
+export function receiptActionOf({
+  actions: [first],
+  createdAt = Infinity,
+}: Progress): IncidentAction | undefined {
   return first?.status === 'SUBMITTED' && (!first.note || timeOf(first)! <= createdAt) ? first : undefined;
 }
 

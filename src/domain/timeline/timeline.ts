@@ -1,6 +1,14 @@
 import type { IncidentAction, IncidentStatus } from '../../../contract/replies/incidents';
 import { MINUTE_MS } from '../time';
-import { isFinal, operatorActionsOf, rankOf, receiptActionOf, statusOf, timeOf, type Progress } from './progress';
+import {
+  isFinal,
+  operatorActionsOf,
+  rankOf,
+  receiptActionOf,
+  statusOf,
+  timeOf,
+  type Progress,
+} from './progress';
 
 const USUAL_COURSE = ['SUBMITTED', 'ACKNOWLEDGED', 'TEAM_DISPATCHED', 'RESOLVED'] as const;
 /** A team that has set out needs longer to arrive than a control centre does to answer. */
@@ -35,7 +43,8 @@ function stepsOnBackend(progress: Progress): TimelineStep[] {
   for (const action of operatorActionsOf(progress)) {
     const { note, noteHi } = action;
     const status: IncidentStatus = action.status ?? reached;
-    if (status !== reached || note) steps.push({ status: status === reached ? 'NOTE' : status, at: timeOf(action), note, noteHi });
+    if (status !== reached || note)
+      steps.push({ status: status === reached ? 'NOTE' : status, at: timeOf(action), note, noteHi });
     reached = status;
   }
   // A backend may give a status with no action to say when it was set.
@@ -68,7 +77,9 @@ export function longSilenceOf(
   if (!progress || receiptAt === undefined || isFinal(progress.furthest)) return undefined;
   const steps = stepsOnBackend(progress);
   // A time in the future is a slip of the backend's, and must not put the call off.
-  const times = steps.map(({ at }, index) => at ?? (index === 0 ? receiptAt : progress.newest.at)).filter((at) => at <= now);
+  const times = steps
+    .map(({ at }, index) => at ?? (index === 0 ? receiptAt : progress.newest.at))
+    .filter((at) => at <= now);
   const forMs = now - Math.max(Math.min(receiptAt, progress.createdAt ?? Infinity), ...times);
   const isLong = forMs >= CHASE_AFTER_MS[progress.furthest === 'TEAM_DISPATCHED' ? 'dispatched' : 'waiting'];
   return isLong ? { forMs, wasEverAnswered: steps.length > 1 } : undefined;

@@ -28,7 +28,9 @@ const backendTimeOf = ({ header }: Reply): number =>
 /** Retry-After is a number of seconds or an HTTP date. */
 function retryAfterMs(reply: Reply): number | undefined {
   const header = reply.header('Retry-After')?.trim() ?? '';
-  const waitMs = /^\d+$/.test(header) ? Number(header) * SECOND_MS : Date.parse(header) - (backendTimeOf(reply) || now());
+  const waitMs = /^\d+$/.test(header)
+    ? Number(header) * SECOND_MS
+    : Date.parse(header) - (backendTimeOf(reply) || now());
   return waitMs > 0 ? waitMs : undefined;
 }
 
@@ -38,7 +40,10 @@ export function bodyOf<S extends v.GenericSchema>(reply: Reply, schema: S): v.In
   if (reply.status < 200 || reply.status >= 300) {
     throw new RequestFailure('status', {
       status: reply.status,
-      serverMessage: v.is(ErrorReplySchema, body) && !/^\s*<(!doctype|html)/i.test(body.message) ? body.message : undefined,
+      serverMessage:
+        v.is(ErrorReplySchema, body) && !/^\s*<(!doctype|html)/i.test(body.message)
+          ? body.message
+          : undefined,
       retryAfterMs: retryAfterMs(reply),
     });
   }

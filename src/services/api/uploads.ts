@@ -65,7 +65,9 @@ export async function postIncident(
   const opening = (name: string, rest = ''): string =>
     `--${boundary}\r\nContent-Disposition: form-data; name="${name}"${rest}\r\n\r\n`;
   const parts = [
-    ...Object.entries(content).flatMap(([name, value]) => (value === undefined ? [] : `${opening(name)}${value}\r\n`)),
+    ...Object.entries(content).flatMap(([name, value]) =>
+      value === undefined ? [] : `${opening(name)}${value}\r\n`,
+    ),
     ...photoNames.flatMap((photo, index) => [
       opening('photos', `; filename="photo-${index + 1}.jpg"\r\nContent-Type: image/jpeg`),
       { photo },
@@ -74,7 +76,10 @@ export async function postIncident(
     `--${boundary}--\r\n`,
   ];
   const headers = { 'Content-Type': `multipart/form-data; boundary=${boundary}`, [IDEMPOTENCY_HEADER]: key };
-  return bodyOf(await send({ path: '/incidents', method: 'POST', headers, parts }, sending), ReceiptReplySchema);
+  return bodyOf(
+    await send({ path: '/incidents', method: 'POST', headers, parts }, sending),
+    ReceiptReplySchema,
+  );
 }
 
 /**
@@ -83,12 +88,20 @@ export async function postIncident(
  */
 export async function putPhoto(id: string, index: number, photo: string, sending: Sending): Promise<boolean> {
   const path = `${incidentPath(id)}/photos/${index}`;
-  const reply = await send({ path, method: 'PUT', headers: { 'Content-Type': 'image/jpeg' }, parts: [{ photo }] }, sending);
+  const reply = await send(
+    { path, method: 'PUT', headers: { 'Content-Type': 'image/jpeg' }, parts: [{ photo }] },
+    sending,
+  );
   bodyOf(reply, v.unknown());
   return reply.text === '' && !reply.wasRedirected;
 }
 
-export async function postMessage(id: string, key: string, message: NewMessage, sending: Sending): Promise<void> {
+export async function postMessage(
+  id: string,
+  key: string,
+  message: NewMessage,
+  sending: Sending,
+): Promise<void> {
   const headers = { 'Content-Type': 'application/json', [IDEMPOTENCY_HEADER]: key };
   const path = `${incidentPath(id)}/messages`;
   const reply = await send({ path, method: 'POST', headers, parts: [JSON.stringify(message)] }, sending);

@@ -25,7 +25,8 @@ export function startWatchdog(firstMs: number, caller?: AbortSignal, isExcused?:
   return {
     signal: controller.signal,
     allow,
-    failure: () => new RequestFailure(caller?.aborted ? 'cancelled' : controller.signal.aborted ? 'timeout' : 'network'),
+    failure: () =>
+      new RequestFailure(caller?.aborted ? 'cancelled' : controller.signal.aborted ? 'timeout' : 'network'),
     end() {
       clearTimeout(timer);
       caller?.removeEventListener('abort', abort);

@@ -40,13 +40,22 @@ async function writeBody(body: File, parts: Upload['parts']): Promise<void> {
   bodiesFolder().create({ idempotent: true });
   body.create();
   for (const part of parts) {
-    const contents = typeof part === 'string' ? part : await new File((await photoUri(part.photo, 'full'))!).bytes();
+    const contents =
+      typeof part === 'string' ? part : await new File((await photoUri(part.photo, 'full'))!).bytes();
     body.write(contents, { append: true });
   }
 }
 
 /** By the phone's own means, so that it goes on behind the dialer and the lock screen. Any status resolves. */
-export async function upload({ url, method, headers, parts, signal, mayOutliveApp, onProgress }: Upload): Promise<UploadReply> {
+export async function upload({
+  url,
+  method,
+  headers,
+  parts,
+  signal,
+  mayOutliveApp,
+  onProgress,
+}: Upload): Promise<UploadReply> {
   const body = new File(bodiesFolder(), randomId());
   try {
     await writeBody(body, parts);

@@ -4,8 +4,17 @@ import type { Upload, UploadReply } from './upload';
 export const UPLOADS = { outliveApp: false, timeOutByThemselves: false };
 
 /** Through XMLHttpRequest, since fetch tells nothing of an upload's progress. */
-export async function upload({ url, method, headers, parts, signal, onProgress }: Upload): Promise<UploadReply> {
-  const pieces = await Promise.all(parts.map((part) => (typeof part === 'string' ? part : readPhoto(part.photo))));
+export async function upload({
+  url,
+  method,
+  headers,
+  parts,
+  signal,
+  onProgress,
+}: Upload): Promise<UploadReply> {
+  const pieces = await Promise.all(
+    parts.map((part) => (typeof part === 'string' ? part : readPhoto(part.photo))),
+  );
   const body = await new Blob(pieces as BlobPart[]).arrayBuffer();
   if (signal.aborted) throw new Error('The upload was called off');
   return new Promise((resolve, reject) => {
