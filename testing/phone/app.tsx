@@ -1,5 +1,5 @@
 import '@testing-library/react-native/build/matchers/extend-expect';
-import { fireEvent, render, screen } from '@testing-library/react-native/pure';
+import { fireEvent, getDefaultNormalizer, render, screen } from '@testing-library/react-native/pure';
 import { AppRegistry, DeviceEventEmitter } from 'react-native';
 import { FIRST, LAST, pointAtKm } from '../roads';
 import { endTimers, passTime, testTimeout } from './clock';
@@ -36,7 +36,10 @@ const first = (query, wanted) =>
 
 export const find = (testId) => first(screen.queryAllByTestId, testId);
 
-export const findText = (text) => first(screen.queryAllByText, text);
+/** Word joiners, which keep a figure on one line, are not seen. */
+const asSeen = { normalizer: (text) => getDefaultNormalizer()(text.replace(/\u2060/g, '')) };
+
+export const findText = (text) => first((wanted) => screen.queryAllByText(wanted, asSeen), text);
 
 export const findLabel = (label) => first(screen.queryAllByLabelText, label);
 
@@ -48,7 +51,7 @@ export const shows = (testId, ...texts) =>
   until(() => {
     const elements = screen.queryAllByTestId(testId);
     expect(elements.length).toBe(texts.length);
-    texts.forEach((text, index) => expect(elements[index]).toHaveTextContent(text));
+    texts.forEach((text, index) => expect(elements[index]).toHaveTextContent(text, asSeen));
   });
 
 const isEnabled = (element) => !element.props.accessibilityState?.disabled;

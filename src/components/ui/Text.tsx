@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 import { DEVANAGARI_LEADING, typeScale, useTheme, type ColorName, type Theme, type TypeRole } from '@/theme';
 import { typefaceStyle } from '@/theme/typeface';
+import { unbroken } from './unbroken';
 
 interface Look {
   variant?: TypeRole;
@@ -38,6 +39,7 @@ export function Text({
   isCentred,
   fills,
   style,
+  children,
   ...rest
 }: Props): ReactElement {
   const look = textStyle(useTheme(), { variant, color, isMedium, maxScale });
@@ -48,6 +50,9 @@ export function Text({
       maxFontSizeMultiplier={maxScale ?? typeScale[variant].maxScale}
       style={[look, style]}
       {...rest}
-    />
+    >
+      {/* What can be selected is copied exactly. */}
+      {rest.selectable ? children : unbroken(children)}
+    </NativeText>
   );
 }
