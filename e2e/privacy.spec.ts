@@ -26,7 +26,12 @@ test('the whole app contacts only the backend, and sends the install ID only abo
     JSON.stringify([request.url(), request.headers()]).includes(own.installId),
   );
   expect(new Set(withId.map(callOf))).toEqual(
-    new Set(['POST /api/incidents', `PUT /api/incidents/${own.id}/photos/n`, `GET /api/incidents/${own.id}`]),
+    new Set([
+      'POST /api/incidents',
+      `PUT /api/incidents/${own.id}/photos/n`,
+      `POST /api/incidents/${own.id}/messages`,
+      `GET /api/incidents/${own.id}`,
+    ]),
   );
   expect(sent.map(callOf)).toContain(`GET /api/incidents/${others.at(-1).id}`);
 });

@@ -100,7 +100,10 @@ async function tryEveryFeature() {
   await tap('report-done');
   setConnected(false);
   await submit('FIRE', 'report-queued');
-  await tap('report-done');
+  await tap('report-write', 'message-phrase-shoulder');
+  await find('message-row');
+  await type('message-text', 'Red truck');
+  await tap('back');
 
   await fillReport('ACCIDENT', [photo]);
   await type('report-description', 'Two cars, left lane');
@@ -155,6 +158,15 @@ test.each(FIXTURES)(
     );
   },
 );
+
+test('a waiting message, and one that was being typed, open with their report', async () => {
+  restore(readFixture());
+  await launch();
+  await tap('tab-history');
+  await tapText('Queued');
+  await shows('message-row', /We are on the shoulder/);
+  expect(await find('message-text')).toHaveDisplayValue('Red truck');
+});
 
 test('data from a newer version is left untouched, and the app still works', async () => {
   const fixture = readFixture();

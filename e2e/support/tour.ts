@@ -82,6 +82,8 @@ export async function tour(app: App, visit: (name: string) => Promise<void>) {
   await stop('photo', 'sheet-close');
   await app.tap('sheet-close', 'report-submit');
   await stop('report-sent', 'report-ref');
+  await app.tap('find-me-open');
+  await stop('report-find-me', 'find-me-send');
 
   const [sent] = await app.standIn.incidents();
   await app.standIn.setStatus(sent.id, 'ACKNOWLEDGED');
@@ -108,6 +110,10 @@ export async function tour(app: App, visit: (name: string) => Promise<void>) {
   await stop('history-mine', 'incident-row');
   await app.id('incident-row').nth(1).click();
   await stop('incident', 'incident-note');
+  await app.tap('message-phrase-hurt');
+  await expect.poll(async () => (await app.standIn.incidents())[0].messages).toHaveLength(1);
+  await app.id('message-text').fill('KA01AB1234');
+  await stop('incident-messages', 'message-row');
   await app.tap('back', 'history-all');
   await stop('history-all', 'incident-row');
 

@@ -13,6 +13,10 @@ export interface DeliveryState {
 export const queuedWords = ({ failedOn }: OwnReport, { t }: Format): string =>
   t(failedOn === 'server' ? 'report.done.serverFailing' : 'report.done.queued');
 
+/** After an unanswered attempt, nothing may say that it has not arrived. */
+export const notReceivedWords = ({ unanswered }: OwnReport, { t }: Format): string =>
+  t(unanswered > 0 ? 'report.done.notConfirmed' : 'report.done.notReceived');
+
 /** What to tell a user whose "Send now" or Retry did not get through. */
 export function failureWords(outcome: Outcome, { t }: Format): string | undefined {
   if (outcome.result === 'refused') return t('report.actions.refusedAgain');
@@ -37,7 +41,7 @@ function progressLine({ report, job, isConnected }: DeliveryState, { t, clock }:
     : t('report.delivery.inLine');
 }
 
-/** What the sender is doing with a report, and what became of photos that did not go. Empty when all is done. */
+/** What the sender is doing with a report, and what became of photos and messages that did not go. Empty when all is done. */
 export function deliveryLines(state: DeliveryState, format: Format): string[] {
   const { t } = format;
   const { report, job } = state;
@@ -49,6 +53,10 @@ export function deliveryLines(state: DeliveryState, format: Format): string[] {
   const reasons = report.photos.map(
     ({ state: fate, refusal }) => fate === 'refused' && (refusal?.message || t('report.problem.refused')),
   );
+  const messages = (['waiting', 'refused'] as const).map((fate) => {
+    const count = report.messages.filter((message) => message.state === fate).length;
+    return count > 0 && t(`followUp.${fate}`, { count });
+  });
   return [
     waiting > 0 && t('report.delivery.photos.waiting', { count: waiting }),
     progressLine(state, format),
@@ -57,5 +65,6 @@ export function deliveryLines(state: DeliveryState, format: Format): string[] {
     ),
     ...fates,
     ...new Set(reasons),
+    ...messages,
   ].filter((line): line is string => !!line);
 }

@@ -15,7 +15,8 @@ export type IncidentLink = { reportKey: string } | { incidentId: string };
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   TollInfo: undefined;
-  Incident: IncidentLink;
+  /** `isWriting` opens it at the message box. */
+  Incident: IncidentLink & { isWriting?: boolean };
   Settings: undefined;
 };
 

@@ -30,7 +30,9 @@ const SettingsScreen = deferredScreen('SettingsScreen');
 const ToastHost = deferredExtra('ToastHost');
 
 function Sos(): ReactElement | null {
-  return useSos((state) => state.isOpen) ? <SosSheet SlidingSheet={partIfLoaded('SwipeSheet')} /> : null;
+  return useSos((state) => state.isOpen) ? (
+    <SosSheet SlidingSheet={partIfLoaded('SwipeSheet')} Share={partIfLoaded('SosShare')} />
+  ) : null;
 }
 
 function Frame({

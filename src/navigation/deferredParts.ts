@@ -3,6 +3,7 @@ export { SwipeSheet } from '@/components/sheets/SwipeSheet';
 export { ToastHost } from '@/components/toasts/ToastHost';
 export { JourneyDetails } from '@/features/plan/JourneyDetails';
 export { TryPosition } from '@/features/settings/TryPosition';
+export { SosShare } from '@/features/sos/SosShare';
 export { AlertsScreen } from '@/screens/AlertsScreen';
 export { AmenitiesScreen } from '@/screens/AmenitiesScreen';
 export { HistoryScreen } from '@/screens/HistoryScreen';

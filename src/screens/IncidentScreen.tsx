@@ -1,7 +1,8 @@
 import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { RefreshControl } from 'react-native';
-import { ReferenceNumber } from '@/components/incidents/ReferenceNumber';
+import { FindMeCard } from '@/components/incidents/FindMeCard';
+import { SafetySteps } from '@/components/incidents/SafetySteps';
 import { PhotoGrid } from '@/components/photos/PhotoGrid';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -14,21 +15,19 @@ import { HideReport } from '@/features/history/HideReport';
 import { IncidentHeadline } from '@/features/history/IncidentHeadline';
 import { IncidentPlace } from '@/features/history/IncidentPlace';
 import { LastChecked } from '@/features/history/LastChecked';
+import { MessageBox } from '@/features/history/MessageBox';
 import { TimelineCard } from '@/features/history/TimelineCard';
 import { useIncident } from '@/features/history/useIncident';
-import { incidentSummary } from '@/helpers/placeWords';
+import { useWayToBox } from '@/features/history/useWayToBox';
 import { useFormat } from '@/hooks/useFormat';
-import { useRoad } from '@/hooks/useRoad';
 import type { StackRoutes } from '@/lib/routes';
 
 export function IncidentScreen(): ReactElement {
-  const format = useFormat();
-  const { t } = format;
-  const road = useRoad();
+  const { t } = useFormat();
   const navigation = useNavigation();
-  const { view, checkedAt, isPartial, ...refreshing } = useIncident(
-    useRoute<RouteProp<StackRoutes, 'Incident'>>().params,
-  );
+  const { params } = useRoute<RouteProp<StackRoutes, 'Incident'>>();
+  const { view, checkedAt, isPartial, ...refreshing } = useIncident(params);
+  const { pageProps, aboveProps, goToBox, stayAtBox } = useWayToBox(!!params.isWriting);
 
   if (!view) {
     return (
@@ -43,23 +42,22 @@ export function IncidentScreen(): ReactElement {
   const { ref, description, photos, own } = view;
   return (
     <Page
+      // A notification can turn this screen to another report.
+      key={own?.key}
+      {...pageProps}
       refreshControl={<RefreshControl refreshing={refreshing.isRefreshing} onRefresh={refreshing.refresh} />}
     >
-      <Stack>
-        <IncidentHeadline view={view} />
-        {!!ref && <LastChecked at={checkedAt} {...refreshing} />}
+      <Stack gap="lg" {...aboveProps}>
+        <Stack>
+          <IncidentHeadline view={view} onWrite={goToBox} />
+          {!!ref && <LastChecked at={checkedAt} {...refreshing} />}
+        </Stack>
+        {isPartial && <Banner tone="neutral" icon="cloud-offline-outline" title={t('history.partial')} />}
+        {own && <SafetySteps report={own} />}
+        {own && <FindMeCard report={own} />}
+        <TimelineCard view={view} />
       </Stack>
-      {isPartial && <Banner tone="neutral" icon="cloud-offline-outline" title={t('history.partial')} />}
-      <TimelineCard facts={view} />
-      {!!ref && (
-        <Card>
-          <ReferenceNumber
-            reference={ref}
-            summary={incidentSummary(road, view, format)}
-            testID="incident-ref"
-          />
-        </Card>
-      )}
+      {own && <MessageBox report={own} onFocus={stayAtBox} onWritten={goToBox} />}
       {(!!description || photos.length > 0) && (
         <Card title={t('history.whatWasReported')}>
           {!!description && <Text testID="incident-description">{description}</Text>}

@@ -23,8 +23,12 @@ export function ReportScreen(): ReactElement {
     );
   }, [navigation]);
 
+  function leave(): void {
+    // No blur comes when the report's own screen opens in the same step.
+    setSavedKey(undefined);
+    navigation.navigate('History', { showMineAt: Date.now() });
+  }
+
   if (!saved) return <ReportForm key={generation} onSaved={setSavedKey} />;
-  return (
-    <Confirmation report={saved} onDone={() => navigation.navigate('History', { showMineAt: Date.now() })} />
-  );
+  return <Confirmation report={saved} onDone={leave} />;
 }

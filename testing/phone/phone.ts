@@ -59,6 +59,9 @@ const freshPhone = () => ({
   /** Given each request once the backend has answered it, to hold the reply back. */
   beforeReply: undefined,
   openedUrls: [],
+  hasSmsApp: true,
+  /** The recipients and text of each SMS that was handed to the composer. */
+  composed: [],
   settingsVisits: 0,
   mapMoves: [],
   /** Errors that the app carried on after. */

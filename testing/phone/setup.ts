@@ -21,6 +21,7 @@ jest.mock('expo-image-picker', () => require('./fakes/imagePicker'));
 jest.mock('expo-location', () => require('./fakes/location'));
 jest.mock('expo-notifications', () => require('./fakes/notifications'));
 jest.mock('expo-speech', () => require('./fakes/speech'));
+jest.mock('expo-sms/build/ExpoSMS', () => require('./fakes/sms'));
 jest.mock('expo-task-manager', () => require('./fakes/taskManager'));
 jest.mock('expo/src/winter/fetch/ExpoFetchModule', () => require('./fakes/fetchModule'));
 jest.mock('react-native/Libraries/AppState/AppState', () => require('./fakes/appState'));

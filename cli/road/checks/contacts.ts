@@ -1,10 +1,10 @@
 import type { Reference } from '../../../contract/reference';
+import { smsRecipient } from '../../../src/domain/report/sms';
 import { numberToDial } from '../../../src/domain/road/numberToDial';
 import { plainFigures, quoted } from '../cells/cell';
 import { error, repeats, warning, type Finding } from './finding';
 
 const WHOLE_NUMBER = 'Write ten digits, with the area code for a landline, or a short code such as 1033.';
-const SMS_SHORT_CODE = /^5\d{4,7}$/;
 
 const digitsOf = (text: string): string => plainFigures(text).replace(/\D/g, '');
 
@@ -32,7 +32,7 @@ function checkListing(
 function checkSmsNumber(road: Reference): Finding[] {
   if (!road.smsNumber) return [];
   const compact = road.smsNumber.replace(/[ -]/g, '');
-  if (SMS_SHORT_CODE.test(compact) || numberToDial(compact) === compact) return [];
+  if (smsRecipient(compact) === compact) return [];
   const message = `The SMS number ${quoted(road.smsNumber)} is not one whole number or short code, with nothing else.`;
   return [error(message, { row: road, field: 'smsNumber' })];
 }

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { shownStatusOf, type OwnReport } from '@/domain/outbox/ownReport';
+import { notReceivedWords } from '@/helpers/deliveryWords';
 import { useFormat } from '@/hooks/useFormat';
 import { SENDS_WHEN_CLOSED } from '@/services/device/wakeUps';
 import { openSos } from '@/stores/sos';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { STATUS_LOOKS } from './looks';
+import { SmsOffer } from './SmsOffer';
 
 interface Props {
   report: OwnReport;
@@ -14,11 +16,12 @@ interface Props {
   testID?: string;
 }
 
-/** Says that the control centre is not known to have an unsent report, and offers the call that would reach it. */
+/** Says that the control centre is not known to have an unsent report, and offers the other ways to reach it. */
 export function NotReceivedBanner({ report, title, testID }: Props): ReactElement {
-  const { t } = useFormat();
+  const format = useFormat();
+  const { t } = format;
   const warning = [
-    t(report.unanswered > 0 ? 'report.done.notConfirmed' : 'report.done.notReceived'),
+    notReceivedWords(report, format),
     t(report.refusal ? 'report.done.willNotGo' : `report.done.promise.${SENDS_WHEN_CLOSED}`),
     t('report.done.inEmergency'),
   ].join(' ');
@@ -36,6 +39,7 @@ export function NotReceivedBanner({ report, title, testID }: Props): ReactElemen
         onPress={openSos}
         testID="report-sos"
       />
+      <SmsOffer report={report} />
     </Banner>
   );
 }

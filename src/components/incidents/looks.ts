@@ -1,4 +1,5 @@
 import type { IncidentType } from '@contract/incidents';
+import type { OwnMessage } from '@/domain/outbox/messages';
 import type { ShownStatus } from '@/domain/outbox/ownReport';
 import type { Tone } from '@/theme';
 import type { IconName } from '../ui/Icon';
@@ -22,3 +23,9 @@ export const STATUS_LOOKS: Record<ShownStatus, { icon: IconName; tone: Tone }> =
   REJECTED: { icon: 'close-circle-outline', tone: 'neutral' },
   UNKNOWN: { icon: 'ellipse-outline', tone: 'neutral' },
 };
+
+export const MESSAGE_LOOKS = {
+  waiting: { icon: 'time-outline', tone: 'warning' },
+  sent: { icon: 'checkmark', tone: 'success' },
+  refused: { icon: 'alert-circle-outline', tone: 'danger' },
+} as const satisfies Record<OwnMessage['state'], { icon: IconName; tone: Tone }>;

@@ -24,6 +24,7 @@ import {
 } from '@/stores/myReports';
 import { currentHere, selectPositionStatus, usePosition } from '@/stores/position';
 import { currentRoad, lineOf } from '@/stores/reference';
+import { moveTyped } from '@/stores/typed';
 import { nextOutcome } from '../outbox/sender';
 import { photosSettled } from './draftPhotos';
 import { discardDraft, editDraft } from './editDraft';
@@ -106,6 +107,7 @@ async function handOver(): Promise<{ key?: string; problem?: Problem }> {
   // The user may have deleted their data meanwhile.
   if (useDraft.getState().generation !== generation) return {};
   if (problem) return { problem };
+  if (draft.replaces) await moveTyped(draft.replaces.key, report.key);
   await discardDraft();
   return { key: report.key };
 }

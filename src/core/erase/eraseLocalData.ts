@@ -10,6 +10,7 @@ import { eraseInstallId } from '@/stores/installId';
 import { eraseMyReports } from '@/stores/myReports';
 import { changeSettings } from '@/stores/settings';
 import { eraseTrips } from '@/stores/trips';
+import { eraseTyped } from '@/stores/typed';
 import { eraseQueries } from '../following/persistence';
 import { eraseGpsLease } from '../position/behindOtherApps';
 import { forgetReadings } from '../position/readings';
@@ -28,6 +29,7 @@ export async function eraseLocalData(): Promise<boolean> {
   const switchingOff = changeSettings({ speedAlertsOn: false });
   const steps = [
     eraseMyReports(),
+    eraseTyped(),
     eraseDraft(),
     eraseQueries(),
     eraseInstallId(),

@@ -13,6 +13,7 @@ import {
   updateReport,
   useMyReports,
 } from '@/stores/myReports';
+import { keepTypedFor, loadTyped } from '@/stores/typed';
 import { sweepOrphanPhotos } from './photoCleanup';
 import { startSender } from './sender';
 
@@ -31,13 +32,15 @@ export async function openStoredReports(): Promise<void> {
 
 /** Picks up where the last launch stopped, however it ended, and starts sending. */
 export async function openOutbox(): Promise<Stop> {
-  await loadDraft();
+  await Promise.all([loadDraft(), loadTyped()]);
   await openStoredReports();
   const { didReadFail, unopenedKeys } = useMyReports.getState();
   // Some reports could not be read, so the draft may be one of them, which Submit would overwrite or double.
   const { replaces } = currentDraft() ?? {};
   const isUnsure = unopenedKeys.length === 0 || (replaces && unopenedKeys.includes(replaces.key));
   if (didReadFail && isUnsure && currentDraft()) setDraftAside();
+  if (!didReadFail)
+    void keepTypedFor([...allReports().map(({ key }) => key), ...unopenedKeys, replaces?.key]);
   await Promise.all([sweepOrphanPhotos(), succeeds(sweepUploads())]);
   // A proxy's refusal often passes.
   for (const report of allReports())

@@ -4,26 +4,36 @@ import { CallButton } from '@/components/CallButton';
 import { DeliveryActions } from '@/components/incidents/DeliveryActions';
 import { DeliveryStatus } from '@/components/incidents/DeliveryStatus';
 import { NotReceivedBanner } from '@/components/incidents/NotReceivedBanner';
+import { useControlNumber } from '@/components/incidents/reach';
+import { ReferenceNumber } from '@/components/incidents/ReferenceNumber';
+import { ReportShortcuts } from '@/components/incidents/ReportShortcuts';
 import { StatusBadge } from '@/components/incidents/StatusBadge';
+import { share } from '@/components/share';
 import { Banner } from '@/components/ui/Banner';
+import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Stack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { awaitsFirstAnswer, isUnsent } from '@/domain/outbox/ownReport';
-import { numberFor, POLICE_NUMBER } from '@/domain/road/contacts';
 import { operatorActionsOf } from '@/domain/timeline/progress';
 import { longSilenceOf } from '@/domain/timeline/timeline';
 import { queuedWords } from '@/helpers/deliveryWords';
 import { incidentSummary } from '@/helpers/placeWords';
+import { incidentMessage } from '@/helpers/shareWords';
 import { useNow } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useRoad } from '@/hooks/useRoad';
 import { useStayAwake } from '@/hooks/useStayAwake';
 import type { IncidentView } from './incidentView';
 
+interface Props {
+  view: IncidentView;
+  onWrite: () => void;
+}
+
 /** Answers "is help coming?", and says what to do when the answer is "not yet". */
-export function IncidentHeadline({ view }: { view: IncidentView }): ReactElement {
+export function IncidentHeadline({ view, onWrite }: Props): ReactElement {
   const format = useFormat();
   const { t } = format;
   const road = useRoad();
@@ -35,7 +45,7 @@ export function IncidentHeadline({ view }: { view: IncidentView }): ReactElement
   let headline = t(hasQuestion ? 'history.headline.written' : `history.headline.${status}`);
   if (own && status === 'QUEUED') headline = queuedWords(own, format);
   const note = format.inLanguage(view.latest?.note, view.latest?.noteHi);
-  const number = numberFor(road.contacts, 'CONTROL') ?? numberFor(road.contacts, 'HELPLINE') ?? POLICE_NUMBER;
+  const number = useControlNumber();
   useAnnouncement(headline);
   useStayAwake(!!own && awaitsFirstAnswer(own));
 
@@ -51,8 +61,19 @@ export function IncidentHeadline({ view }: { view: IncidentView }): ReactElement
       <Text variant="label" color="secondary">
         {incidentSummary(road, view, format)}
       </Text>
-      {own && <DeliveryStatus report={own} />}
-      {own && <DeliveryActions report={own} onDeleted={navigation.goBack} />}
+      {!!view.ref && (
+        <ReferenceNumber reference={view.ref} testID="incident-ref">
+          {!own && (
+            <IconButton
+              icon="share-social-outline"
+              color="accent"
+              label={t('common.share')}
+              onPress={() => share(incidentMessage(road, { ...view, at: view.progress?.createdAt }, format))}
+              testID="incident-share"
+            />
+          )}
+        </ReferenceNumber>
+      )}
       {own && isUnsent(own) && <NotReceivedBanner report={own} />}
       {silence && (
         <Banner
@@ -71,6 +92,9 @@ export function IncidentHeadline({ view }: { view: IncidentView }): ReactElement
           />
         </Banner>
       )}
+      {own && <DeliveryStatus report={own} />}
+      {own && <DeliveryActions report={own} onDeleted={navigation.goBack} />}
+      {own && <ReportShortcuts report={own} call={silence ? 'none' : 'secondary'} onWrite={onWrite} />}
     </Card>
   );
 }

@@ -9,7 +9,7 @@ import { eraseLocalData } from '@/core/erase/eraseLocalData';
 import { useFormat } from '@/hooks/useFormat';
 import { useMyReports } from '@/stores/myReports';
 
-const FACTS = ['noAccount', 'report', 'public', 'map'] as const;
+const FACTS = ['noAccount', 'report', 'public', 'messages', 'handOver', 'speech', 'map'] as const;
 
 export function PrivacyCard(): ReactElement {
   const { t } = useFormat();

@@ -12,16 +12,18 @@ import { SosPlace } from './SosPlace';
 interface Props {
   /** The sliding sheet loads after the first screen. SOS does not wait for it. */
   SlidingSheet?: ComponentType<SheetProps>;
+  /** So does Share, with the clipboard. */
+  Share?: ComponentType;
 }
 
-export function SosSheet({ SlidingSheet }: Props): ReactElement {
+export function SosSheet({ SlidingSheet, Share }: Props): ReactElement {
   const { t } = useFormat();
   const { contacts } = useRoad();
   // Kept for this opening, so that the buttons do not move under a finger when it arrives.
   const [Frame] = useState(() => SlidingSheet ?? Sheet);
   return (
     <Frame title={t('sos.title')} onClose={closeSos}>
-      <SosPlace />
+      <SosPlace aside={Share && <Share />} />
       {CONTACT_ROLES.map((role) => {
         const number = numberFor(contacts, role);
         if (!number) return null;

@@ -21,6 +21,10 @@ export const settings = {
     report:
       'A report holds its type, place and time, any text, photos and number that you add, and a random ID for this install. It is sent to the road operator only when you tap Submit.',
     public: 'Its place, text and photos may be public. Your phone number is not.',
+    messages:
+      'Messages and vehicle details go only to the control centre, with the same ID, when you send them.',
+    handOver: 'An SMS or anything you share holds your place. You send it yourself, from another app.',
+    speech: "Spoken warnings come from the phone's own speech engine, under its own settings.",
     map: 'Where the map view comes from Google, Google sees the area that you look at.',
   },
   erase: {
@@ -34,7 +38,7 @@ export const settings = {
       '{{count}} reports are unsent or unconfirmed. Some may have arrived, and this does not call the patrol off. The rest never will.',
     noneUnsent: 'No reports are unsent.',
     consequence:
-      'Your reports, draft, photos, saved trips and install ID are erased, and speed alerts are switched off. Rates and language stay. The operator keeps reports that it has received.',
+      'Your reports, messages, draft, photos, saved trips and install ID are erased, and speed alerts are switched off. Rates and language stay. The operator keeps what it has received.',
     confirm: 'Delete',
     done: 'Your data was deleted',
     failed: "Some data couldn't be deleted. Try again.",

@@ -1,6 +1,7 @@
 import { alerts } from './alerts';
 import { amenities } from './amenities';
 import { common } from './common';
+import { followUp } from './followUp';
 import { history } from './history';
 import { plan } from './plan';
 import { report } from './report';
@@ -9,4 +10,4 @@ import { settings } from './settings';
 import { sos } from './sos';
 import { tolls } from './tolls';
 
-export const hi = { alerts, amenities, common, history, plan, report, road, settings, sos, tolls };
+export const hi = { alerts, amenities, common, followUp, history, plan, report, road, settings, sos, tolls };

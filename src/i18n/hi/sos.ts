@@ -13,6 +13,8 @@ export const sos: Strings['sos'] = {
   dialFailed: 'डायलर नहीं खुला। खुद {{number}} मिलाएँ।',
   readOut: 'कॉल पर यही जगह बताएँ।',
   lookForStone: 'सबसे पास के किलोमीटर पत्थर का नंबर बताएँ।',
+  yourReport: 'आपकी रिपोर्ट ({{type}}, {{time}})',
+  share: 'अपनी जगह शेयर करें',
   coordinates: 'GPS लोकेशन',
   roughCoordinates: 'GPS लोकेशन, {{distance}} के दायरे में',
   oldCoordinates: 'GPS लोकेशन, {{age}}',
