@@ -6,6 +6,8 @@ name: Follow a report in History
 - extendedWaitUntil:
     visible: { id: report-ref }
     timeout: 20000
+- scrollUntilVisible:
+    element: { id: report-done }
 - tapOn: { id: report-done }
 - tapOn: { id: history-all }
 - tapOn: { id: history-refresh }

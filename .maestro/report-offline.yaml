@@ -12,6 +12,8 @@ onFlowComplete:
     visible: { id: report-queued }
     timeout: 20000
 - assertNotVisible: { id: report-ref }
+- scrollUntilVisible:
+    element: { id: report-done }
 - tapOn: { id: report-done }
 - assertVisible: { id: incident-status, text: '.*Queued' }
 - runFlow: steps/open-on-the-road.yaml

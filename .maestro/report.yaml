@@ -6,6 +6,8 @@ name: Report an incident and get its reference
 - extendedWaitUntil:
     visible: { id: report-ref }
     timeout: 20000
+- scrollUntilVisible:
+    element: { id: report-done }
 - tapOn: { id: report-done }
 - tapOn: { id: history-mine }
 - assertVisible: { id: incident-status, text: '.*Submitted' }
