@@ -31,6 +31,15 @@ test('a report whose reply was lost is found, and not sent again', async ({ app,
   expect(keys).toHaveLength(1);
 });
 
+test('the backend’s Retry-After is read, and Send now cannot skip it', async ({ app, standIn }) => {
+  await openForm(app);
+  await standIn.setFaults({ mode: 'rate-limit', only: 'reports' });
+  await submitReport(app, 'FIRE');
+
+  await expect(app.id('delivery-status')).toContainText('Next try');
+  await expect(button(app, 'Send now')).toBeHidden();
+});
+
 test('a double tap, a reconnect and the timer together make one request', async ({ app, page, standIn }) => {
   // With no idempotency to lean on, a second request would be a second incident.
   await standIn.setFaults({ bare: true, mode: 'error', only: 'reports' });

@@ -23,14 +23,18 @@ export async function upload({
     for (const [name, value] of Object.entries(headers)) request.setRequestHeader(name, value);
     request.upload.onprogress = ({ loaded, total }) => onProgress(loaded, total);
     request.onerror = request.onabort = () => reject(new Error('The upload got no reply'));
-    request.onload = () =>
+    const abort = (): void => request.abort();
+    signal.addEventListener('abort', abort);
+    request.onload = () => {
+      // An abort from here on would wipe the reply's headers.
+      signal.removeEventListener('abort', abort);
       resolve({
         status: request.status,
         text: request.responseText,
         header: (name) => request.getResponseHeader(name),
         wasRedirected: request.responseURL !== new URL(url).href,
       });
-    signal.addEventListener('abort', () => request.abort());
+    };
     request.send(body);
   });
 }
