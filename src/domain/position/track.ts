@@ -23,6 +23,8 @@ const TRAIL_MS = 60 * SECOND_MS;
 const LONGEST_STEP_S = 12;
 const QUICKEST_TURN_S = 20;
 const LONGEST_WALK_M = 400;
+/** After longer, it may be stopping at the same plaza or eatery on its way back. */
+const LONGEST_STAY_S = 3_600;
 const FASTEST_MPS = 180 / 3.6;
 const LONGEST_JUMP_M = 300;
 const CARRIED_ON_SHARE = 0.8;
@@ -54,8 +56,10 @@ const isWild = (fix: Fix, previous: Fix | undefined): boolean =>
 
 /** Stood still before a gap in the fixes, and is within a walk of there after it. */
 function hasStayed(before: Whereabouts, from: Sighting, to: Sighting): boolean {
-  const walkM = Math.min(WALKING_MPS * Math.abs(secondsBetween(from, to)), LONGEST_WALK_M);
+  const seconds = Math.abs(secondsBetween(from, to));
+  const walkM = Math.min(WALKING_MPS * seconds, LONGEST_WALK_M);
   return (
+    seconds <= LONGEST_STAY_S &&
     !isMoving(before) &&
     (to.saidMps ?? 0) < DRIVING_MPS &&
     metresBetween(from, to) <= walkM + noiseBetween(from, to)

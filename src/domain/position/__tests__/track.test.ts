@@ -58,6 +58,14 @@ describe.each(RECEIVERS)('a receiver that gives %s', (_, receiver, firstThree) =
     expect(new Set(directions([...seen, ...go(0, 5)]))).toEqual(new Set(['UP']));
   });
 
+  test('does not keep it for a stop at the same plaza hours later, which may be on the way back', () => {
+    const { go, skip } = vehicle(5_000, receiver);
+    go(90, 10);
+    go(0, 30);
+    skip(9 * 3_600, 100);
+    expect(directions(go(0, 5))).not.toContain('UP');
+  });
+
   test.each([-90, 0])('never keeps it when a gap ends further back, at %d km/h', (kmh) => {
     const { go, skip } = vehicle(5_000, receiver);
     go(90, 10);
