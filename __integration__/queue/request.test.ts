@@ -110,6 +110,18 @@ test.each([
   expect(clockCorrectionMs() && Math.round(clockCorrectionMs() / 60_000)).toBe(correction);
 });
 
+test('a reply that the app slept through says nothing of the clock', async () => {
+  const wakesAt = Date.now() + 3_600_000;
+  let clock;
+  await serve((reply) => {
+    reply.writeHead(200, { Date: new Date(wakesAt - 3_600_000).toUTCString() }).end('[]');
+    clock = jest.spyOn(Date, 'now').mockReturnValue(wakesAt);
+  });
+  await getIncidentsSince(0).finally(() => clock.mockRestore());
+
+  expect(clockCorrectionMs()).toBeUndefined();
+});
+
 test.each([
   ['no interchanges', { interchanges: [] }],
   ['over 5 MB', { attribution: 'क'.repeat(1_700_000) }],

@@ -32,15 +32,17 @@ async function get(path: string, { headers, signal, maxBytes = Infinity }: Reque
   const startedAt = performance.now();
   const chunks: Uint8Array[] = [];
   let response: Response;
-  let heardAt: number;
+  let heardAt: number | undefined;
   try {
+    const askedAt = Date.now();
     response = await fetch(urlOf(path), {
       headers: { Accept: 'application/json', ...headers },
       cache: 'no-store',
       credentials: 'omit',
       signal: watchdog.signal,
     });
-    heardAt = Date.now();
+    // Only an app that slept, or whose clock was set meanwhile, waits longer than the time-out.
+    heardAt = Math.abs(Date.now() - askedAt) <= READ_TIMEOUT_MS ? Date.now() : undefined;
     if (Number(response.headers.get('Content-Length')) > maxBytes) throw new RequestFailure('unreadable');
     const reader = response.body?.getReader();
     for (let bytes = 0; ;) {
