@@ -11,8 +11,9 @@ import {
 } from '@/core/drafting/editDraft';
 import { submitDraft } from '@/core/drafting/submitDraft';
 import { currentDraft, useDraft } from '@/stores/draft';
+import { allReports } from '@/stores/myReports';
 import { usePosition } from '@/stores/position';
-import { acceptFixes, forgetReadings } from '@/core/position/readings';
+import { acceptFixes, forgetReadings, setSignal } from '@/core/position/readings';
 import { currentRoad, lineOf } from '@/stores/reference';
 import { pointAtKm } from '../../testing/roads';
 import { incidents } from './fakes/backend';
@@ -73,6 +74,17 @@ describe('the place', () => {
     setTimeout(() => gpsGives(50.025, { hasCourse: false }), SECOND_MS);
 
     expect(await submitted()).toMatchObject({ chainageKm: '50', direction: 'UP' });
+  });
+
+  test('Submit waits no longer for a direction once the app has left, since its timers may stop', async () => {
+    gpsGives(50, { hasCourse: false });
+    await finish(editDraft({ type: 'FIRE' }));
+    void submitDraft();
+    await pass(100);
+    setSignal({ signal: 'off' });
+    await pass(100);
+
+    expect(allReports()).toHaveLength(1);
   });
 
   test('a direction from after a gap in the fixes does not', async () => {

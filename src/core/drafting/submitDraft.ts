@@ -46,7 +46,8 @@ async function waitForGps(draft: Draft | undefined): Promise<void> {
   if (here?.chainageM !== undefined && isMoving(here) && !here.direction && !currentDraft()?.direction) {
     await atMost(
       DIRECTION_PATIENCE_MS,
-      whenStore(usePosition, (state) => !!state.here?.direction),
+      // GPS goes off as the app leaves, and Android then stops the timer.
+      whenStore(usePosition, (state) => !!state.here?.direction || state.signal === 'off'),
     );
   }
 }
