@@ -46,25 +46,29 @@ test('a refusal in HTML has no message', async () => {
   expect(reportWithKey(await reportMeeting({ status: 403 })).refusal).toEqual({ message: undefined });
 });
 
-test('Edit keeps the time, place and photos, and sends them under a new key', async () => {
-  const key = await reportMeeting({ status: 422 });
-  await pass(HOUR_MS);
-  expect(await finish(editRefusedReport(key))).toBe('inForm');
-  await finish(editDraft({ description: 'edited' }));
-  const newKey = await finish(submitDraft());
-  await pass(5 * SECOND_MS);
+test.each([0, 6])(
+  'Edit keeps the time, place and photos under a new key, on a clock %d h slow',
+  async (hours) => {
+    backend.clockAheadMs = hours * HOUR_MS;
+    const key = await reportMeeting({ status: 422 });
+    await pass(HOUR_MS);
+    expect(await finish(editRefusedReport(key))).toBe('inForm');
+    await finish(editDraft({ description: 'edited' }));
+    const newKey = await finish(submitDraft());
+    await pass(5 * SECOND_MS);
 
-  const [refused, edited] = requestsOf('post');
-  expect(edited.key).not.toBe(key);
-  expect(edited.fields).toEqual({
-    ...refused.fields,
-    lat: expect.any(String),
-    lng: expect.any(String),
-    description: 'edited',
-  });
-  expect(incidents()).toMatchObject([{ photos: photosOf('crash', 2) }]);
-  expect(allReports()).toMatchObject([{ key: newKey }]);
-});
+    const [refused, edited] = requestsOf('post');
+    expect(edited.key).not.toBe(key);
+    expect(edited.fields).toEqual({
+      ...refused.fields,
+      lat: expect.any(String),
+      lng: expect.any(String),
+      description: 'edited',
+    });
+    expect(incidents()).toMatchObject([{ photos: photosOf('crash', 2) }]);
+    expect(allReports()).toMatchObject([{ key: newKey }]);
+  },
+);
 
 test.each([0, 1])('a second Edit %d ms after the first loses neither the text nor the photos', async (ms) => {
   const key = await reportMeeting({ status: 422 });

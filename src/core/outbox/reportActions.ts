@@ -8,7 +8,7 @@ import {
 } from '@/domain/outbox/transitions';
 import { draftFrom } from '@/domain/report/draft';
 import { orElse } from '@/lib/async';
-import { now } from '@/services/clock';
+import { clockCorrectionMs, now } from '@/services/clock';
 import { randomId } from '@/services/device/randomId';
 import { clearDraft, saveDraft } from '@/stores/draft';
 import { neverTried, removeReport, reportWithKey, updateReport, useMyReports } from '@/stores/myReports';
@@ -60,7 +60,7 @@ async function moveIntoForm(key: string): Promise<EditResult> {
     return 'arrived';
   }
   await discardDraft();
-  const draft = draftFrom(report, randomId(), Date.now());
+  const draft = draftFrom(report, randomId(), Date.now(), clockCorrectionMs());
   neverTried.add(draft.key);
   if ((await saveDraft(draft)) && (await deleteReport(key))) return 'inForm';
   await clearDraft();

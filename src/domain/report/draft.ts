@@ -38,7 +38,7 @@ export const DraftSchema = v.object({
 });
 
 export type Draft = v.InferOutput<typeof DraftSchema>;
-export type DraftField = 'age' | 'type' | 'place' | 'description' | 'phone';
+export type DraftField = 'type' | 'place' | 'description' | 'phone';
 
 export const blankDraft = (key: string, now: number): Draft => ({
   key,
@@ -109,11 +109,13 @@ export function contentOf(draft: Draft, line: RoadLine): NewIncident | undefined
 }
 
 /** A refused report, back in the form under a new key. Its place and time are the user's own choice. */
-export function draftFrom(report: OwnReport, key: string, now: number): Draft {
+export function draftFrom(report: OwnReport, key: string, now: number, correctionMs = 0): Draft {
   const { content, key: oldKey, messages } = report;
+  // Back to the phone's clock, since Submit will correct it again.
+  const shiftMs = report.isClockUnchecked ? 0 : correctionMs;
   return {
     ...blankDraft(key, now),
-    startedAt: content.observedAt ? Date.parse(content.observedAt) : now,
+    startedAt: content.observedAt ? Date.parse(content.observedAt) - shiftMs : now,
     type: content.type,
     point: unblurred(content, oldKey),
     placedBy: 'held',
