@@ -90,16 +90,32 @@ describe.each(BACKEND_KINDS)('with a %s backend', (kind) => {
     expect(incidents()).toMatchObject([{ photos: ['at once photo 1'] }, { description: 'later' }]);
   });
 
-  test('a phone clock that is a year out is put right in what is sent', async () => {
-    backend.clockAheadMs = 365 * DAY_MS;
-    const seenAt = backendTime();
-    setOnline(false);
+  test('a phone that wrongly says that it is offline sends, even to a backend whose list cannot be read', async () => {
+    backend.treats = ({ isUpload }) => (isUpload ? 'answer' : 'html');
+    sayOnline(false);
     await report('crash');
-    link.isUp = true;
-    await pass(MINUTE_MS);
+    await pass(5 * SECOND_MS);
 
-    expect(Math.abs(Date.parse(incidents()[0].observedAt) - seenAt)).toBeLessThan(2 * SECOND_MS);
+    expect(incidents()).toHaveLength(1);
   });
+
+  test.each([
+    ['unannounced', () => (link.isUp = true)],
+    ['announced', () => setOnline(true)],
+  ])(
+    'a phone clock that is a year out is put right in what goes when the link returns %s',
+    async (_, end) => {
+      backend.clockAheadMs = 365 * DAY_MS;
+      const seenAt = backendTime();
+      setOnline(false);
+      await report('crash');
+      await pass(SECOND_MS);
+      end();
+      await pass(MINUTE_MS);
+
+      expect(Math.abs(Date.parse(incidents()[0].observedAt) - seenAt)).toBeLessThan(2 * SECOND_MS);
+    },
+  );
 
   test('a double tap makes one record, and a reconnect, Send now and the timer one request', async () => {
     treatUploads({ status: 500 }, 'hang');

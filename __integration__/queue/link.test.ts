@@ -126,8 +126,9 @@ test('trouble from an earlier outage does not restart a later, healthy upload', 
 test('probes come every 15 s, carry no install ID, and stop in the background and once all is sent', async () => {
   await reportOver('drop', 'textFirst', 0);
   await pass(61 * SECOND_MS);
+  // The first is for the backend's time.
   expect(requestsOf('probe').map(({ headers }) => headers)).toEqual(
-    Array(4).fill({ Accept: 'application/json' }),
+    Array(5).fill({ Accept: 'application/json' }),
   );
 
   setInFront(false);
@@ -135,5 +136,5 @@ test('probes come every 15 s, carry no install ID, and stop in the background an
   backend.treats = () => 'answer';
   setInFront(true);
   await pass(HOUR_MS);
-  expect(requestsOf('probe')).toHaveLength(4);
+  expect(requestsOf('probe')).toHaveLength(5);
 });

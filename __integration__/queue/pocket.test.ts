@@ -1,5 +1,16 @@
-import { finish, kill, launch, newPhoneOf, report, setInFront, setOnline, startProcess } from './fakes/phone';
+import {
+  fillForm,
+  finish,
+  kill,
+  launch,
+  newPhoneOf,
+  report,
+  setInFront,
+  setOnline,
+  startProcess,
+} from './fakes/phone';
 import { onWakeUp } from '@/core/background/tasks';
+import { submitDraft } from '@/core/drafting/submitDraft';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time';
 import { reportWithKey } from '@/stores/myReports';
 import {
@@ -12,6 +23,7 @@ import {
 } from './fakes/backend';
 import { pass, suspend } from './fakes/clock';
 import { device } from './fakes/device';
+import { link } from './fakes/link';
 
 const bodies = () => device.notifications.map(({ body }) => body);
 
@@ -45,6 +57,51 @@ describe.each(['android', 'ios'])('on %s', (platform) => {
     expect(requestsOf('photo').map(({ state }) => state)).toEqual(['ended']);
   });
 
+  test('a report that is refused out of sight says so, once', async () => {
+    setOnline(false);
+    await report('crash');
+    await kill();
+    setOnline(true);
+    treatUploads({ status: 413 });
+    await startProcess('textFirst', false);
+    await finish(onWakeUp());
+    expect(device.notifications).toMatchObject([
+      { title: 'Not sent: Accident', body: 'Edit it or try again. In an emergency, use SOS.' },
+    ]);
+
+    device.notifications = [];
+    await launch('textFirst');
+    await pass(SECOND_MS);
+    expect(device.notifications).toEqual([]);
+  });
+
+  test('a wake-up every minute does not hurry a server that is failing', async () => {
+    backend.treats = () => ({ status: 500 });
+    await report('crash');
+    setInFront(false);
+    for (let minute = 0; minute < 14; minute++) {
+      await pass(MINUTE_MS);
+      await finish(onWakeUp());
+    }
+
+    expect(postGapsInSeconds()).toEqual([30, 120, 600]);
+  });
+
+  test('a wake-up that cannot read the storage is followed by one that sends', async () => {
+    setOnline(false);
+    await report('crash');
+    await kill();
+    setOnline(true);
+    device.storageFails = () => true;
+    await startProcess('textFirst', false);
+    await finish(onWakeUp());
+    expect(device.wakeUpMinutes).toBe(1);
+
+    device.storageFails = () => false;
+    await finish(onWakeUp());
+    expect(incidents()).toHaveLength(1);
+  });
+
   test('a kill at each step of a wake-up neither swallows its news nor tells it twice', async () => {
     await report('crash');
     await pass(SECOND_MS);
@@ -74,6 +131,42 @@ test('Android leaves a hung connection to its own time-out, since a cancelled on
 
   expect(requestsOf('post').map(({ state }) => state)).toEqual(['ended', 'ended']);
   expect(postGapsInSeconds()).toEqual([60]);
+});
+
+describe('iOS takes over a report', () => {
+  beforeEach(async () => {
+    await newPhoneOf('ios');
+    await launch('textFirst');
+  });
+
+  async function sleepUntilTheLinkIsBack() {
+    await pass(3 * SECOND_MS);
+    suspend();
+    backend.treats = () => 'answer';
+    setOnline(true);
+    await pass(MINUTE_MS);
+  }
+
+  test('that is saved just after the app has left', async () => {
+    setOnline(false);
+    await fillForm('crash');
+    void submitDraft();
+    setInFront(false);
+    await sleepUntilTheLinkIsBack();
+
+    expect(incidents()).toHaveLength(1);
+  });
+
+  test('that is being looked for on a dead link as the app leaves', async () => {
+    backend.treats = ({ isUpload }) => (isUpload ? 'drop' : 'hang');
+    await report('crash');
+    await pass(MINUTE_MS, () => requestsOf('lookUp').length > 0);
+    link.isUp = false;
+    setInFront(false);
+    await sleepUntilTheLinkIsBack();
+
+    expect(incidents()).toHaveLength(1);
+  });
 });
 
 describe('iOS, with no signal and a backend that ignores the key', () => {

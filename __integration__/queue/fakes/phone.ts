@@ -30,7 +30,10 @@ jest.mock('@/services/device/connection', () => ({ watchConnection: () => () => 
 jest.mock('@/services/device/upload', () => require('./link'));
 jest.mock('@/services/device/notifications', () => require('./device').notifications);
 jest.mock('@/services/device/gallery', () => ({ pickedBeforeKill: async () => [] }));
-jest.mock('@/services/device/wakeUps', () => ({ askForWakeUps: async () => undefined, WAKE_UP_MS: 25_000 }));
+jest.mock('@/services/device/wakeUps', () => ({
+  askForWakeUps: async (minutes) => void (require('./device').device.wakeUpMinutes = minutes),
+  WAKE_UP_MS: 25_000,
+}));
 jest.mock('@/services/device/gps', () => ({}));
 jest.mock('@/services/device/drivingTask', () => ({
   readAlwaysPermission: async () => undefined,

@@ -1,4 +1,4 @@
-import { isSkippable } from '@/domain/outbox/waits';
+import { isForLink } from '@/domain/outbox/waits';
 import type { Fix } from '@/domain/position/fix';
 import { SECOND_MS } from '@/domain/time';
 import { atMost } from '@/lib/async';
@@ -9,6 +9,7 @@ import { usePosition } from '@/stores/position';
 import { audioSettled } from '../audio/audioQueue';
 import { tellNews } from '../following/news';
 import { followIfDue } from '../following/ownReports';
+import { reopenIfUnread } from '../outbox/openOutbox';
 import { sendFor } from '../outbox/sender';
 import { endAllWaits } from '../outbox/waitTimers';
 import { settleGpsBehind } from '../position/behindOtherApps';
@@ -25,11 +26,12 @@ export async function workFor(ms: number): Promise<void> {
   await atMost(ms, Promise.all([sendFor(ms), followIfDue()]).then(tellNews));
 }
 
-/** The phone wakes the app only when it has a network, which counts as reconnecting. */
+/** The phone wakes the app only when it has a network, so a report that waits for one is tried at once. */
 export const onWakeUp = (): Promise<void> =>
   duringWakeUp(async () => {
     await startCore();
-    endAllWaits(isSkippable);
+    await reopenIfUnread();
+    endAllWaits(isForLink);
     await Promise.all([workFor(WAKE_UP_MS), settleGpsBehind()]);
   });
 

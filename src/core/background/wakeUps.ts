@@ -19,6 +19,8 @@ function minutesWanted(): number | undefined {
   const followed = followedReports();
   if (allReports().some((report) => hasWorkLeft(report) || report.untold) || followed.some(isAwaited))
     return EVERY_MINUTES.often;
+  // Any of the reports that could not be read may be unsent.
+  if (useMyReports.getState().didReadFail) return EVERY_MINUTES.often;
   // GPS that gives no fixes never runs its own task, which is what would end it.
   if (usePosition.getState().runsBehind) return EVERY_MINUTES.often;
   return followed.length > 0 ? EVERY_MINUTES.seldom : undefined;

@@ -10,7 +10,8 @@ import { refreshOwnReports } from './ownReports';
 import { pushChannel } from './pushChannel';
 
 function show(report: OwnReport, what: string, body: string): Promise<void> {
-  const title = `${what}: ${currentFormat().t(`report.type.${report.content.type}`)} · ${report.receipt!.ref}`;
+  const type = currentFormat().t(`report.type.${report.content.type}`);
+  const title = `${what}: ${type}${report.receipt ? ` · ${report.receipt.ref}` : ''}`;
   return pushChannel.showLocal(title, body, {
     // The same for the same news, in case a kill comes between raising it and noting that.
     id: `${report.key} ${what} ${body}`,
@@ -32,14 +33,16 @@ async function tellOfChange({ incidentId, status, note, noteHi }: StatusChange):
   );
 }
 
-async function tellOfReceipt(report: OwnReport): Promise<void> {
+async function tellOfDelivery(report: OwnReport): Promise<void> {
+  if (report.untold?.kind !== 'receipt') return;
   const { t } = currentFormat();
-  if (report.untold?.kind === 'receipt')
-    await show(report, t('history.status.SUBMITTED'), t('report.done.received'));
+  if (report.receipt) return show(report, t('history.status.SUBMITTED'), t('report.done.received'));
+  const advice = `${t('report.done.willNotGo')} ${t('report.done.inEmergency')}`;
+  if (report.refusal) await show(report, t('history.status.NOT_SENT'), advice);
 }
 
 export function startStatusNotifications(): Stop {
-  const stop = stopAll(pushChannel.onStatusChange(tellOfChange), onNews(tellOfReceipt));
+  const stop = stopAll(pushChannel.onStatusChange(tellOfChange), onNews(tellOfDelivery));
   void tellNews();
   return stop;
 }

@@ -1,3 +1,4 @@
+import { LONGEST_READ_MS } from '@contract/limits';
 import type { Incident } from '@contract/replies/incidents';
 import { isSameReport, lookUpSince } from '@/domain/outbox/lookUp';
 import {
@@ -7,19 +8,21 @@ import {
   type OwnReport,
 } from '@/domain/outbox/ownReport';
 import { beginPost, failureForStatus, type Job, type Outcome } from '@/domain/outbox/transitions';
+import { atMost } from '@/lib/async';
 import { logError } from '@/lib/logger';
 import { getIncident, getIncidentsSince } from '@/services/api/incidents';
 import { isLackOfSignal, RequestFailure } from '@/services/api/RequestFailure';
 import { postIncident, postMessage, putPhoto, type Sending } from '@/services/api/uploads';
 import { startWatchdog } from '@/services/api/watchdog';
 import { clockCorrectionMs, now, onBackendTime } from '@/services/clock';
-import { isInFront } from '@/services/device/foreground';
+import { onFrontChange } from '@/services/device/foreground';
 import { hasPhoto } from '@/services/device/photoFiles';
 import { UPLOADS } from '@/services/device/upload';
 import { allReports, neverTried, reportWithKey, updateReport } from '@/stores/myReports';
 
 /** iOS suspends the app within seconds of its leaving, and the upload has to be handed over by then. */
 const HURRIED_LOOK_MS = 2_000;
+const CLOCK_PATIENCE_MS = 2_000;
 
 export type Watching = Pick<Sending, 'signal' | 'onProgress'> & { isHurried?: boolean };
 
@@ -40,17 +43,27 @@ export function lookFor(key: string, signal?: AbortSignal): Promise<Incident | u
 
 /** The spec's backend knows no idempotency key. If the look fails the report goes anyway: a duplicate beats a loss. */
 async function lookBeforePost(key: string, { signal, isHurried }: Watching): Promise<Outcome | undefined> {
-  const hurry = isHurried && !isInFront() ? startWatchdog(HURRIED_LOOK_MS, signal) : undefined;
+  const patience = startWatchdog(isHurried ? HURRIED_LOOK_MS : LONGEST_READ_MS, signal);
+  const stopListening = onFrontChange(
+    (inFront) => !inFront && UPLOADS.outliveApp && patience.allow(HURRIED_LOOK_MS),
+  );
   let didBackendAnswer = true;
   try {
-    const incident = await lookFor(key, hurry?.signal ?? signal);
+    const incident = await lookFor(key, patience.signal);
     if (incident) return { result: 'found', incident };
   } catch (error) {
     didBackendAnswer = !isLackOfSignal(error);
   } finally {
-    hurry?.end();
+    stopListening();
+    patience.end();
   }
   return reportWithKey(key)?.onItsWayMs ? { result: 'notYet', didBackendAnswer } : undefined;
+}
+
+/** After a launch with no signal, no reply has yet shown whether the time in the report is right. */
+async function learnClock(signal: AbortSignal): Promise<undefined> {
+  if (clockCorrectionMs() === undefined)
+    await atMost(CLOCK_PATIENCE_MS, getIncidentsSince(now(), { signal }));
 }
 
 async function missingOf(names: readonly string[]): Promise<Outcome | undefined> {
@@ -63,7 +76,7 @@ async function post(report: OwnReport, job: Job, watching: Watching): Promise<Ou
   const { key, installId } = report;
   const early =
     (await missingOf(waitingPhotos(report))) ??
-    (neverTried.has(key) ? undefined : await lookBeforePost(key, watching));
+    (await (neverTried.has(key) ? learnClock(watching.signal) : lookBeforePost(key, watching)));
   if (early) return early;
   if (watching.signal.aborted) return { result: 'interrupted' };
 

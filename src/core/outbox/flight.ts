@@ -36,8 +36,8 @@ function settled(report: OwnReport, job: Job, outcome: Outcome): OwnReport {
     outcome.result === 'retry' ? { ...outcome, isOffline } : outcome,
     now(),
   );
-  const wentUnseen = after.receipt && !report.receipt && !isInFront();
-  return wentUnseen ? { ...after, untold: { kind: 'receipt', notes: [] } } : after;
+  const isAnsweredUnseen = !report.receipt && (after.receipt || after.refusal) && !isInFront();
+  return isAnsweredUnseen ? { ...after, untold: { kind: 'receipt', notes: [] } } : after;
 }
 
 export function createFlight(job: Job, { isHurried, isLive, onMoved, onEnded }: Listener): Flight {

@@ -43,9 +43,10 @@ export function createLinkProbe({ isUploading, onAnswer, onReconnect }: Listener
       return true;
     } catch (error) {
       const kind = error instanceof RequestFailure ? error.kind : undefined;
-      if (kind === 'status') onAnswer();
+      const isAnswer = kind === 'status' || kind === 'unreadable';
+      if (isAnswer) onAnswer();
       else if (timer) link = withTrouble(link, kind === 'timeout' ? 'probeSilent' : 'probeFailed');
-      return kind === 'status';
+      return isAnswer;
     }
   }
 

@@ -30,6 +30,10 @@ export async function openStoredReports(): Promise<void> {
   if (isSubmitted || (replaced && !(replaced.refusal && (await removeReport(replaced))))) await clearDraft();
 }
 
+export async function reopenIfUnread(): Promise<void> {
+  if (useMyReports.getState().didReadFail) await openStoredReports();
+}
+
 /** Picks up where the last launch stopped, however it ended, and starts sending. */
 export async function openOutbox(): Promise<Stop> {
   await Promise.all([loadDraft(), loadTyped()]);
@@ -47,6 +51,6 @@ export async function openOutbox(): Promise<Stop> {
     if (isFollowed(report, now())) void updateReport(report.key, retryRefusedPhotos);
   return stopAll(
     startSender(),
-    onFrontChange((inFront) => inFront && useMyReports.getState().didReadFail && void openStoredReports()),
+    onFrontChange((inFront) => inFront && void reopenIfUnread()),
   );
 }

@@ -2,13 +2,13 @@ import { createStore } from 'zustand/vanilla';
 import { PHOTO_UPLOAD_FEATURE } from '@contract/reference';
 import { waitsOf, type OwnReport } from '@/domain/outbox/ownReport';
 import { givesWayTo, isStillWanted, nextJob, type Job, type Outcome } from '@/domain/outbox/transitions';
-import { isSkippable, timeLeftMs, type Wait } from '@/domain/outbox/waits';
+import { isForLink, isSkippable, timeLeftMs } from '@/domain/outbox/waits';
 import { atMost, orElse, stopAll, whenStore, type Stop } from '@/lib/async';
 import { now } from '@/services/clock';
 import { isInFront, onFrontChange } from '@/services/device/foreground';
 import { UPLOADS } from '@/services/device/upload';
 import { useConnection } from '@/stores/connection';
-import { allReports, reportWithKey, useMyReports } from '@/stores/myReports';
+import { allReports, neverTried, reportWithKey, useMyReports } from '@/stores/myReports';
 import { useReference } from '@/stores/reference';
 import { createFlight, type Flight } from './flight';
 import { createLinkProbe, type LinkProbe } from './linkProbe';
@@ -29,8 +29,6 @@ let running: { probe: LinkProbe; stop: Stop } | undefined;
 
 const upNext = (reports: readonly OwnReport[]): Job | undefined =>
   nextJob(reports, useReference.getState().reference?.features?.includes(PHOTO_UPLOAD_FEATURE) ?? false);
-
-const isForLink = ({ cause }: Wait): boolean => cause === 'link';
 
 function createSender(): NonNullable<typeof running> {
   let flight: Flight | undefined;
@@ -84,7 +82,9 @@ function createSender(): NonNullable<typeof running> {
     if (isStopped) return;
     const reports = allReports();
     const next = upNext(reports);
-    const mayTry = useConnection.getState().isConnected || hasAnswer || isHandingOver;
+    // Submit can end just after the app has left, which is then too late for the hand-over.
+    const isLate = UPLOADS.outliveApp && !isInFront() && !!next && neverTried.has(next.key);
+    const mayTry = useConnection.getState().isConnected || hasAnswer || isHandingOver || isLate;
     const waits = reports.flatMap(waitsOf);
     const isBusy = !!flight || !!next || waits.some((wait) => isForLink(wait) || wait.cause === 'earlierTry');
     keepWaitTimers(reports);

@@ -44,7 +44,7 @@ export const OwnReportSchema = v.object({
   progress: v.optional(ProgressSchema),
   /** Since when the backend has answered 404 about it. */
   missingSince: v.optional(v.number()),
-  /** News whose notification has not been raised yet. `receipt`: it went while the app was out of sight. */
+  /** News not yet told. `receipt`: the backend took or refused it while the app was out of sight. */
   untold: v.optional(v.object({ kind: v.picklist(['receipt', 'change']), notes: v.array(ActionSchema) })),
   /** It changed since it was last opened. */
   hasNews: v.boolean(),

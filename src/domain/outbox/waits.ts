@@ -59,6 +59,8 @@ export function afterFailure(
 /** Whether a reconnect, a launch, a return to the app or "Send now" ends it. */
 export const isSkippable = ({ cause }: Wait): boolean => cause === 'link' || cause === 'server';
 
+export const isForLink = ({ cause }: Wait): boolean => cause === 'link';
+
 /** However the clock has jumped, never more than the wait's own length. */
 export const timeLeftMs = ({ until, lengthMs }: Wait, now: number): number =>
   Math.min(Math.max(until - now, 0), lengthMs);
