@@ -59,8 +59,18 @@ function refuseIfAmerican(text: string, figures: string, day: string): void {
   if (!isUsShape && Number(second) !== 1) return;
   const [indian, american] = [day, monthFirst].map((each) => dayjs(each).format('DD-MMM-YYYY'));
   throw new CellError(
-    `${quoted(text)} may have the month first, as a US spreadsheet saves it. Write ${american} or ${indian}, whichever you mean.`,
+    `${quoted(text)} may have the month first, as in a US spreadsheet. Write ${american} or ${indian}, whichever you mean, in a cell formatted as text.`,
   );
+}
+
+/**
+ * A workbook's date cell, which has no time zone and is given as UTC. A US spreadsheet stores a typed 01/04/2026 as
+ * 4 January, so early January is written in the shape that `readDate` asks about.
+ */
+export function dateCellText(date: Date): string {
+  const [day, month] = [date.getUTCDate(), date.getUTCMonth() + 1];
+  if (month === 1 && day > 1 && day <= 12) return `${day}/1/${date.getUTCFullYear()}`;
+  return date.toJSON()?.slice(0, 10) ?? '#VALUE!';
 }
 
 /** Day first. A time with a zone gives its date in India. */

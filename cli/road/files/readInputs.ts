@@ -67,8 +67,12 @@ export async function readInputs(files: string[], options: FareOptions, log: Imp
 
   async function readWorkbook(file: string): Promise<void> {
     const bytes = readBytes(file);
-    const tabs = await (await import('./workbook')).readTabs(bytes);
-    if (tabs.length === 0) throw new InputError('The workbook is empty.');
+    const all = await (await import('./workbook')).readTabs(bytes);
+    for (const { tab } of all.filter(({ isHidden }) => isHidden))
+      log.warnings.push({ source: { file, tab }, message: 'Not read, since it is hidden.' });
+    const tabs = all.filter(({ isHidden }) => !isHidden);
+    if (tabs.length === 0)
+      throw new InputError(`The workbook is empty${all.length > 0 ? ', apart from hidden sheets' : ''}.`);
     const strangers: [Source, NoHeaderError][] = [];
     for (const { tab, rows } of tabs) {
       try {
