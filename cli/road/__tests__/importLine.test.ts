@@ -47,6 +47,17 @@ test.each([
     'l.KML',
     kml(`<MultiGeometry>${kmlLine(LINE.slice(150))}${PIN}${kmlLine(LINE.slice(0, 151))}</MultiGeometry>`),
   ],
+  [
+    'KML with an old line unticked',
+    'l.kml',
+    kml(`<visibility>0</visibility>${kmlLine(OTHER_SIDE)}`, kmlLine(LINE)),
+  ],
+  ['KML whose only line is unticked', 'l.kml', kml(PIN, `<visibility>0</visibility>${kmlLine(LINE)}`)],
+  [
+    'KML as ArcGIS writes it',
+    'l.kml',
+    kml(kmlLine(LINE)).replace('<Folder', '<Folder xsi:schemaLocation="a b"'),
+  ],
   ['KMZ', 'l.kmz', kmz(kml(kmlLine(LINE)))],
   [
     'a GPX track in two segments',
@@ -112,6 +123,13 @@ test('1,400 km with 14 decimals shrinks to within 1 m, keeps every km, and gains
   expect(wrong).toEqual([]);
 });
 
+test('a stray point that would put the km out gets a warning', async () => {
+  const { warnings } = await roadWith('l.json', geoJson(LINE.with(200, travel(LINE[200], 100, 600))));
+  expect(warnings).toContainEqual(
+    expect.stringMatching(/40.0 km apart by their km, but 41.0 km along the line/),
+  );
+});
+
 test('a surveyed straight keeps a point every 2 km, since the app takes a longer edge for a guess', () => {
   const { points } = oneCarriageway([
     Array.from({ length: 301 }, (_, index) => travel(LINE[0], 180, index * 100)),
@@ -128,6 +146,12 @@ test.each([
     'l.geojson',
     geoJson(LINE, [LINE[200], travel(LINE[200], 100, 9_000)]),
     /branches or turns back at 28\./,
+  ],
+  [
+    'pieces heaped at one place',
+    'l.geojson',
+    geoJson(...Array.from({ length: 200 }, (_, index) => [LINE[0], travel(LINE[0], index, 10)])),
+    /pieces of line crowd at 28\./,
   ],
   ['only a pin', 'l.geojson', '{"type":"Point","coordinates":[77,28]}', /not GeoJSON with a LineString/],
   [

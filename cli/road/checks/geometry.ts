@@ -13,6 +13,8 @@ import { error, neighbours, warning, type Finding } from './finding';
 type Place = LatLng & { name: string; chainageKm: number };
 
 const LOOSE_FIT_M = 500;
+/** A recorded drive is a little longer than the road. */
+const DETOUR_SHARE = 1.01;
 /** A town's hospital is worth listing a few km from the road. */
 export const AMENITY_REACH_M = 10_000;
 
@@ -37,6 +39,20 @@ function checkSpacing(places: Place[]): Finding[] {
         { row, field: 'chainageKm' },
       ),
     );
+}
+
+/** The app spreads such a detour over the whole stretch, so every km along it would be out. */
+function checkDetours(places: Place[], line: RoadLine): Finding[] {
+  return neighbours(places).flatMap(([before, row]) => {
+    const byKmM = toMetres(row.chainageKm - before.chainageKm);
+    const byLineM = line.snap(row)!.alongM - line.snap(before)!.alongM;
+    if (byLineM <= byKmM * DETOUR_SHARE + LOOSE_FIT_M || !canReach(withMetres(before), withMetres(row)))
+      return [];
+    return warning(
+      `${before.name} and ${row.name} are ${inKm(byKmM)} apart by their km, but ${inKm(byLineM)} along the line. Look for a stray point, or a stop in a recorded drive.`,
+      { row, field: 'chainageKm' },
+    );
+  });
 }
 
 /** The app measures km without such a place, so its pin and its km disagree there. */
@@ -71,9 +87,11 @@ function checkAlongLine(road: Reference, points: LatLng[], onRoad: Place[], amen
       : 'passes no interchange or plaza, so it is not this road';
     return [error(`The line ${how}.`, about)];
   }
+  // One that is off the line has its own error, and casts no doubt on its neighbours.
+  const onLine = onRoad.filter((place) => fitted.snap(place));
   return [
-    // One that is off the line has its own error, and casts no doubt on its neighbours.
-    ...checkSpacing(onRoad.filter((place) => fitted.snap(place))),
+    ...checkSpacing(onLine),
+    ...checkDetours(onLine, fitted),
     ...onRoad.flatMap((place) => checkOffset(place, line, LOOSE_FIT_M, OFF_ROAD_M)),
     ...amenities.flatMap((amenity) => checkOffset(amenity, line, AMENITY_REACH_M, Infinity)),
     ...[...onRoad, ...amenities].flatMap((place) => checkKm(place, fitted)),

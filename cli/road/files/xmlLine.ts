@@ -12,6 +12,8 @@ const MAX_DEPTH = 40;
 /** Space between tags, and a track's heights and times, which would be most of its nodes. */
 const UNUSED = /(?<=>)\s+(?=<)|<(ele|time)>[^<]*<\/\1>/g;
 const READERS = { kml, gpx };
+/** ArcGIS uses this prefix without declaring it. */
+const UNDECLARED = { xsi: 'http://www.w3.org/2001/XMLSchema-instance' };
 const FIGURE = String.raw`[+-]?\d+(\.\d*)?([eE][+-]?\d+)?`;
 const KML_POINT = new RegExp(`^${FIGURE}(,${FIGURE}){1,2}$`);
 const GPX_POINT = new RegExp(`^${FIGURE} ${FIGURE}$`);
@@ -33,7 +35,10 @@ function parseXml(text: string): Document {
   refuseIfVast(lean);
   if (hasOver(MAX_POINTS, /\d\s+-?\d/g, lean)) throw tooManyPoints();
   try {
-    return new DOMParser({ onError: onErrorStopParsing, locator: false }).parseFromString(lean, 'text/xml');
+    return new DOMParser({ onError: onErrorStopParsing, locator: false, xmlns: UNDECLARED }).parseFromString(
+      lean,
+      'text/xml',
+    );
   } catch (error) {
     throw new InputError(`This is not whole, well-formed XML: ${quoted((error as Error).message)}.`);
   }
@@ -59,7 +64,11 @@ function toGeoJson(document: Document): unknown {
   const root = document.documentElement?.tagName;
   if (root !== 'kml' && root !== 'gpx') throw new InputError('This is XML, but neither KML nor GPX.');
   refuseBadPoints(document);
-  return READERS[root](document);
+  const { type, features } = READERS[root](document);
+  // What is unticked in Google Earth, such as an old alignment, is not on the map that its author sees.
+  const shown = features.filter(({ properties }) => properties?.visibility !== false);
+  const showsALine = shown.some(({ geometry }) => /Line|Collection/.test(geometry?.type ?? ''));
+  return { type, features: showsALine ? shown : features };
 }
 
 /** The lines, tracks and routes in KML or GPX. */

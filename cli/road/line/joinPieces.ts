@@ -1,6 +1,7 @@
 import type { LatLng } from '../../../contract/fields';
 import { metresBetween, type Polyline } from '../../../src/domain/road/polyline';
-import { straightness } from './piece';
+import { InputError } from '../importLog';
+import { describePoint, straightness } from './piece';
 
 /** A piece that passes this close to the line's end can carry it on. */
 export const JOIN_M = 50;
@@ -10,6 +11,8 @@ const JOIN_DEGREES = 0.001;
 const LOOK_M = 300;
 /** Two carriageways differ in length by less than this, and then the file's first is taken. */
 const SAME_LENGTH = 0.99;
+/** More than any interchange has. Each is tried at every step, so this bounds the work. */
+const MOST_AT_ONE_PLACE = 100;
 
 interface Spare {
   line: Polyline;
@@ -65,11 +68,16 @@ function extend(points: LatLng[], spares: Spare[]): void {
   for (;;) {
     const end = points.at(-1)!;
     const behind = points.findLast((point) => metresBetween(point, end) > JOIN_M) ?? points[0]!;
-    const [way] = spares
-      .filter(
-        ({ south, north, west, east }) =>
-          end.lat > south && end.lat < north && end.lng > west && end.lng < east,
-      )
+    const near = spares.filter(
+      ({ south, north, west, east }) =>
+        end.lat > south && end.lat < north && end.lng > west && end.lng < east,
+    );
+    if (near.length > MOST_AT_ONE_PLACE) {
+      throw new InputError(
+        `Over ${MOST_AT_ONE_PLACE} pieces of line crowd at ${describePoint(end)}. Merge them, and export the road alone.`,
+      );
+    }
+    const [way] = near
       .flatMap((spare) => waysOn(spare, behind, end))
       .sort((a, b) => a.offsetM - b.offsetM || b.straight - a.straight);
     if (!way) return;
