@@ -57,6 +57,8 @@ test.each([
     WHOLE,
     { vehicleClass: 'CAR', effectiveFrom: '2026-04-01' },
   ],
+  ['a grid with a bare date in its title', ['Car toll rates, 01.04.2026', ...WHOLE]],
+  ['a grid with another date nearer to it', [TITLE, 'Revised 15.03.2026', ...WHOLE]],
   ['the upper triangle', [TITLE, TOP, 'Westgate,0,40,90', 'Mill Road,,0,60', 'Eastport']],
   [
     'the lower triangle, without its empty row and column',
@@ -105,6 +107,14 @@ test('grids under one another each take their class and kind of fare from their 
     { vehicleClass: 'CAR', single: 40, returnTrip: 65 },
     { vehicleClass: 'HCM_EME', single: 40, effectiveFrom: '2026-04-01' },
   ]);
+});
+
+test('a revision that lacks the return fares of the last one says so', async () => {
+  const place = await roadWith([`${HEADER},Return`, ...listFor('Car').map((row) => `${row},120`)]);
+  const { warnings } = await place.importSheets({ 'f.csv': [HEADER, ...listFor('Car', '01-Apr-2027')] });
+  expect(warnings).toContainEqual(
+    expect.stringContaining('From 2027-04-01 there is no Return fare for 3 trips'),
+  );
 });
 
 test('a correction given one way sets both, unless the two ways are known to differ', async () => {
@@ -156,6 +166,51 @@ test.each([
     'only the date of its notification',
     ['Car, notification dated 25.03.2026', ...WHOLE],
     /Nothing gives the starting date .* --from/,
+  ],
+  [
+    'only the date of its expiry',
+    ['Car, valid through 31.03.2027', ...WHOLE],
+    /Nothing gives the starting date/,
+  ],
+  [
+    'a class that it is not for',
+    ['More than 3 Axle, from 01.04.2026', ...WHOLE],
+    /Nothing gives the vehicle class/,
+  ],
+  [
+    'fares that may be returns',
+    [`${TITLE}, two way`, ...WHOLE],
+    /says "two way". .* add Single, Return or Monthly/,
+  ],
+  [
+    'km in one triangle',
+    [TITLE, TOP, 'Westgate,-,40,90', 'Mill Road,21.4,-,60', 'Eastport,53,31.6,-'],
+    /row 2: The two triangles differ/,
+  ],
+  [
+    'the exits down its first column, and fares that differ by direction',
+    [TITLE, ...WHOLE.with(0, TOP.replace('From / To', 'Exit / Entry')).with(2, 'Mill Road,45,-,60')],
+    /may mean that the exits run down/,
+  ],
+  [
+    'a row that has slipped',
+    [TITLE, TOP, 'Westgate,40,90'],
+    /column Westgate: .*the entry and the exit are the same/,
+  ],
+  [
+    'return fares under a heading that is not known',
+    [`${HEADER},Return within 24 hrs`, `${listFor('Car')[0]},60`],
+    /"Return within 24 hrs" may hold fares/,
+  ],
+  [
+    'old and revised fares',
+    [`${HEADER},Revised fee`, `${listFor('Car')[0]},45`],
+    /"Revised fee" may hold fares/,
+  ],
+  [
+    'more columns than a road needs',
+    [HEADER + ',x'.repeat(150), ...listFor('Car')],
+    /row 1: The sheet has over 150 columns/,
   ],
   ['two classes in its title', ['Car and LCV from 01.04.2026', ...WHOLE], /more than one vehicle class/],
   [

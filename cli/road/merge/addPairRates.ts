@@ -5,7 +5,7 @@ import type { ImportLog } from '../importLog';
 import { namesOf } from '../placeLookup';
 import { pairKey } from '../rateHistory';
 import type { SheetRow } from '../sheets/readRow';
-import { CLASS_NAMES, counted, describePairRate, rupees } from '../words';
+import { CLASS_NAMES, counted, describePairRate, FARE_NAMES, rupees } from '../words';
 import { describeFares, gatherFares, isSameFare, updatedFares, warnOfLeaps, withPlaceIds } from './fareRows';
 
 /** More changes than this are counted by class and date, not listed. */
@@ -116,6 +116,18 @@ function logChanges(changes: Change[], nameOf: (id: string) => string, log: Impo
   }
 }
 
+/** A new tariff stands by itself, so a kind of fare that it lacks ends on its date. */
+function warnOfEndedFares(changes: Change[], log: ImportLog): void {
+  for (const fare of ['returnTrip', 'monthly'] as const) {
+    const ended = changes.filter(({ rate, old }) => old?.[fare] && rate[fare] === undefined);
+    if (!ended[0]) continue;
+    log.warnings.push({
+      source: ended[0].row.sourceOf('single'),
+      message: `From ${ended[0].rate.effectiveFrom} there is no ${FARE_NAMES[fare]} fare for ${counted(ended.length, 'trip')} that had one. Import those too, unless they have ended.`,
+    });
+  }
+}
+
 /** Adds to the earlier fares by entry and exit. A row for a pair, class and date that is already stored corrects it. */
 export function addPairRates(road: Reference, rows: SheetRow[], log: ImportLog): Reference {
   const named = withPlaceIds(rows, ['entryId', 'exitId'], 'interchange', road.interchanges, log);
@@ -151,6 +163,7 @@ export function addPairRates(road: Reference, rows: SheetRow[], log: ImportLog):
   }
   if (changes.length === 0) return road;
   logChanges(changes, namesOf(road.interchanges), log);
+  warnOfEndedFares(changes, log);
 
   const pairRates = [...pairs.values()]
     .flat()

@@ -1,5 +1,5 @@
 import { VEHICLE_CLASSES, type VehicleClass } from '../../../contract/reference';
-import { spelling } from '../cells/cell';
+import { quoted, spelling } from '../cells/cell';
 import { classCalled } from '../cells/choices';
 import { readRupees } from '../cells/numbers';
 import { InputError } from '../importLog';
@@ -7,10 +7,11 @@ import { CLASS_NAMES, FARE_NAMES, FARES, type Fare } from '../words';
 import type { Column, SheetKind } from './kinds';
 import type { SheetRow } from './readRow';
 import { MOST_HEADINGS, type GridRow } from './table';
-import { classFor, dateFor, fareFor, FARE_WORDS, type FareOptions, type Title } from './title';
+import { classFor, dateFor, fareFor, FARE_WORDS, FILLER, type FareOptions, type Title } from './title';
 
-const FILLER = /\b(journey|trip|pass|fares?|fees?|rates?|toll|amount)\b/gi;
 const BARE_FARE = /^(toll)?(fare|fee|rate|toll|amount)$/;
+
+const REVISED_FARE = /\b(revised|new|proposed)\b.*\b(fare|fee|rate|toll|single|return|monthly)s?\b/i;
 
 const columnsOf = new Map<string, Column>();
 
@@ -63,6 +64,19 @@ function refuseMissingFares(kind: SheetKind, columns: Column[], row: number): vo
       : '';
   const names = missing.map(({ headings }) => `no ${headings[0]} column`).join(', and ');
   throw new InputError(`This ${kind.noun} sheet has ${names}.${hint}`, row);
+}
+
+/** Skipping such a column would leave the app quoting the old fare, or two singles for a return. */
+export function refuseUnreadFares(unread: string[], columns: Column[], row: number): void {
+  const absent = FARES.filter((fare) => !columns.some(({ holds }) => holds?.fare === fare));
+  const heading = unread.find(
+    (each) => REVISED_FARE.test(each) || absent.some((fare) => FARE_WORDS[fare].test(each)),
+  );
+  if (!heading) return;
+  throw new InputError(
+    `${quoted(heading)} may hold fares, and is not a heading that import knows. Head the fares to import Single, Return or Monthly, and delete any others.`,
+    row,
+  );
 }
 
 /** Turns a row of any layout into one row for each class in it, with its date and its fares by name. */

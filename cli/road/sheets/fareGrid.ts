@@ -1,4 +1,4 @@
-import { spelling } from '../cells/cell';
+import { quoted, spelling } from '../cells/cell';
 import { readRupees } from '../cells/numbers';
 import { InputError, type ImportLog, type Source } from '../importLog';
 import { cellReader, sheetLimits, type SheetRow } from './readRow';
@@ -15,11 +15,16 @@ export interface FoundGrid {
 const ENTRIES_WITHIN_COLUMNS = 3;
 const NOT_AN_EXIT = /^(remarks?|notes?|comments?|km|chainage(km)?|s[lr]?no)$/;
 const CORNER = /from|entry|origin/i;
+const EXITS_FIRST = /^(to|exit|destination)\b/i;
+/** Two ramps can make a trip dearer one way, but not most trips by this much. */
+const FAR_DEARER = 1.2;
+const FEWEST_TO_JUDGE = 3;
 
 /** A grid has no headings to know it by. Its mark is that the names along a row come again down a column. */
 export function findGrid(tables: Table[]): FoundGrid | undefined {
   for (const table of tables) {
     const top = table.top.slice(0, 2 * HEADER_WITHIN_ROWS);
+    const firstCells = top.map(({ cells }) => cells.slice(0, ENTRIES_WITHIN_COLUMNS).map(spelling));
     for (const [index, header] of top.slice(0, HEADER_WITHIN_ROWS).entries()) {
       for (let entries = 0; entries < ENTRIES_WITHIN_COLUMNS; entries++) {
         const exits = new Set(
@@ -29,9 +34,9 @@ export function findGrid(tables: Table[]): FoundGrid | undefined {
             .map(spelling),
         );
         const again = new Set(
-          top
+          firstCells
             .slice(index + 1)
-            .map(({ cells }) => spelling(cells[entries] ?? ''))
+            .map((names) => names[entries] ?? '')
             .filter((name) => exits.has(name)),
         );
         if (exits.size > 1 && again.size >= (CORNER.test(header.cells[entries]!) ? 1 : 2))
@@ -69,6 +74,25 @@ function blocksOf({ table, header, entries }: FoundGrid): { blocks: Block[]; bel
   return { blocks, below: loose };
 }
 
+/** Given each figure that is there both ways, with that of the way back. */
+function refuseUnlikeHalves(bothWays: [number, number][], corner: string, row: number): void {
+  const farApart = bothWays.filter((ways) => Math.max(...ways) > Math.min(...ways) * FAR_DEARER);
+  if (farApart.length >= FEWEST_TO_JUDGE && farApart.length > bothWays.length / 2) {
+    throw new InputError(
+      'The two triangles differ so much that one may hold distances, return fares or another class. ' +
+        'Give each kind of fare its own grid, or if the two ways do differ so, a list by Entry and Exit.',
+      row,
+    );
+  }
+  if (EXITS_FIRST.test(corner) && bothWays.some(([out, back]) => out !== back)) {
+    throw new InputError(
+      `The fares differ by direction, and ${quoted(corner)} may mean that the exits run down the first column. ` +
+        'Put the entries there, under "From / To".',
+      row,
+    );
+  }
+}
+
 /** A pair fare for each filled cell of a grid, whole or one triangle. */
 export function readFareGrid(
   source: Source,
@@ -76,12 +100,6 @@ export function readFareGrid(
   options: FareOptions,
   log: ImportLog,
 ): SheetRow[] {
-  if (grid.header.cells.filter(Boolean).length > MOST_HEADINGS) {
-    throw new InputError(
-      `The grid has over ${MOST_HEADINGS} columns, more than a road can hold.`,
-      grid.header.number,
-    );
-  }
   const { blocks, below } = blocksOf(grid);
   const tab = source.tab ? [source.tab] : [];
   const readFare = cellReader({ read: readRupees, optional: false }, log);
@@ -103,12 +121,16 @@ export function readFareGrid(
     const isExit = (index: number): boolean => index > grid.entries && !others[index];
     const fares = new Map<string, { amount: number; at: Source }>();
 
-    return rows.flatMap(({ number, cells }) => {
+    const bothWays: [number, number][] = [];
+
+    const read = rows.flatMap(({ number, cells }) => {
       checkLimits(number, cells.filter(Boolean).length);
       const entry = cells[grid.entries] ?? '';
       return cells.flatMap((text, index): SheetRow | [] => {
         const exit = header.cells[index] ?? '';
-        if (!isExit(index) || isBlank(text) || (exit && spelling(exit) === spelling(entry))) return [];
+        if (!isExit(index) || isBlank(text)) return [];
+        // A mark or a 0 on the diagonal is passed over. A figure there may mean that the row has slipped.
+        if (exit && spelling(exit) === spelling(entry) && !/[1-9]/.test(text)) return [];
         const at = { ...source, row: number, column: exit };
         if (!entry || !exit) refuse(at, `A figure has no ${entry ? 'exit above' : 'entry beside'} it.`);
         const amount = entry && exit ? readFare(text, () => at)?.value : undefined;
@@ -116,6 +138,7 @@ export function readFareGrid(
 
         const back = fares.get(`${exit}\n${entry}`);
         fares.set(`${entry}\n${exit}`, { amount, at });
+        if (back) bothWays.push([amount, back.amount]);
         if (back && (back.amount === 0) !== (amount === 0)) {
           refuse(
             amount === 0 ? at : back.at,
@@ -132,5 +155,7 @@ export function readFareGrid(
         };
       });
     });
+    refuseUnlikeHalves(bothWays, header.cells[grid.entries]!, header.number);
+    return read;
   });
 }

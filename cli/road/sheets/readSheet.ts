@@ -1,11 +1,11 @@
 import { quoted } from '../cells/cell';
-import type { ImportLog, Source } from '../importLog';
-import { fareRowReader } from './fareColumns';
+import { InputError, type ImportLog, type Source } from '../importLog';
+import { fareRowReader, refuseUnreadFares } from './fareColumns';
 import { findGrid, readFareGrid } from './fareGrid';
 import { findHeader, type FoundHeader } from './header';
 import { kindCalled, type SheetKind } from './kinds';
 import { rowReader, sheetLimits, type SheetRow } from './readRow';
-import type { GridRow, Table } from './table';
+import { MOST_HEADINGS, type GridRow, type Table } from './table';
 import type { FareOptions } from './title';
 
 export interface Sheet {
@@ -19,20 +19,15 @@ export interface Sheet {
 function readList(source: Source, header: FoundHeader, options: FareOptions, log: ImportLog): Sheet {
   const { kind, table, columns, cells: headings } = header;
   const unread = headings.filter((heading, index) => heading && !columns[index]);
+  const known = columns.filter((column) => column !== undefined);
+  if (kind.holdsFares) refuseUnreadFares(unread, known, header.number);
   if (unread.length > 0) {
     const message = `Not read, since the ${kind.noun} sheet has no such column: ${unread.map(quoted).join(', ')}.`;
     log.warnings.push({ source: { ...source, row: header.number }, message });
   }
 
   const title = { lines: [...header.above, ...(source.tab ? [source.tab] : [])], row: header.number };
-  const spread = kind.holdsFares
-    ? fareRowReader(
-        kind,
-        columns.filter((column) => column !== undefined),
-        title,
-        options,
-      )
-    : (row: SheetRow) => [row];
+  const spread = kind.holdsFares ? fareRowReader(kind, known, title, options) : (row: SheetRow) => [row];
   const readRow = rowReader(source, header, log);
   const checkLimits = sheetLimits(log);
   const repeatsHeader = ({ cells }: GridRow): boolean =>
@@ -49,11 +44,20 @@ function readList(source: Source, header: FoundHeader, options: FareOptions, log
   return { source, kind, rows, hasLeftOut };
 }
 
+function refuseIfWide({ cells, number }: GridRow): void {
+  if (cells.slice(MOST_HEADINGS).some(Boolean))
+    throw new InputError(`The sheet has over ${MOST_HEADINGS} columns, more than a road needs.`, number);
+}
+
 /** Reads every cell that it can, and logs the rest. Throws an InputError when it is not a sheet at all. */
 export function readSheet(source: Source, tables: Table[], options: FareOptions, log: ImportLog): Sheet {
   const header = findHeader(tables);
-  if (!(header instanceof Error)) return readList(source, header, options, log);
+  if (!(header instanceof Error)) {
+    refuseIfWide(header);
+    return readList(source, header, options, log);
+  }
   const grid = findGrid(tables);
   if (!grid) throw header;
+  refuseIfWide(grid.header);
   return { source, kind: kindCalled('pairRates'), rows: readFareGrid(source, grid, options, log) };
 }

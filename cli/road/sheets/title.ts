@@ -1,5 +1,5 @@
 import type { VehicleClass } from '../../../contract/reference';
-import { CellError, plainFigures, quoted } from '../cells/cell';
+import { CellError, plainFigures, quoted, spelling } from '../cells/cell';
 import { classCalled } from '../cells/choices';
 import { readDate } from '../cells/dates';
 import { InputError } from '../importLog';
@@ -25,13 +25,19 @@ export const FARE_WORDS: Record<Fare, RegExp> = {
   returnTrip: /\b(return|round.?trip)\b/i,
   monthly: /\bmonthly\b/i,
 };
+/** Words that say nothing of which fare is meant. */
+export const FILLER = /\b(journey|trip|pass|fares?|fees?|rates?|toll|tariff|amount)\b/gi;
+/** Signs that a table holds something other than single fares. */
+const NOT_SINGLE =
+  /\b((two|2|both).?ways?|up (and|&) down|to (and|&) fro|24 ?h(ou)?rs?|pass|distances?(?!.based))\b/i;
+/** As in "other than Car" and "more than 3 Axle". */
+const NOT_THIS_CLASS = /^(than|except|excluding|above|over|non)$/i;
 const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*';
 const DATE = new RegExp(
   String.raw`\b(\d{4}-\d\d-\d\d|\d\d?[-/.]\d\d?[-/.]|\d\d?(?:st|nd|rd|th)?[-/. ]*${MONTH}[-/., ]*|${MONTH} \d\d?,? )((?<=-\d\d-\d\d)|\d{4}|\d\d)\b`,
   'g',
 );
 const STARTS = /\b(w\.?e\.?f|effect(ive)?( date)?|from)[\s.:(-]*$/;
-const IS_ANOTHER_DATE = /\b(dated?|dt|on|of|printed|generated|exported|updated|till|until|to|upto)[\s.:(-]*$/;
 
 function classesIn(line: string): VehicleClass[] {
   const words = line.match(/[\p{L}\p{N}]+/gu) ?? [];
@@ -40,7 +46,7 @@ function classesIn(line: string): VehicleClass[] {
     for (let length = LONGEST_CLASS_NAME; length > 0; length--) {
       const vehicleClass = classCalled(words.slice(start, start + length).join(' '));
       if (!vehicleClass) continue;
-      found.push(vehicleClass);
+      if (!NOT_THIS_CLASS.test(words[start - 1] ?? '')) found.push(vehicleClass);
       start += length - 1;
       break;
     }
@@ -48,6 +54,13 @@ function classesIn(line: string): VehicleClass[] {
   return found;
 }
 
+/** Nothing, or only a class and a kind of fare. */
+function onlyNamesFares(text: string): boolean {
+  const rest = FARES.reduce((left, fare) => left.replace(FARE_WORDS[fare], ''), text).replace(FILLER, '');
+  return !spelling(rest) || !!classCalled(rest);
+}
+
+/** A date that follows other words may be that of a notification, a printout or an expiry. */
 function datesIn(line: string): string[] {
   const text = plainFigures(line);
   const dates = [...text.matchAll(DATE)].map(({ 0: date, index }) => ({
@@ -55,8 +68,8 @@ function datesIn(line: string): string[] {
     before: text.slice(0, index),
   }));
   const starts = dates.filter(({ before }) => STARTS.test(before));
-  return (starts.length > 0 ? starts : dates.filter(({ before }) => !IS_ANOTHER_DATE.test(before))).map(
-    ({ date }) => readDate(date),
+  return (starts.length > 0 ? starts : dates.filter(({ before }) => onlyNamesFares(before))).map(({ date }) =>
+    readDate(date),
   );
 }
 
@@ -98,7 +111,15 @@ export const dateFor = (title: Title, { effectiveFrom }: FareOptions): string =>
 
 /** Figures that nothing names otherwise are single fares. */
 export function fareFor(title: Title): Fare {
-  const [fare = 'single', other] = said(title, (line) => FARES.filter((each) => FARE_WORDS[each].test(line)));
+  const [fare, other] = said(title, (line) => FARES.filter((each) => FARE_WORDS[each].test(line)));
+  if (!fare) {
+    const [doubt] = said(title, (line) => NOT_SINGLE.exec(line)?.slice(0, 1) ?? []);
+    if (!doubt) return 'single';
+    throw new InputError(
+      `The title says ${quoted(doubt)}. If these are fares, add Single, Return or Monthly to it.`,
+      title.row,
+    );
+  }
   if (!other) return fare;
   throw new InputError(
     `The title names both ${FARE_NAMES[fare]} and ${FARE_NAMES[other]} fares. Name only the one that the table holds.`,
