@@ -1,3 +1,5 @@
+import { printable } from '../road/words';
+
 /** FAIL breaks the app or its privacy promise, WARN costs something, and note only informs. */
 export type Verdict = 'ok' | 'note' | 'WARN' | 'FAIL';
 
@@ -23,7 +25,7 @@ export class Findings {
   async about<T>(subject: string, check: (say: Say) => T | Promise<T>): Promise<T | undefined> {
     const say: Say = (verdict, text) => {
       // Findings quote the backend, whose text must not steer the terminal or start a line.
-      const finding = { verdict, subject, text: text.replace(/\p{Cc}+/gu, ' ') };
+      const finding = { verdict, subject, text: printable(text) };
       this.all.push(finding);
       this.onFinding(finding);
     };

@@ -1,6 +1,6 @@
 import type { Interchange, PairRate, Reference, VehicleClass } from '../../contract/reference';
 import { inRoadOrder } from '../../src/domain/road/chainage';
-import { pairRatesBetween, rateInForce } from '../../src/domain/tolls/tariff';
+import { pairRateInForce } from '../../src/domain/tolls/tariff';
 
 /** One year of every pair in six classes is past the size of a road well before this. */
 export const MAX_PRICED_INTERCHANGES = 150;
@@ -26,9 +26,6 @@ export function fareTable(
   date: string,
 ): (PairRate | undefined)[][] {
   return places.map((entry) =>
-    places.map((exit) => {
-      const { own, reverse } = pairRatesBetween(road, entry.id, exit.id, vehicleClass);
-      return rateInForce(own, date) ?? rateInForce(reverse, date);
-    }),
+    places.map((exit) => pairRateInForce(road, entry.id, exit.id, { vehicleClass, date })),
   );
 }

@@ -1,4 +1,5 @@
 import { oneLine, spelling } from './cells/cell';
+import { groupBy } from './groupBy';
 
 export interface NamedPlace {
   id: string;
@@ -21,11 +22,8 @@ const WAYS: { ofPlace: (place: NamedPlace) => string; simplify: (text: string) =
 /** Finds the places that a sheet of fares could mean by an id or a name: none, one, or several that share it. */
 export function createPlaceLookup(places: readonly NamedPlace[]): (text: string) => NamedPlace[] {
   const indexes = WAYS.map(({ ofPlace, simplify }) => {
-    const index = new Map<string, NamedPlace[]>();
-    for (const place of places) {
-      const key = simplify(ofPlace(place));
-      if (key && !index.get(key)?.push(place)) index.set(key, [place]);
-    }
+    const index = groupBy(places, (place) => simplify(ofPlace(place)));
+    index.delete('');
     return { index, simplify };
   });
   return (text) => {

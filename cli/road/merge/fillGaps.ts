@@ -1,4 +1,5 @@
 import { spelling } from '../cells/cell';
+import { groupBy } from '../groupBy';
 import type { SheetRow } from '../sheets/readRow';
 
 const withValue = (row: SheetRow, field: string, value: string | number): SheetRow => ({
@@ -19,10 +20,10 @@ function slug(name: string): string {
 export function withIds(rows: SheetRow[], stored: readonly { id: string; name: string }[]): SheetRow[] {
   const stated = new Set(rows.map(({ values }) => values.id));
   const taken = new Set([...stated, ...stored.map(({ id }) => id)]);
-  const unclaimed = new Map<string, string[]>();
-  for (const { id, name } of stored) {
-    if (!stated.has(id)) unclaimed.set(spelling(name), [...(unclaimed.get(spelling(name)) ?? []), id]);
-  }
+  const unclaimed = groupBy(
+    stored.filter(({ id }) => !stated.has(id)),
+    ({ name }) => spelling(name),
+  );
   const uses = new Map<string, number>();
   const newId = (stem: string): string => {
     let id = stem;
@@ -37,7 +38,7 @@ export function withIds(rows: SheetRow[], stored: readonly { id: string; name: s
   return rows.map((row) => {
     const { id, name } = row.values;
     if (id !== undefined || typeof name !== 'string') return row;
-    return withValue(row, 'id', unclaimed.get(spelling(name))?.shift() ?? newId(slug(name)));
+    return withValue(row, 'id', unclaimed.get(spelling(name))?.shift()?.id ?? newId(slug(name)));
   });
 }
 

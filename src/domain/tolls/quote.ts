@@ -1,9 +1,10 @@
-import type { Interchange, PairRate, Plaza, VehicleClass } from '../../../contract/reference';
+import type { Interchange, Plaza, VehicleClass } from '../../../contract/reference';
 import { inRoadOrder, opposite, toMetres } from '../road/chainage';
 import { journeyBetween, liesOn, type Journey, type Route } from '../road/journey';
 import {
   chargesByPair,
   chargingPlazas,
+  pairRateInForce,
   pairRatesBetween,
   plazaRates,
   rateInForce,
@@ -81,16 +82,6 @@ function plazaCharges(plazas: readonly Plaza[], journey: Journey, tripType: Trip
   return journey.direction === 'UP' ? charges : charges.reverse();
 }
 
-function pairRateInForce(
-  tariff: Tariff,
-  entry: Interchange,
-  exit: Interchange,
-  { vehicleClass, date }: TollQuestion,
-): PairRate | undefined {
-  const { own, reverse } = pairRatesBetween(tariff, entry.id, exit.id, vehicleClass);
-  return rateInForce(own, date) ?? rateInForce(reverse, date);
-}
-
 /** Undefined where a pass is asked for and there is none. */
 function pairCharges(tariff: Tariff, question: TollQuestion, tripType: TripType): PairCharge[] | undefined {
   if (!chargesByPair(tariff)) return [];
@@ -99,7 +90,7 @@ function pairCharges(tariff: Tariff, question: TollQuestion, tripType: TripType)
   if (tripType === 'single') return [out];
 
   const column = tripType === 'monthly' ? 'monthly' : 'returnTrip';
-  const rate = pairRateInForce(tariff, entry, exit, question);
+  const rate = pairRateInForce(tariff, entry.id, exit.id, question);
   if (!rate || rate[column] !== undefined) return [{ ...out, column }];
   if (tripType === 'monthly') return undefined;
   return [
@@ -111,7 +102,7 @@ function pairCharges(tariff: Tariff, question: TollQuestion, tripType: TripType)
 function priced(tariff: Tariff, question: TollQuestion, charge: PlazaCharge | PairCharge): TollLine {
   const rate =
     charge.kind === 'pair'
-      ? pairRateInForce(tariff, charge.entry, charge.paidAt, question)
+      ? pairRateInForce(tariff, charge.entry.id, charge.paidAt.id, question)
       : rateInForce(plazaRates(tariff, charge.paidAt.id, question.vehicleClass), question.date);
   const fare = rate?.[charge.column];
   return { ...charge, fare: fare && Math.round(fare), effectiveFrom: rate?.effectiveFrom };

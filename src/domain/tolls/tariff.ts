@@ -77,3 +77,14 @@ export function rateInForce<Dated extends { effectiveFrom: string }>(
     undefined,
   );
 }
+
+/** The pair's own fare, or else that of the reverse. */
+export function pairRateInForce(
+  tariff: Tariff,
+  entryId: string,
+  exitId: string,
+  { vehicleClass, date }: { vehicleClass: VehicleClass; date: string },
+): PairRate | undefined {
+  const { own, reverse } = pairRatesBetween(tariff, entryId, exitId, vehicleClass);
+  return rateInForce(own, date) ?? rateInForce(reverse, date);
+}
