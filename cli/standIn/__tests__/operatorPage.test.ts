@@ -1,4 +1,5 @@
 import { shortCodeOf } from '../../../src/domain/report/shortCode';
+import { shippedRoad } from '../../../testing/roads';
 import { startStandIn } from '../../../testing/standIn';
 import { getBytes, getJson, jpeg, newReport, postMessage } from './asPhone';
 
@@ -128,6 +129,14 @@ describe('the page', () => {
     expect(card).toContain(`SMS code <b>${shortCodeOf(point)}</b>`);
     expect(card).toContain('href="tel:+919000000000"');
     expect(await getBytes(urlIn(card, /src="([^"]+)"/))).toEqual(photo);
+  });
+
+  it('names a direction after the end interchange, as the app does, on a road that names none', async () => {
+    const receipt = await standIn.addIncident({ chainageKm: 5, direction: 'UP' });
+    await standIn.setRoad({ ...shippedRoad(), towards: undefined });
+    const card = cardOf(await pageText(), receipt);
+    await standIn.setRoad(shippedRoad());
+    expect(card).toContain('towards Mysuru (Outer Ring Road)');
   });
 
   it('sets a status with a note, and offers nothing after a final one', async () => {
