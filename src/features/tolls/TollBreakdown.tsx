@@ -33,7 +33,7 @@ function lineDetail(line: TollLine, { t, name, marker }: Format): string {
     line.kind === 'pair' && t('tolls.paidAtExit'),
     marker(toMetres(line.paidAt.chainageKm)),
     line.kind === 'plaza' && line.pairedWith && t('tolls.pairedWith', { plaza: name(line.pairedWith) }),
-    line.onlyOn && t(`tolls.onlyOn.${line.onlyOn}`),
+    line.kind === 'plaza' && line.onlyOn && t(`tolls.onlyOn.${line.onlyOn}`),
   ]
     .filter(Boolean)
     .join(' · ');
