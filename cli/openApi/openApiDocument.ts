@@ -100,8 +100,19 @@ const paths = {
             'To look for a report whose reply was lost, or to test the link, it is a time of the phone’s own.',
           schema: { type: 'string', format: 'date-time' },
         },
+        {
+          name: 'If-None-Match',
+          in: 'header',
+          ...addition(
+            'The ETag of the last reply to this address, if it had one. Sent for the last 6 hours only.',
+          ),
+          schema: { type: 'string' },
+        },
       ],
-      responses: { 200: json('No record holds installId or callbackPhone.', listOf('Incident')) },
+      responses: {
+        200: json('No record holds installId or callbackPhone.', listOf('Incident')),
+        304: addition('Nothing has changed since the reply with that ETag.'),
+      },
     },
   },
   '/incidents/{id}': {

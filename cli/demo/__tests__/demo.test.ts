@@ -63,6 +63,11 @@ it('starts bare, loose and undated when told to', async () => {
   ]);
 });
 
+it('keeps the control characters in a road’s name from the terminal', async () => {
+  const { output } = await startDemo('--road', roadFile({ ...shippedRoad, name: 'NH\x1b[2J275' }));
+  expect(output.stdout).toContain('Serving NH [2J275.');
+});
+
 it('takes any text as the operator token', async () => {
   const { operatorUrl } = await startDemo('--operator-token', 'a&b "c"');
   expect(new URL(operatorUrl).searchParams.get('token')).toBe('a&b "c"');
