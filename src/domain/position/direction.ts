@@ -23,6 +23,8 @@ export interface Heading {
   seenAt?: number;
   /** Something has spoken against it since, so it is withheld until it is seen again. */
   isContested?: boolean;
+  /** It rests on the vehicle having stood still through a gap in the fixes, which driving would belie. */
+  isAssumed?: boolean;
   /** What the latest fix alone showed. */
   hint?: Direction;
   /** What may be told to anyone. */

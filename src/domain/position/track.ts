@@ -22,9 +22,9 @@ const TRAIL_MS = 60 * SECOND_MS;
 /** Fixes come up to 10 s apart, and not quite on time. */
 const LONGEST_STEP_S = 12;
 const QUICKEST_TURN_S = 20;
-const LONGEST_WALK_M = 400;
 /** After longer, it may be stopping at the same plaza or eatery on its way back. */
 const LONGEST_STAY_S = 3_600;
+const LONGEST_WALK_M = 400;
 const FASTEST_MPS = 180 / 3.6;
 const LONGEST_JUMP_M = 300;
 const CARRIED_ON_SHARE = 0.8;
@@ -54,13 +54,18 @@ export interface Arrival {
 const isWild = (fix: Fix, previous: Fix | undefined): boolean =>
   previous !== undefined && (fix.speedMps ?? 0) > FASTEST_MPS && (previous.speedMps ?? 0) < 0.8 * FASTEST_MPS;
 
-/** Stood still before a gap in the fixes, and is within a walk of there after it. */
+/** Stood still before a gap in the fixes, and is there after it, or a walk back from there, as to set a triangle. */
 function hasStayed(before: Whereabouts, from: Sighting, to: Sighting): boolean {
   const seconds = Math.abs(secondsBetween(from, to));
-  const walkM = Math.min(WALKING_MPS * seconds, LONGEST_WALK_M);
+  const isAhead =
+    before.direction &&
+    from.snap &&
+    to.snap &&
+    metresAhead(from.snap.chainageM, to.snap.chainageM, before.direction) > 0;
+  const walkM = isAhead ? 0 : Math.min(WALKING_MPS * seconds, LONGEST_WALK_M);
   return (
-    seconds <= LONGEST_STAY_S &&
     !isMoving(before) &&
+    seconds <= LONGEST_STAY_S &&
     (to.saidMps ?? 0) < DRIVING_MPS &&
     metresBetween(from, to) <= walkM + noiseBetween(from, to)
   );
@@ -74,7 +79,7 @@ function hasCarriedOn({ direction, speedKmh = 0 }: Whereabouts, from: Sighting, 
   if (seconds <= QUICKEST_TURN_S) return aheadM >= (speedKmh / 3.6) * (seconds / 2);
   const expectedM = Math.max(speedKmh / 3.6, to.saidMps ?? 0) * seconds;
   return (
-    (to.saidMps ?? 0) >= DRIVING_MPS &&
+    Math.min(speedKmh / 3.6, to.saidMps ?? 0) >= DRIVING_MPS &&
     to.noiseM <= CARRIED_ON_NOISE_M &&
     aheadM >= CARRIED_ON_SHARE * expectedM
   );
@@ -109,7 +114,11 @@ export function followFix(track: Track, { fix, receivedAt, steadyMs }: Arrival, 
   const trail = [...earlier, sighting];
   const speedMps = speedAlong(trail);
   const isCrossing = isCrossingLine(trail);
-  const held = agrees ? track.heading : { believed: track.heading.believed, isContested: true };
+  const isAssumed = isGap ? isUnbroken : track.heading.isAssumed;
+  const isKept = agrees && !(isAssumed && (speedMps ?? 0) >= DRIVING_MPS);
+  const held = isKept
+    ? { ...track.heading, isAssumed }
+    : { believed: track.heading.believed, isContested: true };
   const heading = sighting.snap ? followHeading(held, trail) : {};
   const run = track.here?.run ?? 0;
 

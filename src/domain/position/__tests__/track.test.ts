@@ -66,6 +66,14 @@ describe.each(RECEIVERS)('a receiver that gives %s', (_, receiver, firstThree) =
     expect(directions(go(0, 5))).not.toContain('UP');
   });
 
+  test('drops it when a stop and a gap end in driving, however near', () => {
+    const { go, skip } = vehicle(5_000, receiver);
+    go(90, 10);
+    go(0, 30);
+    skip(100, -5);
+    expect(directions([...go(-40, 4), ...go(0, 70)]).slice(3)).not.toContain('UP');
+  });
+
   test.each([-90, 0])('never keeps it when a gap ends further back, at %d km/h', (kmh) => {
     const { go, skip } = vehicle(5_000, receiver);
     go(90, 10);
