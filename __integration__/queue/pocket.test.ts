@@ -21,7 +21,7 @@ import {
   requestsOf,
   treatUploads,
 } from './fakes/backend';
-import { pass, suspend } from './fakes/clock';
+import { pass, suspend, wake } from './fakes/clock';
 import { device } from './fakes/device';
 import { link } from './fakes/link';
 
@@ -131,6 +131,23 @@ test('Android leaves a hung connection to its own time-out, since a cancelled on
 
   expect(requestsOf('post').map(({ state }) => state)).toEqual(['ended', 'ended']);
   expect(postGapsInSeconds()).toEqual([60]);
+});
+
+test('a look for a report that the app slept through is made again, and not taken for a failure', async () => {
+  await newPhoneOf('android');
+  await launch('bare');
+  backend.treats = ({ kind }) => (kind === 'post' ? 'loseReply' : 'hang');
+  const key = await report('crash');
+  await pass(MINUTE_MS, () => requestsOf('lookUp').length > 0);
+  setInFront(false);
+  suspend();
+  await pass(3 * MINUTE_MS);
+  backend.treats = () => 'answer';
+  wake();
+  await pass(MINUTE_MS);
+
+  expect(incidents()).toHaveLength(1);
+  expect(reportWithKey(key).receipt.ref).toBe('R1');
 });
 
 describe('iOS takes over a report', () => {

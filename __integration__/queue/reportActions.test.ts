@@ -10,6 +10,7 @@ import {
   sendWithoutPhotos,
   setHidden,
 } from '@/core/outbox/reportActions';
+import { openStoredReports } from '@/core/outbox/openOutbox';
 import { currentDraft } from '@/stores/draft';
 import { allReports, reportWithKey } from '@/stores/myReports';
 import { backend, incidents, requestsOf, treatUploads } from './fakes/backend';
@@ -81,6 +82,18 @@ test.each([0, 1])('a second Edit %d ms after the first loses neither the text no
 
   expect(incidents()).toMatchObject([{ description: 'crash', photos: photosOf('crash', 2) }]);
   expect(answers).toEqual(['inForm', 'inForm']);
+});
+
+test('stored reports that are read again in the middle of an Edit do not cost the report', async () => {
+  const key = await reportMeeting({ status: 422 });
+  const editing = editRefusedReport(key);
+  await pass(SECOND_MS, () => currentDraft() !== undefined);
+  await finish(Promise.all([openStoredReports(), editing]));
+  await launch('singlePost');
+  await finish(submitDraft());
+  await pass(5 * SECOND_MS);
+
+  expect(incidents()).toMatchObject([{ description: 'crash', photos: photosOf('crash', 2) }]);
 });
 
 test('after a lost reply and then a refusal, Edit finds that the report had arrived', async () => {

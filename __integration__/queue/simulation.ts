@@ -18,7 +18,7 @@ import { pointAtKm } from '../../testing/roads';
 import { seededRandom } from '../../testing/seededRandom';
 import { addIncident, backend } from './fakes/backend';
 import { pass, suspend, wake } from './fakes/clock';
-import { device } from './fakes/device';
+import { device, ids } from './fakes/device';
 import { PLATFORM_NAMES } from './fakes/link';
 import { createReporter } from './reporter';
 
@@ -121,6 +121,8 @@ export async function simulate(seed, kind) {
   ];
 
   await newPhoneOf(oneOf(PLATFORM_NAMES));
+  // A report's random offset follows from its key.
+  Object.assign(ids, { prefix: `${kind}-${seed}`, given: 0 });
   learnBackend(kind);
   changeLink();
   changeStorage();

@@ -50,19 +50,20 @@ export const selectReportWithId =
   ({ byKey }: MyReportsState): OwnReport | undefined =>
     Object.values(byKey).find((report) => report.receipt?.id === incidentId);
 
-/** Adds the stored reports that are not in memory yet, so it can be tried again after a failed read. */
-export async function loadMyReports(): Promise<void> {
+/** Adds the stored reports that are not in memory yet, so it can be tried again after a failed read. Gives those. */
+export async function loadMyReports(): Promise<OwnReport[]> {
   const keys = await orElse(storedKeys(PREFIX), undefined);
   const missing = (keys ?? []).map((key) => key.slice(PREFIX.length)).filter((key) => !reportWithKey(key));
   const reads = await Promise.all(missing.map((key) => format.read(PREFIX + key)));
   const found = reads.flatMap((read) =>
-    read.state === 'found' ? [[read.value.key, read.value] as const] : [],
+    read.state === 'found' && !reportWithKey(read.value.key) ? read.value : [],
   );
   useMyReports.setState(({ byKey }) => ({
-    byKey: { ...Object.fromEntries(found), ...byKey },
+    byKey: { ...Object.fromEntries(found.map((report) => [report.key, report])), ...byKey },
     unopenedKeys: missing.filter((_, index) => reads[index]!.state !== 'found'),
     didReadFail: !keys || reads.some((read) => read.state === 'unreadable'),
   }));
+  return found;
 }
 
 /** Puts a report in the list without writing it. */

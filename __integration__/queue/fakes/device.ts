@@ -89,5 +89,5 @@ export const foreground = {
   },
 };
 
-let idsGiven = 0;
-export const randomId = () => `id-${++idsGiven}`;
+export const ids = { prefix: 'id', given: 0 };
+export const randomId = () => `${ids.prefix}-${++ids.given}`;

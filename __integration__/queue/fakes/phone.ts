@@ -45,6 +45,10 @@ jest.mock('@/core/speed/speedAlarm', () => ({}));
 jest.mock('@/services/device/sounds', () => ({}));
 jest.mock('@/services/device/phoneLanguage', () => ({ phoneLanguage: () => 'en' }));
 jest.mock('@/core/erase/eraseLocalData', () => ({ finishErasing: () => undefined }));
+jest.mock('@/stores/road/storedRoad', () => ({
+  readStoredRoad: async () => undefined,
+  sweepStoredRoad: async () => undefined,
+}));
 jest.mock('@/core/road/referenceRefresh', () => ({ startReferenceRefresh: () => undefined }));
 
 globalThis.fetch = fakeFetch;

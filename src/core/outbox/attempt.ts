@@ -1,4 +1,4 @@
-import { LONGEST_READ_MS } from '@contract/limits';
+import { LONGEST_READ_MS, READ_TIMEOUT_MS } from '@contract/limits';
 import type { Incident } from '@contract/replies/incidents';
 import { isSameReport, lookUpSince } from '@/domain/outbox/lookUp';
 import {
@@ -15,7 +15,7 @@ import { isLackOfSignal, RequestFailure } from '@/services/api/RequestFailure';
 import { postIncident, postMessage, putPhoto, type Sending } from '@/services/api/uploads';
 import { startWatchdog } from '@/services/api/watchdog';
 import { clockCorrectionMs, now, onBackendTime } from '@/services/clock';
-import { onFrontChange } from '@/services/device/foreground';
+import { isInFront, onFrontChange } from '@/services/device/foreground';
 import { hasPhoto } from '@/services/device/photoFiles';
 import { UPLOADS } from '@/services/device/upload';
 import { allReports, neverTried, reportWithKey, updateReport } from '@/stores/myReports';
@@ -41,22 +41,37 @@ export function lookFor(key: string, signal?: AbortSignal): Promise<Incident | u
   });
 }
 
-/** The spec's backend knows no idempotency key. If the look fails the report goes anyway: a duplicate beats a loss. */
-async function lookBeforePost(key: string, { signal, isHurried }: Watching): Promise<Outcome | undefined> {
-  const patience = startWatchdog(isHurried ? HURRIED_LOOK_MS : LONGEST_READ_MS, signal);
-  const stopListening = onFrontChange(
-    (inFront) => !inFront && UPLOADS.outliveApp && patience.allow(HURRIED_LOOK_MS),
-  );
-  let didBackendAnswer = true;
+interface Look {
+  incident?: Incident;
+  didBackendAnswer: boolean;
+  /** The phone may have put the app to sleep meanwhile, which fails a request however good the link is. */
+  mayHaveSlept?: boolean;
+}
+
+async function look(key: string, { signal, isHurried }: Watching): Promise<Look> {
+  const startedAt = performance.now();
+  let wasBehind = !isInFront();
+  const patience = startWatchdog(isHurried && wasBehind ? HURRIED_LOOK_MS : LONGEST_READ_MS, signal);
+  const stopListening = onFrontChange((inFront) => {
+    wasBehind = true;
+    if (!inFront && UPLOADS.outliveApp) patience.allow(HURRIED_LOOK_MS);
+  });
   try {
-    const incident = await lookFor(key, patience.signal);
-    if (incident) return { result: 'found', incident };
+    return { incident: await lookFor(key, patience.signal), didBackendAnswer: true };
   } catch (error) {
-    didBackendAnswer = !isLackOfSignal(error);
+    const mayHaveSlept = wasBehind && performance.now() - startedAt >= READ_TIMEOUT_MS;
+    return { didBackendAnswer: !isLackOfSignal(error), mayHaveSlept };
   } finally {
     stopListening();
     patience.end();
   }
+}
+
+/** The spec's backend knows no idempotency key. If the look fails the report goes anyway: a duplicate beats a loss. */
+async function lookBeforePost(key: string, watching: Watching): Promise<Outcome | undefined> {
+  const first = await look(key, watching);
+  const { incident, didBackendAnswer } = first.mayHaveSlept ? await look(key, watching) : first;
+  if (incident) return { result: 'found', incident };
   return reportWithKey(key)?.onItsWayMs ? { result: 'notYet', didBackendAnswer } : undefined;
 }
 

@@ -5,14 +5,7 @@ import { now } from '@/services/clock';
 import { onFrontChange } from '@/services/device/foreground';
 import { sweepUploads } from '@/services/device/upload';
 import { clearDraft, currentDraft, loadDraft, setDraftAside } from '@/stores/draft';
-import {
-  allReports,
-  loadMyReports,
-  removeReport,
-  reportWithKey,
-  updateReport,
-  useMyReports,
-} from '@/stores/myReports';
+import { allReports, loadMyReports, removeReport, updateReport, useMyReports } from '@/stores/myReports';
 import { keepTypedFor, loadTyped } from '@/stores/typed';
 import { sweepOrphanPhotos } from './photoCleanup';
 import { startSender } from './sender';
@@ -22,11 +15,13 @@ import { startSender } from './sender';
  * them, and a kill during Edit leaves the refused report beside its draft.
  */
 export async function openStoredReports(): Promise<void> {
-  await loadMyReports();
+  // One that was in memory already may be in the middle of a Submit or an Edit, which sees to its own draft.
+  const opened = await loadMyReports();
   const draft = currentDraft();
   if (!draft) return;
-  const replaced = draft.replaces && reportWithKey(draft.replaces.key);
-  const isSubmitted = reportWithKey(draft.key) || useMyReports.getState().unopenedKeys.includes(draft.key);
+  const replaced = opened.find(({ key }) => key === draft.replaces?.key);
+  const isSubmitted =
+    opened.some(({ key }) => key === draft.key) || useMyReports.getState().unopenedKeys.includes(draft.key);
   if (isSubmitted || (replaced && !(replaced.refusal && (await removeReport(replaced))))) await clearDraft();
 }
 
