@@ -66,7 +66,10 @@ describe.each(['android', 'ios'])('on %s', (platform) => {
     await startProcess('textFirst', false);
     await finish(onWakeUp());
     expect(device.notifications).toMatchObject([
-      { title: 'Not sent: Accident', body: 'Edit it or try again. In an emergency, use SOS.' },
+      {
+        title: 'Not sent: Accident',
+        body: 'The control centre has not received it yet. Edit it or try again.',
+      },
     ]);
 
     device.notifications = [];

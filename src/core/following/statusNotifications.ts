@@ -1,5 +1,6 @@
 import type { OwnReport } from '@/domain/outbox/ownReport';
 import { DRIVING_ABOVE_KMH } from '@/domain/speed/speedRule';
+import { notReceivedWords } from '@/helpers/deliveryWords';
 import { stopAll, type Stop } from '@/lib/async';
 import type { StatusChange } from '@/lib/PushChannel';
 import { selectReportWithId, useMyReports } from '@/stores/myReports';
@@ -35,9 +36,10 @@ async function tellOfChange({ incidentId, status, note, noteHi }: StatusChange):
 
 async function tellOfDelivery(report: OwnReport): Promise<void> {
   if (report.untold?.kind !== 'receipt') return;
-  const { t } = currentFormat();
+  const format = currentFormat();
+  const { t } = format;
   if (report.receipt) return show(report, t('history.status.SUBMITTED'), t('report.done.received'));
-  const advice = `${t('report.done.willNotGo')} ${t('report.done.inEmergency')}`;
+  const advice = [notReceivedWords(report, format), t('report.done.willNotGo')].join(' ');
   if (report.refusal) await show(report, t('history.status.NOT_SENT'), advice);
 }
 
