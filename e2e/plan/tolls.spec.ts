@@ -112,7 +112,10 @@ test('a road with entry–exit fares: paid at the exit, both singles for a retur
   await expect(app.id('toll-total')).toHaveText('₹260');
 });
 
-test('tells of a later rate that is already cached', async ({ app, standIn }) => {
+test('tells of a later rate, and does not charge it when the phone’s clock is past its date', async ({
+  app,
+  standIn,
+}) => {
   const road = shippedRoad();
   road.rates.push({
     plazaId: 'gananguru',
@@ -123,6 +126,7 @@ test('tells of a later rate that is already cached', async ({ app, standIn }) =>
     effectiveFrom: '2099-04-01',
   });
   await standIn.setRoad(road);
+  await app.page.clock.install({ time: '2099-06-01' });
   await openTollInfo(app);
   await expect(app.id('toll-total')).toHaveText('₹355');
   await expect(app.text('rises to ₹365 on 1 Apr 2099')).toBeVisible();
