@@ -95,7 +95,7 @@ test('a road with entry–exit fares: paid at the exit, both singles for a retur
 
   await app.tap('plan-toll-details', 'toll-trip-return');
   await expect(app.id('toll-total')).toHaveText('₹1,000');
-  await expect(app.id('toll-line')).toHaveText([/Paid at the exit.*₹510/, /way back.*₹490/]);
+  await expect(app.id('toll-line')).toHaveText([/Paid at the exit.*₹510/, /^Mysuru.*₹490/]);
   await expect(app.id('toll-charging')).toContainText('You pay the whole fare at your exit');
   await app.tap('toll-trip-monthly');
   await expect(app.text('This trip has no monthly pass')).toBeVisible();
