@@ -81,7 +81,7 @@ export const readRoadFile = (file: string): Road => readChecked(file).road;
 export const readStoredRoad = (file: string): Road => readChecked(file).stored as Road;
 
 /** The lists come last, one row a line, so that a changed fare is a one-line diff. */
-export function formatRoad(road: Reference): string {
+function formatRoad(road: Reference): string {
   // The oldest format that holds the road, so that older releases go on reading what they can.
   const format = road.pairRates?.length ? NEWEST_FORMAT : 1;
   const fields = Object.entries(Object.assign({ format }, road, { format }))
