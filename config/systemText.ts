@@ -6,7 +6,7 @@ const en = {
   locationInUse:
     'Your location shows your km marker, nearby amenities and speed. It is sent to the expressway operator only in a report that you submit.',
   locationAlways:
-    'With Always, speed alerts keep working while the screen is off or another app is open. Your speed and route stay on this phone.',
+    'With Always, speed alerts and spoken warnings keep working while the screen is off or another app is open. Your speed and route stay on this phone.',
   camera: 'The camera takes photos of an incident for your report.',
   photos: 'Only the photos that you choose are added to your report.',
   motion: 'This app does not read motion or fitness activity.',
@@ -17,7 +17,7 @@ const hi: typeof en = {
   locationInUse:
     'आपकी लोकेशन से किलोमीटर, आस-पास की सुविधाएँ और स्पीड दिखती है। यह एक्सप्रेसवे संचालक को सिर्फ़ आपकी भेजी रिपोर्ट में जाती है।',
   locationAlways:
-    'हमेशा की अनुमति देने पर स्क्रीन बंद होने या दूसरा ऐप खुला होने पर भी स्पीड अलर्ट चलते हैं। आपकी स्पीड और रास्ता इसी फ़ोन में रहते हैं।',
+    'हमेशा की अनुमति देने पर स्क्रीन बंद होने या दूसरा ऐप खुला होने पर भी स्पीड अलर्ट और चेतावनियाँ मिलती हैं। आपकी स्पीड और रास्ता इसी फ़ोन में रहते हैं।',
   camera: 'कैमरे से आप अपनी रिपोर्ट के लिए घटना की फ़ोटो ले सकते हैं।',
   photos: 'रिपोर्ट में सिर्फ़ वही फ़ोटो जुड़ती हैं जो आप चुनते हैं।',
   motion: 'यह ऐप मोशन या फ़िटनेस की जानकारी नहीं पढ़ता।',

@@ -10,7 +10,7 @@ import { currentWebBuild } from '../cli/webBuild/webBuild';
 import { chromiumLaunchOptions } from '../testing/chromium';
 import { startStandIn } from '../testing/standIn';
 
-const README_PICTURES = ['plan', 'report', 'incident'];
+const README_PICTURES = ['plan', 'drive', 'report', 'incident'];
 const SHEET_SLIDE_MS = 400;
 /** Tall enough to show a scrolling screen whole. */
 const UNROLLED_HEIGHT = 2200;

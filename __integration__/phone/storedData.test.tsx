@@ -108,6 +108,7 @@ async function tryEveryFeature() {
   await fillReport('ACCIDENT', [photo]);
   await type('report-description', 'Two cars, left lane');
   await type('report-phone', '90000 00000');
+  await tap('tab-plan', 'plan-drive', 'drive-mute');
   await settle();
 }
 
@@ -124,6 +125,11 @@ test.each(FIXTURES)(
     const fixture = readFixture(name);
     restore(fixture);
     await launch();
+    if (fixture.storage.drive) {
+      await shows('drive-exit-name', 'Exit: Mysuru');
+      await shows('drive-note', 'Voice is muted');
+      await tap('drive-stop');
+    }
     await shows('plan-distance', '72.4 mi');
     await shows('plan-toll', '₹355');
     await find('saved-trip');
@@ -181,6 +187,7 @@ test('data from a newer version is left untouched, and the app still works', asy
   await launch();
   await plan();
   await shows('plan-distance', '116.6 km');
+  await tap('plan-drive', 'drive-stop');
   await tap('settings-open');
   await choose('settings-units', 'miles');
   await tap('back');

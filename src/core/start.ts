@@ -13,6 +13,7 @@ import { keepGivingAudioBack } from './audio/audioQueue';
 import { startWakeUps } from './background/wakeUps';
 import { addPhotos } from './drafting/draftPhotos';
 import { placeDraftByGps } from './drafting/editDraft';
+import { startDriving } from './drive/driving';
 import { finishErasing } from './erase/eraseLocalData';
 import { startFollowingReports } from './following/ownReports';
 import { startQueryPersistence } from './following/persistence';
@@ -73,6 +74,7 @@ async function startInOrder(run: Run): Promise<void> {
   await run(startGpsBehind);
   await run(keepGivingAudioBack);
   await run(startSpeedAlerts);
+  await run(startDriving);
   await run(settleGpsBehind);
   await run(() => useCorePhase.setState('running'));
 }

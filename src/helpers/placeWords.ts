@@ -1,5 +1,6 @@
 import type { Direction, LatLng } from '@contract/fields';
 import type { IncidentType } from '@contract/incidents';
+import type { Notice } from '@contract/notices';
 import type { RoadOutline } from '@contract/reference';
 import type { RoadPlace, Whereabouts } from '@/domain/position/whereabouts';
 import { inRoadOrder, toMetres } from '@/domain/road/chainage';
@@ -8,6 +9,10 @@ import type { Format } from './format';
 
 /** Any less would read "0.0". */
 const LEAST_SHOWN_M = 100;
+
+/** "Mysuru" for "Mysuru (Outer Ring Road)", where room or time is short. */
+export const shortName = (place: { name: string; nameHi?: string }, format: Format): string =>
+  format.name(place).replace(/\s+\(.*\)$/, '');
 
 /** The town that a direction leads to; without `towards`, the interchange at that end. */
 export function endName(road: RoadOutline, direction: Direction, format: Format): string {
@@ -60,6 +65,15 @@ export function lastKnownWords(road: RoadOutline, here: Whereabouts, age: string
 }
 
 export const coordinateWords = ({ lat, lng }: LatLng): string => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+
+/** "km 52.3 – km 55.8 · until 18:00" */
+export function noticeScope(notice: Notice, now: number, { t, marker, when }: Format): string {
+  const ends = [notice.fromChainage, notice.toChainage].flatMap((km) =>
+    km === undefined ? [] : marker(toMetres(km)),
+  );
+  const until = t('alerts.notices.until', { when: when(Date.parse(notice.validUntil), now) });
+  return `${ends.join(' – ') || t('alerts.notices.wholeRoad')} · ${until}`;
+}
 
 /** Where an incident is, for a row. */
 export function incidentPlace(

@@ -15,6 +15,7 @@ export type IncidentLink = { reportKey: string } | { incidentId: string };
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   TollInfo: undefined;
+  Drive: undefined;
   /** `isWriting` opens it at the message box. */
   Incident: IncidentLink & { isWriting?: boolean };
   Settings: undefined;

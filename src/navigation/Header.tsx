@@ -21,7 +21,7 @@ export function Header({ screen, isPushed }: { screen: ScreenName; isPushed: boo
   const { isNight } = useTheme();
   const road = useRoad();
   const { top } = useSafeAreaInsets();
-  const isHero = screen === 'Plan';
+  const isHero = screen === 'Plan' || screen === 'Drive';
   const roadName = [road.demo && t('road.demo'), inLanguage(road.name, road.nameHi)]
     .filter(Boolean)
     .join(' · ');
@@ -41,6 +41,7 @@ export function Header({ screen, isPushed }: { screen: ScreenName; isPushed: boo
       {isPushed && (
         <IconButton
           icon="chevron-back"
+          color={isHero ? 'heroText' : 'text'}
           label={t('common.back')}
           onPress={() => navigationRef.goBack()}
           testID="back"
@@ -53,7 +54,7 @@ export function Header({ screen, isPushed }: { screen: ScreenName; isPushed: boo
         maxScale={1.2}
         fills
       >
-        {(isHero && roadName) || title}
+        {(screen === 'Plan' && roadName) || title}
       </Text>
       {!isPushed && (
         <IconButton

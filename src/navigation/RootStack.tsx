@@ -25,9 +25,13 @@ const Root = createNativeStackNavigator<StackRoutes>();
 const KEEP_PAGE_TITLE = { enabled: false };
 
 const TollInfoScreen = deferredScreen('TollInfoScreen');
+const DriveScreen = deferredScreen('DriveScreen');
 const IncidentScreen = deferredScreen('IncidentScreen');
 const SettingsScreen = deferredScreen('SettingsScreen');
 const ToastHost = deferredExtra('ToastHost');
+const DriveKeeper = deferredExtra('DriveKeeper');
+
+const openDrive = (): void => navigationRef.navigate('Drive', undefined, { pop: true });
 
 function Sos(): ReactElement | null {
   return useSos((state) => state.isOpen) ? (
@@ -49,6 +53,7 @@ function Frame({
     <Stack fills>
       <Header screen={screen as ScreenName} isPushed={state.index > 0} />
       <SheetHost>
+        {!isReplaced && <DriveKeeper screen={screen as ScreenName} onOpen={openDrive} />}
         {isReplaced ? <OpenElsewhere /> : children}
         {/* Under the sheets, where a toast cannot cover a call button. */}
         <ToastHost />
@@ -84,6 +89,7 @@ export function RootStack({ onReady }: { onReady: () => void }): ReactElement {
         <Root.Screen name="Tabs" component={Tabs} />
         <Root.Group screenOptions={{ contentStyle: { paddingBottom: bottom } }}>
           <Root.Screen name="TollInfo" component={TollInfoScreen} />
+          <Root.Screen name="Drive" component={DriveScreen} />
           <Root.Screen name="Incident" component={IncidentScreen} />
           <Root.Screen name="Settings" component={SettingsScreen} />
         </Root.Group>

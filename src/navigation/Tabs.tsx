@@ -9,6 +9,8 @@ import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
+const RouteNews = deferredExtra('RouteNews');
+const SampleDrive = deferredExtra('SampleDrive');
 const JourneyDetails = deferredExtra('JourneyDetails');
 const AmenitiesScreen = deferredScreen('AmenitiesScreen');
 const ReportScreen = deferredScreen('ReportScreen');
@@ -18,7 +20,7 @@ const AlertsScreen = deferredScreen('AlertsScreen');
 function PlanTab(): ReactElement {
   return (
     <ScreenGuard>
-      <PlanScreen Details={JourneyDetails} />
+      <PlanScreen News={RouteNews} Details={JourneyDetails} SampleDrive={SampleDrive} />
     </ScreenGuard>
   );
 }

@@ -8,25 +8,31 @@ import { TripWarnings } from '@/components/road/TripWarnings';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
-import { Columns } from '@/components/ui/layout';
+import { Columns, Stack } from '@/components/ui/layout';
 import { Page } from '@/components/ui/Page';
+import type { Journey } from '@/domain/road/journey';
 import { PlanHero } from '@/features/plan/PlanHero';
 import type { PlannedJourney } from '@/features/plan/PlannedJourney';
 import { SavedTrips } from '@/features/plan/SavedTrips';
+import { StartDrive } from '@/features/plan/StartDrive';
 import { usePlan } from '@/features/plan/usePlan';
 import { useFormat } from '@/hooks/useFormat';
+import { useDrive } from '@/stores/drive';
 import { useReference } from '@/stores/reference';
 
+/** These load after the first screen. */
 interface Props {
-  /** The strip map and what goes with it load after the first screen. */
+  News: ComponentType<{ journey: Journey }>;
   Details: ComponentType<{ result: PlannedJourney }>;
+  SampleDrive: ComponentType;
 }
 
-export function PlanScreen({ Details }: Props): ReactElement {
+export function PlanScreen({ News, Details, SampleDrive }: Props): ReactElement {
   const { t } = useFormat();
   const navigation = useNavigation();
   const hasReference = useReference((state) => state.reference !== undefined);
   const { trip, result, fault, change, calculate } = usePlan();
+  const leadsToDrive = useDrive(({ drive }) => drive !== undefined) || result !== undefined;
   // The hero shows the new toll first; a long strip follows it.
   const detailed = useDeferredValue(result);
 
@@ -45,17 +51,28 @@ export function PlanScreen({ Details }: Props): ReactElement {
       ) : (
         <ReferenceMissing />
       )}
-      <Columns>
-        {hasReference && (
-          <Button kind="primary" label={t('plan.calculate')} onPress={calculate} testID="plan-calculate" />
-        )}
-        <Button
-          kind="raised"
-          label={t('plan.tollDetails')}
-          onPress={() => navigation.navigate('TollInfo')}
-          testID="plan-toll-details"
-        />
-      </Columns>
+      <Stack gap="sm">
+        {leadsToDrive && <StartDrive trip={trip} kind="primary" testID="plan-drive" />}
+        <Columns>
+          {hasReference && (
+            <Button
+              kind={leadsToDrive ? 'raised' : 'primary'}
+              label={t('plan.calculate')}
+              onPress={calculate}
+              testID="plan-calculate"
+            />
+          )}
+          <Button
+            kind="raised"
+            label={t('plan.tollDetails')}
+            onPress={() => navigation.navigate('TollInfo')}
+            testID="plan-toll-details"
+          />
+        </Columns>
+        {hasReference && !leadsToDrive && <StartDrive trip={trip} kind="raised" testID="plan-drive" />}
+        {hasReference && <SampleDrive />}
+      </Stack>
+      {result && detailed && <News journey={detailed.route.journey} />}
       {hasReference && <SavedTrips current={trip} />}
       {result && detailed && <Details result={detailed} />}
       <DemoNote />

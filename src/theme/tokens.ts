@@ -6,6 +6,9 @@ const day = {
   heroTile: '#232F47',
   heroLabel: '#8FA9F8',
   heroText: '#FFFFFF',
+  heroDanger: '#FF9B94',
+  sign: '#FFFFFF',
+  signText: '#172033',
   text: '#172033',
   secondary: '#5E5E5E',
   muted: '#666E7C',
@@ -33,6 +36,7 @@ const night: Palette = {
   page: '#0E1422',
   card: '#172033',
   field: '#202B42',
+  sign: '#DCE3EF',
   hero: '#202B42',
   heroTile: '#172033',
   text: '#EEF2FA',
@@ -73,6 +77,8 @@ export const size = {
   control: 52,
   row: 56,
   tabBar: 64,
+  bigControl: 64,
+  sign: 84,
   iconSquare: 36,
   photo: 88,
   map: 240,
@@ -83,6 +89,7 @@ export const PRESSED_OPACITY = 0.7;
 
 /** `maxScale` holds the largest sizes back, as the platforms do, so that a word still fits a line. */
 export const typeScale = {
+  dial: { size: 56, leading: 1.1, isMedium: true, maxScale: 1 },
   display: { size: 34, leading: 1.2, isMedium: true, maxScale: 1.3 },
   title: { size: 22, leading: 1.27, isMedium: true, maxScale: 1.5 },
   heading: { size: 18, leading: 1.3, isMedium: true, maxScale: 1.8 },

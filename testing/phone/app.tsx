@@ -143,10 +143,10 @@ export const returnToApp = () => setAppState('active');
 export const isGpsOn = () => phone.process.events.listenerCount('location') > 0;
 
 /** One fix, at a km or a point, for the screen's watch while the app is in front, and for the task if it runs. */
-export async function fixAt(where, speedKmh = 0) {
+export async function fixAt(where, speedKmh = 0, heading = undefined) {
   const { lat: latitude, lng: longitude } = typeof where === 'number' ? pointAtKm(where) : where;
   const location = {
-    coords: { latitude, longitude, accuracy: 5, speed: speedKmh / 3.6 },
+    coords: { latitude, longitude, accuracy: 5, speed: speedKmh / 3.6, heading },
     timestamp: Date.now(),
   };
   if (phone.appState !== 'background') phone.process.events.emit('location', location);

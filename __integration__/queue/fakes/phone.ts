@@ -42,6 +42,7 @@ jest.mock('@/services/device/drivingTask', () => ({
 // None of these has any bearing on the queue, and the tests say what the reference data is.
 jest.mock('@/core/speed/speedSwitch', () => ({ startSpeedAlerts: () => undefined }));
 jest.mock('@/core/speed/speedAlarm', () => ({}));
+jest.mock('@/core/drive/driving', () => ({ startDriving: () => undefined }));
 jest.mock('@/services/device/sounds', () => ({}));
 jest.mock('@/services/device/phoneLanguage', () => ({ phoneLanguage: () => 'en' }));
 jest.mock('@/core/erase/eraseLocalData', () => ({ finishErasing: () => undefined }));

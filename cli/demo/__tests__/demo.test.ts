@@ -86,7 +86,7 @@ it('puts marked samples, in both languages, on whichever road it serves', async 
   const incidents = await getJson(demo, '/incidents');
   const notices = await getJson(demo, '/notices');
 
-  expect([incidents.length, notices.length]).toEqual([4, 2]);
+  expect([incidents.length, notices.length]).toEqual([5, 2]);
   for (const km of [...incidents.map(({ chainageKm }) => chainageKm), notices[0].fromChainage]) {
     expect(km).toBeGreaterThan(road.interchanges[0].chainageKm);
     expect(km).toBeLessThan(road.interchanges[2].chainageKm);
@@ -106,7 +106,7 @@ it('keeps reports through a kill, and adds the samples only once', async () => {
   first.child.kill('SIGKILL');
   await first.ended;
 
-  expect(before).toHaveLength(5);
+  expect(before).toHaveLength(6);
   expect(await getJson(await startDemo(), '/incidents')).toEqual(before);
 });
 

@@ -12,15 +12,20 @@ interface Props {
   isError: boolean;
 }
 
-/** For a screen that mentions incidents: says so when what it knows of them is old, or not whole. */
-export function FeedAge({ data, isError }: Props): ReactElement | null {
+/** Undefined unless what is known of the incidents is old, or not whole. */
+export function useFeedAge({ data, isError }: Props): string | undefined {
   const { t, agoExactly } = useFormat();
-  const words = useClock((now) => {
+  return useClock((now) => {
     if (!data) return isError ? t('history.notChecked') : undefined;
     if (isError || now - data.checkedAt >= OLD_AFTER_MS)
       return t('history.checkedAgo', { age: agoExactly(data.checkedAt, now) });
     return data.unreadable > 0 ? t('history.unreadable', { count: data.unreadable }) : undefined;
   });
+}
+
+/** For a screen that mentions incidents. */
+export function FeedAge(props: Props): ReactElement | null {
+  const words = useFeedAge(props);
   if (!words) return null;
   return (
     <Text variant="label" color="warning" testID="feed-age">

@@ -1,9 +1,8 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
 import { layOutStrip } from '@/domain/road/stripLayout';
 import { makeStyles, size, space, useTheme, type ColorName } from '@/theme';
-import { Icon } from '../ui/Icon';
 import { Stack } from '../ui/layout';
 import { Text } from '../ui/Text';
 
@@ -11,7 +10,6 @@ const LABEL_HEIGHT = 44;
 const RAIL_WIDTH = 52;
 const TRACK_X = 12;
 const TRACK_WIDTH = 8;
-const YOU_SIZE = 28;
 
 // Later kinds are drawn over earlier ones.
 const MARKS = {
@@ -35,8 +33,6 @@ interface Props {
   label: string;
   /** In travel order. The first and the last are the ends of the track. */
   stops: StripStop[];
-  /** Draws over the track, given the height at which a chainage lies. */
-  children?: (yOf: (chainageM: number) => number) => ReactNode;
 }
 
 const circle = (y: number, r: number): string =>
@@ -46,7 +42,7 @@ const leader = (from: number, to: number): string =>
   `M${TRACK_X} ${from}h${space.md}L${RAIL_WIDTH - space.md} ${to}h${space.sm}`;
 
 /** The road as a line, to scale. Labels stand in a column beside it, which a screen reader gets as a list. */
-export function StripMap({ label, stops, children }: Props): ReactElement {
+export function StripMap({ label, stops }: Props): ReactElement {
   const styles = useStyles();
   const { colors, isLargeText } = useTheme();
   const [measured, setMeasured] = useState<Record<string, number>>({});
@@ -90,7 +86,6 @@ export function StripMap({ label, stops, children }: Props): ReactElement {
             );
           })}
         </Svg>
-        {children?.(yOf)}
       </View>
       <Stack fills role="list" aria-label={label}>
         {stops.map((stop, index) => (
@@ -129,33 +124,12 @@ export function StripMap({ label, stops, children }: Props): ReactElement {
   );
 }
 
-/** The user's dot, at a height from `yOf`. */
-export function StripDot({ y }: { y: number }): ReactElement {
-  return (
-    <View testID="strip-you" style={[useStyles().you, { top: y - YOU_SIZE / 2 }]}>
-      <Icon name="arrow-down" color="card" size="small" />
-    </View>
-  );
-}
-
-const useStyles = makeStyles(({ colors, isLargeText }) => ({
+const useStyles = makeStyles(({ isLargeText }) => ({
   strip: { flexDirection: 'row' },
   stop: {
     minHeight: LABEL_HEIGHT,
     ...(isLargeText
       ? { paddingVertical: space.xs }
       : { flexDirection: 'row', alignItems: 'center', gap: space.sm }),
-  },
-  you: {
-    position: 'absolute',
-    left: TRACK_X - YOU_SIZE / 2,
-    width: YOU_SIZE,
-    height: YOU_SIZE,
-    borderRadius: YOU_SIZE / 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: size.ring,
-    borderColor: colors.card,
-    backgroundColor: colors.success,
   },
 }));

@@ -7,6 +7,7 @@ import { isInFront } from '@/services/device/foreground';
 import { defineWakeUp, WAKE_UP_MS } from '@/services/device/wakeUps';
 import { usePosition } from '@/stores/position';
 import { audioSettled } from '../audio/audioQueue';
+import { finishDriveWork } from '../drive/driving';
 import { tellNews } from '../following/news';
 import { followIfDue } from '../following/ownReports';
 import { reopenIfUnread } from '../outbox/openOutbox';
@@ -46,7 +47,7 @@ async function onFixes(fixes: Fix[]): Promise<void> {
   await settleGpsBehind();
   if (!usePosition.getState().runsBehind) return;
   acceptFixes(fixes);
-  await Promise.all([alertRaised(), audioSettled()]);
+  await Promise.all([alertRaised(), audioSettled(), finishDriveWork()]);
   // One batch at a time carries the other work, so that the rest do not pile up behind it.
   if (!working) await (working = workFor(WORK_AFTER_FIXES_MS).finally(() => (working = undefined)));
 }

@@ -6,6 +6,7 @@ import { erasePhotos } from '@/services/device/photoFiles';
 import { removeStored, storedFormat } from '@/services/device/storage';
 import { sweepUploads } from '@/services/device/upload';
 import { eraseDraft } from '@/stores/draft';
+import { eraseDrive } from '@/stores/drive';
 import { eraseInstallId } from '@/stores/installId';
 import { eraseMyReports } from '@/stores/myReports';
 import { changeSettings } from '@/stores/settings';
@@ -28,6 +29,7 @@ export async function eraseLocalData(): Promise<boolean> {
   forgetReadings();
   const switchingOff = changeSettings({ speedAlertsOn: false });
   const steps = [
+    eraseDrive(),
     eraseMyReports(),
     eraseTyped(),
     eraseDraft(),

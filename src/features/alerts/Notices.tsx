@@ -7,25 +7,23 @@ import { Stack } from '@/components/ui/layout';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { Text } from '@/components/ui/Text';
-import { toMetres } from '@/domain/road/chainage';
+import { noticesInForce } from '@/domain/road/notices';
+import { noticeScope } from '@/helpers/placeWords';
 import { useAnswer } from '@/hooks/useAnswer';
 import { useNow } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { noticesQuery } from '@/core/following/queries';
 
 function NoticeCard({ notice, now }: { notice: Notice; now: number }): ReactElement {
-  const { t, inLanguage, marker, when } = useFormat();
-  const ends = [notice.fromChainage, notice.toChainage].flatMap((km) =>
-    km === undefined ? [] : marker(toMetres(km)),
-  );
+  const format = useFormat();
+  const { inLanguage } = format;
   return (
     <Card testID="notice-row">
       <Stack gap="xs">
         <Text isMedium>{inLanguage(notice.title, notice.titleHi)}</Text>
         <Text variant="label">{inLanguage(notice.body, notice.bodyHi)}</Text>
         <Text variant="caption" color="muted">
-          {ends.join(' – ') || t('alerts.notices.wholeRoad')} ·{' '}
-          {t('alerts.notices.until', { when: when(Date.parse(notice.validUntil), now) })}
+          {noticeScope(notice, now, format)}
         </Text>
       </Stack>
     </Card>
@@ -36,7 +34,7 @@ export function Notices(): ReactElement {
   const { t, when } = useFormat();
   const now = useNow();
   const { data, isError, isFetching, refetch } = useAnswer(noticesQuery);
-  const inForce = data?.rows.filter((notice) => Date.parse(notice.validUntil) > now);
+  const inForce = data && noticesInForce(data.rows, now);
 
   return (
     <Stack gap="md">

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { BackgroundOffer } from '@/components/road/BackgroundOffer';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -9,7 +10,6 @@ import { useStayAwake } from '@/hooks/useStayAwake';
 import { openPhoneSettings } from '@/services/device/phoneSettings';
 import { switchSpeedAlerts, useAlertsLackLocation } from '@/core/speed/speedSwitch';
 import { useSettings } from '@/stores/settings';
-import { BackgroundOffer } from './BackgroundOffer';
 import { SpeedReadout } from './SpeedReadout';
 
 export function SpeedCard(): ReactElement {
@@ -32,7 +32,7 @@ export function SpeedCard(): ReactElement {
         </Banner>
       )}
       <SpeedReadout />
-      {isOn && <BackgroundOffer />}
+      {isOn && <BackgroundOffer purpose="alerts" />}
     </Card>
   );
 }

@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { limitFor } from '@/core/speed/speedLimit';
 import { usableSpeedKmh } from '@/domain/speed/speedRule';
 import { useFormat } from '@/hooks/useFormat';
+import { useDrive } from '@/stores/drive';
 import { selectHere, selectPositionStatus, usePosition } from '@/stores/position';
 import { useReference } from '@/stores/reference';
 import { useSettings } from '@/stores/settings';
@@ -23,6 +24,7 @@ export function SpeedReadout(): ReactElement {
   const status = usePosition(selectPositionStatus);
   const here = usePosition(selectHere);
   const { speedAlertsOn } = useSettings();
+  const isDriving = useDrive(({ drive }) => drive !== undefined);
   // The limit follows these two as well.
   useTrips((state) => state.last.vehicleClass);
   useReference((state) => state.reference?.segments);
@@ -70,7 +72,9 @@ export function SpeedReadout(): ReactElement {
         </Text>
       </Inline>
       <Text variant="label" color="secondary">
-        {t('alerts.classUsed', { vehicle: t(`road.vehicle.${vehicleClass}`) })}
+        {t(isDriving ? 'alerts.classOfDrive' : 'alerts.classUsed', {
+          vehicle: t(`road.vehicle.${vehicleClass}`),
+        })}
       </Text>
     </>
   );

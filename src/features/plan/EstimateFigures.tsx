@@ -5,13 +5,7 @@ import type { Estimate } from '@/domain/tolls/estimate';
 import { useFormat } from '@/hooks/useFormat';
 import { estimateWords } from './planWords';
 
-interface Props {
-  estimate?: Estimate;
-  isOnHero?: boolean;
-  testIDPrefix: string;
-}
-
-export function EstimateFigures({ estimate, isOnHero, testIDPrefix }: Props): ReactElement {
+export function EstimateFigures({ estimate }: { estimate?: Estimate }): ReactElement {
   const format = useFormat();
   const words = estimate && estimateWords(estimate, format);
   return (
@@ -21,8 +15,8 @@ export function EstimateFigures({ estimate, isOnHero, testIDPrefix }: Props): Re
           key={figure}
           label={format.t(`plan.${figure}`)}
           value={words?.[figure]}
-          isOnHero={isOnHero}
-          testID={`${testIDPrefix}-${figure}`}
+          isOnHero
+          testID={`plan-${figure}`}
         />
       ))}
     </Inline>

@@ -1,24 +1,17 @@
-import { memo, useMemo, useState, type ReactElement } from 'react';
-import { FeedAge } from '@/components/incidents/FeedAge';
-import { IncidentLinkRow } from '@/components/incidents/IncidentLinkRow';
+import { memo, type ReactElement } from 'react';
 import { StripMap } from '@/components/road/StripMap';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
-import { filterFeed } from '@/domain/timeline/feed';
 import { towards } from '@/helpers/placeWords';
-import { useFeed } from '@/hooks/useAnswer';
 import { useNow } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
+import { useDrive } from '@/stores/drive';
 import { journeyStops } from './journeyStops';
-import { LiveTrip, YouOnStrip } from './LiveTrip';
 import type { PlannedJourney } from './PlannedJourney';
+import { StartDrive } from './StartDrive';
 import { TripActions } from './TripActions';
+import { useOpenIncidents } from './useOpenIncidents';
 
-/** More would bury the plazas. The rest are in History, under "On my trip". */
-const MAX_INCIDENTS_SHOWN = 10;
-
-/** All that Plan shows under a result: open incidents, the live position and the strip map. */
+/** The strip map, and what else can be done with a result. */
 export const JourneyDetails = memo(function JourneyDetails({
   result,
 }: {
@@ -27,42 +20,24 @@ export const JourneyDetails = memo(function JourneyDetails({
   const format = useFormat();
   const { t } = format;
   const now = useNow();
-  const feed = useFeed();
-  const [isLive, setIsLive] = useState(false);
-
   const { journey } = result.route;
-  const rows = feed.data?.rows;
-  const open = useMemo(() => filterFeed(rows ?? [], { isOpenOnly: true, journey }), [rows, journey]);
-  const incidents = open.slice(0, MAX_INCIDENTS_SHOWN);
+  const { shown } = useOpenIncidents(journey);
+  const isDriving = useDrive(({ drive }) => drive !== undefined);
 
   return (
     <>
-      <FeedAge data={feed.data} isError={feed.isError} />
-      {open.length > 0 && (
-        <Card title={t('plan.incidents', { count: open.length })}>
-          {incidents.map((row) => (
-            <IncidentLinkRow key={row.id} row={row} testID="plan-incident" />
-          ))}
-          {open.length > incidents.length && (
-            <Text variant="label" color="secondary">
-              {t('plan.moreIncidents')}
-            </Text>
-          )}
-        </Card>
-      )}
       <Card title={t('plan.route', { towards: towards(result.reference, journey.direction, format) })}>
-        <Button
-          icon={isLive ? 'close' : 'navigate-outline'}
-          label={t(isLive ? 'plan.live.stop' : 'plan.live.start')}
-          onPress={() => setIsLive(!isLive)}
-          testID="plan-live"
-        />
-        {isLive && <LiveTrip result={result} />}
-        <StripMap label={t('plan.stripLabel')} stops={journeyStops(result, incidents, format, now)}>
-          {(yOf) => isLive && <YouOnStrip journey={journey} yOf={yOf} />}
-        </StripMap>
+        <StripMap label={t('plan.stripLabel')} stops={journeyStops(result, shown, format, now)} />
       </Card>
       <TripActions result={result} />
+      {/* Plan remembers its trip, and has no other way to go without one. */}
+      {!isDriving && (
+        <StartDrive
+          trip={{ vehicleClass: result.trip.vehicleClass }}
+          kind="link"
+          testID="plan-drive-no-exit"
+        />
+      )}
     </>
   );
 });

@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { Stack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { shortName } from '@/helpers/placeWords';
 import { useFormat } from '@/hooks/useFormat';
 import { makeStyles, radius, space } from '@/theme';
 import { EstimateFigures } from './EstimateFigures';
 import type { PlannedJourney } from './PlannedJourney';
-import { estimateWords, shortName } from './planWords';
+import { estimateWords } from './planWords';
 
 export function PlanHero({ result }: { result?: PlannedJourney }): ReactElement {
   const format = useFormat();
@@ -18,7 +19,7 @@ export function PlanHero({ result }: { result?: PlannedJourney }): ReactElement 
           ? format.t('plan.headline', { exit: shortName(result.route.exit, format) })
           : format.t('plan.whereTo')}
       </Text>
-      <EstimateFigures estimate={result?.estimate} isOnHero testIDPrefix="plan" />
+      <EstimateFigures estimate={result?.estimate} />
     </Stack>
   );
 }

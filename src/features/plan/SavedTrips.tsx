@@ -5,10 +5,10 @@ import { Inline, Stack } from '@/components/ui/layout';
 import { Divider, Row } from '@/components/ui/Row';
 import { chooseRoute } from '@/domain/road/journey';
 import { isSameTrip, type Trip } from '@/domain/road/trip';
+import { shortName } from '@/helpers/placeWords';
 import { useFormat } from '@/hooks/useFormat';
 import { useRoad } from '@/hooks/useRoad';
 import { changeTrips, useTrips } from '@/stores/trips';
-import { shortName } from './planWords';
 import { unsaveTrip } from './unsaveTrip';
 
 const SavedTrip = memo(function SavedTrip(props: {

@@ -1,12 +1,7 @@
-import type { Interchange } from '@contract/reference';
 import type { Estimate } from '@/domain/tolls/estimate';
 import type { Format } from '@/helpers/format';
 import { fareWords } from '@/helpers/tollWords';
 import type { PlannedJourney } from './PlannedJourney';
-
-/** "Mysuru" for "Mysuru (Outer Ring Road)", where room is short. */
-export const shortName = (place: Interchange, format: Format): string =>
-  format.name(place).replace(/\s+\(.*\)$/, '');
 
 export function estimateWords(
   { distanceM, minutes, toll }: Estimate,

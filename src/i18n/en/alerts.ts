@@ -4,6 +4,7 @@ export const alerts = {
   speed: 'Your speed',
   limit: 'Limit here',
   classUsed: 'Limit for {{vehicle}}. Of the classes on Plan and in Settings, the lower limit counts.',
+  classOfDrive: 'Limit for {{vehicle}}, the class of your drive.',
   isOff: 'Switch on to hear a tone when you stay over the limit.',
   within: 'Within the limit',
   over: 'Over the limit',
@@ -31,7 +32,7 @@ export const alerts = {
     offer: 'Alert me behind other apps',
     question: 'Use location all the time?',
     explanation:
-      'To warn you while the screen is off or another app is open, this app needs location set to "always". It uses it only while speed alerts are on, and your speed and position never leave the phone.',
+      'To warn you while the screen is off or another app is open, this app needs location set to "always". It uses it only during a drive or while speed alerts are on, and your speed and position never leave the phone.',
     confirm: 'Continue',
   },
   notices: {

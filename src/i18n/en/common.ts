@@ -6,6 +6,7 @@ export const common = {
     History: 'History',
     Alerts: 'Alerts',
     TollInfo: 'Toll info',
+    Drive: 'Drive',
     Incident: 'Incident',
     Settings: 'Settings',
   },

@@ -27,14 +27,5 @@ export const plan = {
   incidents_one: '{{count}} open incident on the way',
   incidents_other: '{{count}} open incidents on the way',
   moreIncidents: 'These are the newest. History has the rest.',
-  live: {
-    start: 'From where I am',
-    stop: 'Stop following me',
-    left: 'Left to your exit',
-    pastExit: 'You are at or past your exit',
-    wrongWay: 'You seem to be heading away from your exit',
-    nextPlaza: 'Next toll plaza',
-    noPlazaLeft: 'No more toll plazas',
-    ahead: 'In {{distance}}',
-  },
+  notices: 'Notices on the way',
 } as const;

@@ -8,6 +8,7 @@ export const common: Strings['common'] = {
     History: 'इतिहास',
     Alerts: 'अलर्ट',
     TollInfo: 'टोल का ब्योरा',
+    Drive: 'सफ़र',
     Incident: 'घटना',
     Settings: 'सेटिंग',
   },

@@ -66,4 +66,7 @@ export function onNotificationTap(listener: (reportKey: string) => void): Stop {
   return () => subscription.remove();
 }
 
+export const dismissNotification = (topic: 'drive'): Promise<void> =>
+  Notifications.dismissNotificationAsync(topic);
+
 export const clearNotifications = (): Promise<void> => Notifications.dismissAllNotificationsAsync();

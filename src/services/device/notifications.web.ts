@@ -21,7 +21,8 @@ export async function showNotification(
   body: string,
   options: LocalNotificationOptions,
 ): Promise<void> {
-  const notification = new Notification(title, { body, tag: options.id, silent: options.isQuiet });
+  const tag = options.topic === 'drive' ? options.topic : options.id;
+  const notification = new Notification(title, { body, tag, silent: options.isQuiet });
   shown.add(notification);
   notification.onclose = () => shown.delete(notification);
   notification.onclick = () => {
@@ -33,6 +34,10 @@ export async function showNotification(
 export function onNotificationTap(listener: (reportKey: string) => void): Stop {
   onTap = listener;
   return () => (onTap = undefined);
+}
+
+export async function dismissNotification(topic: 'drive'): Promise<void> {
+  shown.forEach((notification) => notification.tag === topic && notification.close());
 }
 
 export async function clearNotifications(): Promise<void> {

@@ -18,10 +18,11 @@ const on = (colors, grounds) => colors.flatMap((color) => grounds.map((ground) =
 const TEXT = [
   ...on(['text', 'secondary', 'muted', 'accent', 'danger', 'warning'], ['page', 'card', 'field']),
   ...on(['text', 'secondary'], ['accentTint']),
-  ...on(['heroText', 'heroLabel'], ['hero', 'heroTile']),
+  ...on(['heroText', 'heroLabel', 'heroDanger'], ['hero', 'heroTile']),
   ...Object.values(tones).map(({ text, tint }) => [text, tint]),
   ['accentText', 'accent'],
   ['sosText', 'sos'],
+  ['signText', 'sign'],
 ];
 const SHAPES = [...on(['outline', 'accent', 'sos'], ['page', 'card']), ['sos', 'hero']];
 

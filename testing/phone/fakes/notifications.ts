@@ -44,6 +44,10 @@ export const scheduleNotificationAsync = nativeCall(async ({ identifier, content
   ];
 });
 
+export const dismissNotificationAsync = nativeCall(
+  (identifier) => void (phone.shade = phone.shade.filter((shown) => shown.identifier !== identifier)),
+);
+
 export const dismissAllNotificationsAsync = nativeCall(() => void (phone.shade = []));
 
 export const addNotificationResponseReceivedListener = (listener) => listen('notificationTap', listener);

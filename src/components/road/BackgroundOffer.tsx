@@ -6,8 +6,8 @@ import { allowGpsBehind } from '@/core/position/behindOtherApps';
 import { useFormat } from '@/hooks/useFormat';
 import { usePosition } from '@/stores/position';
 
-/** Says whether alerts go on behind other apps, and explains "always" before the phone asks for it. */
-export function BackgroundOffer(): ReactElement {
+/** Says whether alerts or a drive's warnings go on behind other apps, and explains "always" before the phone asks for it. */
+export function BackgroundOffer({ purpose }: { purpose: 'alerts' | 'drive' }): ReactElement {
   const { t } = useFormat();
   const always = usePosition((state) => state.always);
   const runsBehind = usePosition((state) => state.runsBehind);
@@ -15,13 +15,13 @@ export function BackgroundOffer(): ReactElement {
   return (
     <>
       <Text variant="label" color="secondary">
-        {t(`alerts.background.${runsBehind ? 'on' : always === 'granted' ? 'notYet' : 'off'}`)}
+        {t(`${purpose}.background.${runsBehind ? 'on' : always === 'granted' ? 'notYet' : 'off'}`)}
       </Text>
       {always !== undefined && always !== 'granted' && (
         <Button
-          label={t('alerts.background.offer')}
+          label={t(`${purpose}.background.offer`)}
           onPress={() => setIsExplaining(true)}
-          testID="alerts-background"
+          testID={`${purpose}-background`}
         />
       )}
       {isExplaining && (

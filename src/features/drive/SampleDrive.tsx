@@ -1,0 +1,2 @@
+/** Only the web demo offers a sample drive. */
+export const SampleDrive = (): null => null;
