@@ -94,6 +94,8 @@ export async function kill() {
   stopCore();
   wake();
   await drainPromises();
+  // A wake-up of the dead process may have run on, and started a core that the next launch would wait for.
+  stopCore();
 }
 
 /** A new process, with only what is on disk, in which nothing has been started yet. */
