@@ -14,7 +14,7 @@ test.beforeEach(({ page }) => page.clock.install());
 test('a report whose reply was lost is found, and not sent again', async ({ app, standIn }) => {
   const keys = recordPostedKeys(app);
   await openForm(app);
-  await standIn.setFaults({ mode: 'lose-reply', only: 'reports' });
+  await standIn.setFaults({ bare: true, mode: 'lose-reply', only: 'reports' });
   await stopClock(app);
   await submitReport(app, 'BREAKDOWN');
   await expect(app.id('delivery-status')).toHaveText(/^Next try at \d\d:\d\d$/);
