@@ -1,8 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { App } from '@/app/App';
-import { defineBackgroundTasks } from '@/core/background/tasks';
-import { startCore } from '@/core/start';
+import { boot } from '@/app/boot';
 
-defineBackgroundTasks();
-void startCore();
+boot();
 registerRootComponent(App);

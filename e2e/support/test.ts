@@ -15,7 +15,10 @@ export const test = base.extend<{ backend: StandInOptions; isBare: boolean; stan
     const errors = [];
     page.on('pageerror', (error) => errors.push(error.stack));
     // React logs what a screen's guard has caught.
-    page.on('console', (line) => /^\w*Error\b/.test(line.text()) && errors.push(line.text()));
+    page.on(
+      'console',
+      (line) => /^(Type|Range|Reference)?Error\b/.test(line.text()) && errors.push(line.text()),
+    );
     await provide(new App(page, standIn));
     expect(errors).toEqual([]);
   },

@@ -1,7 +1,7 @@
 import { PortalProvider } from '@gorhom/portal';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
-import { useCorePhase } from '@/core/start';
+import { useCorePhase } from '@/core/lifetime';
 import { atMost, succeeds, whenStore } from '@/lib/async';
 import { navigationRef } from '@/navigation/navigationRef';
 import { RootStack } from '@/navigation/RootStack';

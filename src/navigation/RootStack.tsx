@@ -10,7 +10,7 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { closeAllSheets, SheetHost } from '@/components/sheets/SheetHost';
 import { Stack } from '@/components/ui/layout';
-import { useCorePhase } from '@/core/start';
+import { useCorePhase } from '@/core/lifetime';
 import { SosSheet } from '@/features/sos/SosSheet';
 import type { ScreenName, StackRoutes } from '@/lib/routes';
 import { useSos } from '@/stores/sos';

@@ -1,10 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { ScreenGuard } from '@/components/ScreenGuard';
+import type { Trip } from '@/domain/road/trip';
+import { succeeds } from '@/lib/async';
 import type { TabRoutes } from '@/lib/routes';
 import { PlanScreen } from '@/screens/PlanScreen';
-import { deferredExtra, deferredScreen } from './deferred';
+import { deferredExtra, deferredScreen, loadParts } from './deferred';
 import { NO_HEADER } from './Header';
+import { navigationRef } from './navigationRef';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -17,10 +20,16 @@ const ReportScreen = deferredScreen('ReportScreen');
 const HistoryScreen = deferredScreen('HistoryScreen');
 const AlertsScreen = deferredScreen('AlertsScreen');
 
+/** Plan shows before a drive that outlived the app has been read, so this waits for the core. */
+async function openDrive(trip: Trip): Promise<void> {
+  await succeeds(loadParts().then(({ beginDrive }) => beginDrive(trip)));
+  navigationRef.navigate('Drive');
+}
+
 function PlanTab(): ReactElement {
   return (
     <ScreenGuard>
-      <PlanScreen News={RouteNews} Details={JourneyDetails} SampleDrive={SampleDrive} />
+      <PlanScreen News={RouteNews} Details={JourneyDetails} SampleDrive={SampleDrive} onDrive={openDrive} />
     </ScreenGuard>
   );
 }

@@ -12,19 +12,24 @@ import { create } from 'zustand';
 import { ScreenFailure } from '@/components/ScreenGuard';
 import { Page } from '@/components/ui/Page';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { startCore } from '@/core/start';
 import { useFormat } from '@/hooks/useFormat';
+import { succeeds } from '@/lib/async';
 
 type Parts = typeof import('./deferredParts');
-type Part<Name extends keyof Parts> = ComponentType<ComponentProps<Parts[Name]> & object>;
+type View = Exclude<keyof Parts, 'startCore' | 'beginDrive' | 'loadIcons'>;
+type Part<Name extends View> = ComponentType<ComponentProps<Parts[Name]> & object>;
 
 let loading: Promise<Parts> | undefined;
 let loaded: Parts | undefined;
 const useAttempt = create<number>(() => 0);
 
 /** They also wait for the core, so that no screen sees a store that is half loaded. */
-const load = (): Promise<Parts> =>
-  (loading ??= Promise.all([import('./deferredParts'), startCore()]).then(([parts]) => (loaded = parts)));
+export const loadParts = (): Promise<Parts> =>
+  (loading ??= import('./deferredParts').then(async (parts) => {
+    void succeeds(parts.loadIcons());
+    await parts.startCore();
+    return (loaded = parts);
+  }));
 
 /** In a browser the download can fail. */
 function loadAgain(): void {
@@ -36,8 +41,8 @@ function loadAgain(): void {
 /** For what cannot wait, and has something plainer to use instead. */
 export const partIfLoaded = <Name extends keyof Parts>(name: Name): Parts[Name] | undefined => loaded?.[name];
 
-function Loaded({ name, props }: { name: keyof Parts; props: object }): ReactElement {
-  const Component = (loaded ?? use(load()))[name] as ComponentType;
+function Loaded({ name, props }: { name: View; props: object }): ReactElement {
+  const Component = (loaded ?? use(loadParts()))[name] as ComponentType;
   return <Component {...props} />;
 }
 
@@ -50,7 +55,7 @@ function Outline(): ReactElement {
 }
 
 /** A screen that shows its outline until it has loaded. */
-export const deferredScreen = (name: keyof Parts): ComponentType =>
+export const deferredScreen = (name: View): ComponentType =>
   function DeferredScreen() {
     return (
       <ErrorBoundary
@@ -66,7 +71,7 @@ export const deferredScreen = (name: keyof Parts): ComponentType =>
   };
 
 /** Something that joins the screen after its first paint. The first of these starts the download. */
-export const deferredExtra = <Name extends keyof Parts>(name: Name): Part<Name> =>
+export const deferredExtra = <Name extends View>(name: Name): Part<Name> =>
   function DeferredExtra(props) {
     const isPainted = useDeferredValue(true, false);
     return (

@@ -1,6 +1,8 @@
-// All that Plan's first paint and SOS do without. These bring in Reanimated, the sliding sheet and FlashList.
+// All that Plan's first paint and SOS do without. These bring in Reanimated, the sliding sheet, FlashList and Query.
 export { SwipeSheet } from '@/components/sheets/SwipeSheet';
 export { ToastHost } from '@/components/toasts/ToastHost';
+export { beginDrive } from '@/core/drive/driving';
+export { startCore } from '@/core/start';
 export { DriveKeeper } from '@/features/drive/DriveKeeper';
 export { SampleDrive } from '@/features/drive/SampleDrive';
 export { JourneyDetails } from '@/features/plan/JourneyDetails';
@@ -15,3 +17,4 @@ export { IncidentScreen } from '@/screens/IncidentScreen';
 export { ReportScreen } from '@/screens/ReportScreen';
 export { SettingsScreen } from '@/screens/SettingsScreen';
 export { TollInfoScreen } from '@/screens/TollInfoScreen';
+export { loadIcons } from '@/theme/loadIcons';

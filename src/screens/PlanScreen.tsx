@@ -14,7 +14,7 @@ import type { Journey } from '@/domain/road/journey';
 import { PlanHero } from '@/features/plan/PlanHero';
 import type { PlannedJourney } from '@/features/plan/PlannedJourney';
 import { SavedTrips } from '@/features/plan/SavedTrips';
-import { StartDrive } from '@/features/plan/StartDrive';
+import { StartDrive, type OnDrive } from '@/features/plan/StartDrive';
 import { usePlan } from '@/features/plan/usePlan';
 import { useFormat } from '@/hooks/useFormat';
 import { useDrive } from '@/stores/drive';
@@ -23,11 +23,12 @@ import { useReference } from '@/stores/reference';
 /** These load after the first screen. */
 interface Props {
   News: ComponentType<{ journey: Journey }>;
-  Details: ComponentType<{ result: PlannedJourney }>;
+  Details: ComponentType<{ result: PlannedJourney; onDrive: OnDrive }>;
   SampleDrive: ComponentType;
+  onDrive: OnDrive;
 }
 
-export function PlanScreen({ News, Details, SampleDrive }: Props): ReactElement {
+export function PlanScreen({ News, Details, SampleDrive, onDrive }: Props): ReactElement {
   const { t } = useFormat();
   const navigation = useNavigation();
   const hasReference = useReference((state) => state.reference !== undefined);
@@ -52,7 +53,7 @@ export function PlanScreen({ News, Details, SampleDrive }: Props): ReactElement 
         <ReferenceMissing />
       )}
       <Stack gap="sm">
-        {leadsToDrive && <StartDrive trip={trip} kind="primary" testID="plan-drive" />}
+        {leadsToDrive && <StartDrive trip={trip} onDrive={onDrive} kind="primary" testID="plan-drive" />}
         <Columns>
           {hasReference && (
             <Button
@@ -69,12 +70,14 @@ export function PlanScreen({ News, Details, SampleDrive }: Props): ReactElement 
             testID="plan-toll-details"
           />
         </Columns>
-        {hasReference && !leadsToDrive && <StartDrive trip={trip} kind="raised" testID="plan-drive" />}
+        {hasReference && !leadsToDrive && (
+          <StartDrive trip={trip} onDrive={onDrive} kind="raised" testID="plan-drive" />
+        )}
         {hasReference && <SampleDrive />}
       </Stack>
       {result && detailed && <News journey={detailed.route.journey} />}
       {hasReference && <SavedTrips current={trip} />}
-      {result && detailed && <Details result={detailed} />}
+      {result && detailed && <Details result={detailed} onDrive={onDrive} />}
       <DemoNote />
     </Page>
   );

@@ -1,6 +1,7 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { loadAsync } from 'expo-font';
 import { useWindowDimensions, type TextStyle } from 'react-native';
-import { fontFiles, fontName, type Script } from './fonts';
+import { fontName, TEXT_FONT_FILES, type Script } from './fonts';
 
 export interface Typeface {
   script: Script;
@@ -19,10 +20,12 @@ export const useFontScale = (): number => useWindowDimensions().fontScale;
 
 /** Text drawn before its font has loaded stays in the system font, so the first screen waits for this. */
 export async function loadFonts(): Promise<void> {
-  await loadAsync(fontFiles());
+  await loadAsync({ ...TEXT_FONT_FILES, ...Ionicons.font });
 }
 
-export const useHasIconFont = (): boolean => true;
+export type Glyphs = typeof Ionicons.glyphMap;
+
+export const useGlyphs = (): Glyphs | undefined => Ionicons.glyphMap;
 
 /** A phone has them all by then. */
 export const loadLaterFonts = (): void => undefined;

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import type { TextStyle } from 'react-native';
 import { create } from 'zustand';
-import { fontFiles, fontName, ICON_FONT } from './fonts';
-import type { Typeface } from './typeface';
+import { fontName, TEXT_FONT_FILES } from './fonts';
+import type { Glyphs, Typeface } from './typeface';
 
 const ROOT_PX = 16;
 
@@ -24,19 +24,17 @@ export function useFontScale(): number {
 /** A browser swaps a font in when it arrives, so nothing waits for one. */
 export async function loadFonts(): Promise<void> {}
 
-/** Until then a browser would search the system's fonts for each icon, and on a slow link draw it as a box. */
-export const useHasIconFont = create(() => false);
+/** Empty until the icon font has come. Before that a browser would search the system's fonts, and draw boxes. */
+export const useGlyphs = create<Glyphs | undefined>(() => undefined);
+
+/** In a web build, a font's import is its address. */
+export function addFont(name: string, url: number | string): FontFace {
+  const font = new FontFace(name, `url("${url}")`, { display: 'swap' });
+  document.fonts.add(font);
+  return font;
+}
 
 /** The first frame is drawn in the system's font in any case, and decoding these would hold it up. */
 export function loadLaterFonts(): void {
-  // In a web build, a font's import is its address.
-  for (const [name, url] of Object.entries(fontFiles())) {
-    const font = new FontFace(name, `url("${url}")`, { display: 'swap' });
-    document.fonts.add(font);
-    if (name === ICON_FONT)
-      font.load().then(
-        () => useHasIconFont.setState(true),
-        () => undefined,
-      );
-  }
+  for (const [name, url] of Object.entries(TEXT_FONT_FILES)) addFont(name, url);
 }

@@ -1,11 +1,10 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 import { iconSize, makeStyles, radius, size, tones, useTheme, type ColorName, type Tone } from '@/theme';
 import { ICON_FONT } from '@/theme/fonts';
-import { useHasIconFont } from '@/theme/typeface';
+import { useGlyphs, type Glyphs } from '@/theme/typeface';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = keyof Glyphs;
 
 interface Props {
   name: IconName;
@@ -19,7 +18,7 @@ interface Props {
  */
 export function Icon({ name, color = 'text', size = 'medium' }: Props): ReactElement {
   const { colors } = useTheme();
-  const hasFont = useHasIconFont();
+  const glyphs = useGlyphs();
   const side = iconSize[size];
   const style = {
     fontFamily: ICON_FONT,
@@ -31,7 +30,7 @@ export function Icon({ name, color = 'text', size = 'medium' }: Props): ReactEle
   };
   return (
     <Text style={style} allowFontScaling={false} selectable={false} aria-hidden>
-      {hasFont && String.fromCodePoint(Ionicons.glyphMap[name] as number)}
+      {glyphs && String.fromCodePoint(glyphs[name] as number)}
     </Text>
   );
 }

@@ -126,11 +126,17 @@ export function startDrive(trip: Trip): void {
   expectRoadSoon();
 }
 
-/** For the tap that starts it, while the user's hand is on the phone. */
-export async function askWhatDriveNeeds(): Promise<void> {
+async function askWhatDriveNeeds(): Promise<void> {
   await askForLocationOnce();
   if (currentDrive() && usePosition.getState().permission === 'granted')
     await succeeds(pushChannel.register());
+}
+
+/** For the tap that starts it, which also asks for permissions while the user's hand is on the phone. */
+export function beginDrive(trip: Trip): void {
+  if (currentDrive()) return;
+  startDrive(trip);
+  void succeeds(askWhatDriveNeeds());
 }
 
 export function endDrive(): void {

@@ -7,15 +7,17 @@ import { useFormat } from '@/hooks/useFormat';
 import { useDrive } from '@/stores/drive';
 import { journeyStops } from './journeyStops';
 import type { PlannedJourney } from './PlannedJourney';
-import { StartDrive } from './StartDrive';
+import { StartDrive, type OnDrive } from './StartDrive';
 import { TripActions } from './TripActions';
 import { useOpenIncidents } from './useOpenIncidents';
 
 /** The strip map, and what else can be done with a result. */
 export const JourneyDetails = memo(function JourneyDetails({
   result,
+  onDrive,
 }: {
   result: PlannedJourney;
+  onDrive: OnDrive;
 }): ReactElement {
   const format = useFormat();
   const { t } = format;
@@ -34,6 +36,7 @@ export const JourneyDetails = memo(function JourneyDetails({
       {!isDriving && (
         <StartDrive
           trip={{ vehicleClass: result.trip.vehicleClass }}
+          onDrive={onDrive}
           kind="link"
           testID="plan-drive-no-exit"
         />

@@ -1,6 +1,5 @@
 // A browser gives no positions to a hidden page, so there is no task and no permission to ask for.
 
-export const defineDrivingTask = (): void => undefined;
 export const readAlwaysPermission = async (): Promise<undefined> => undefined;
 export const requestAlwaysPermission = readAlwaysPermission;
 export const startDrivingTask = async (): Promise<void> => undefined;
