@@ -95,7 +95,18 @@ export function createReporter() {
 
     const ours = incidents().filter(({ installId }) => installId);
     const arrived = (description) => ours.filter((incident) => incident.description === description);
-    const due = [...owed].filter(([description]) => !withdrawn.has(description));
+    // Another phone's report drew the same offset, and so cannot be told from this one.
+    const twins = allReports()
+      .filter(({ content, receipt }) =>
+        incidents().some(
+          ({ id, installId, lat, lng }) =>
+            id === receipt?.id && !installId && lat === content.lat && lng === content.lng,
+        ),
+      )
+      .map(({ content }) => content.description);
+    const due = [...owed].filter(
+      ([description]) => !withdrawn.has(description) && !twins.includes(description),
+    );
     const repeats = ours.filter((incident) => arrived(incident.description)[0] !== incident);
     const isBlind = ({ description }) =>
       editedBlind.has(description) ||
@@ -143,6 +154,7 @@ export function createReporter() {
       reports: ours.length,
       photos: ours.flatMap(({ photos }) => photos).length,
       messages: ours.flatMap(({ messages }) => messages).length,
+      twins: twins.length,
       blindDuplicates: repeats.filter(isBlind).length,
     };
   }

@@ -2,6 +2,7 @@ import {
   isUnsent,
   MAX_UNSENT_REPORTS,
   queuedReport,
+  waitingPhotos,
   withClockChecked,
   type OwnReport,
 } from '@/domain/outbox/ownReport';
@@ -11,7 +12,7 @@ import { SECOND_MS } from '@/domain/time';
 import { atMost, whenStore } from '@/lib/async';
 import { clockCorrectionMs } from '@/services/clock';
 import { randomId } from '@/services/device/randomId';
-import { currentDraft, useDraft, type DraftState } from '@/stores/draft';
+import { currentDraft, renewForm, setDraftAside, useDraft, type DraftState } from '@/stores/draft';
 import { getInstallId } from '@/stores/installId';
 import {
   allReports,
@@ -72,20 +73,32 @@ function isEditedSince(sent: OwnReport, report: OwnReport): boolean {
   return whatWent(sent) !== whatWent(report);
 }
 
+const writeAgain = (key: string): Promise<boolean> => updateReport(key, (latest) => ({ ...latest }));
+
 /** With no room to queue it, the sender gets one try at it while the form still holds it. */
 async function sendDirectly(report: OwnReport): Promise<Problem> {
   holdReport(report);
   const outcome = await nextOutcome(report.key);
   const tried = reportWithKey(report.key);
   // Room may have been made meanwhile.
-  if (!tried || tried.receipt || (await updateReport(report.key, (latest) => ({ ...latest }))))
-    return undefined;
+  if (!tried || tried.receipt || (await writeAgain(report.key))) return undefined;
   if (reportWithKey(report.key)?.receipt) return undefined;
   useDraft.setState({ sentDirectly: tried });
   if (!(await removeReport(tried))) dropReport(report.key);
   return outcome.result === 'refused'
     ? { reason: 'refused', message: outcome.message }
     : { reason: 'noRoom' };
+}
+
+/** Its text can arrive while its photos are still to go, and on no record but the draft. */
+async function wouldOutlastKill(key: string): Promise<boolean> {
+  const report = reportWithKey(key);
+  return !report || waitingPhotos(report).length === 0 || writeAgain(key);
+}
+
+function leaveDraftOnDisk(): void {
+  setDraftAside();
+  renewForm();
 }
 
 async function handOver(): Promise<{ key?: string; problem?: Problem }> {
@@ -104,12 +117,14 @@ async function handOver(): Promise<{ key?: string; problem?: Problem }> {
   }
   const { unanswered = 0, isTextFirst = false } = sentDirectly?.key === draft.key ? sentDirectly : {};
   const report = { ...fresh, unanswered, isTextFirst };
-  const problem = (await saveNewReport(report)) ? undefined : await sendDirectly(report);
+  const isSaved = await saveNewReport(report);
+  const problem = isSaved ? undefined : await sendDirectly(report);
   // The user may have deleted their data meanwhile.
   if (useDraft.getState().generation !== generation) return {};
   if (problem) return { problem };
   if (draft.replaces) await moveTyped(draft.replaces.key, report.key);
-  await discardDraft();
+  if (isSaved || (await wouldOutlastKill(report.key))) await discardDraft();
+  else leaveDraftOnDisk();
   return { key: report.key };
 }
 
