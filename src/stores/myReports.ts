@@ -71,6 +71,11 @@ export function holdReport(report: OwnReport): void {
   useMyReports.setState(({ byKey }) => ({ byKey: { ...byKey, [report.key]: report } }));
 }
 
+const written = new Set<string>();
+
+/** Whether any form of it has reached the disk in this launch. */
+export const wasWritten = (key: string): boolean => written.has(key);
+
 /** The report joins the list, where the sender finds it, only once it is on disk. */
 export async function saveNewReport(report: OwnReport): Promise<boolean> {
   const isSaved = await writeBeforeCache(format, PREFIX + report.key, () => report);
@@ -84,7 +89,9 @@ export async function updateReport(key: string, change: (report: OwnReport) => O
   const after = before && change(before);
   if (!after || after === before) return false;
   holdReport(after);
-  return writeBeforeCache(format, PREFIX + key, () => reportWithKey(key));
+  const isWritten = await writeBeforeCache(format, PREFIX + key, () => reportWithKey(key));
+  if (isWritten && reportWithKey(key)) written.add(key);
+  return isWritten;
 }
 
 /** Takes a report out of the list without touching the disk. */

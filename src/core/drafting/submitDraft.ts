@@ -2,7 +2,6 @@ import {
   isUnsent,
   MAX_UNSENT_REPORTS,
   queuedReport,
-  waitingPhotos,
   withClockChecked,
   type OwnReport,
 } from '@/domain/outbox/ownReport';
@@ -12,7 +11,7 @@ import { SECOND_MS } from '@/domain/time';
 import { atMost, whenStore } from '@/lib/async';
 import { clockCorrectionMs } from '@/services/clock';
 import { randomId } from '@/services/device/randomId';
-import { currentDraft, renewForm, setDraftAside, useDraft, type DraftState } from '@/stores/draft';
+import { currentDraft, useDraft, type DraftState } from '@/stores/draft';
 import { getInstallId } from '@/stores/installId';
 import {
   allReports,
@@ -22,6 +21,7 @@ import {
   reportWithKey,
   saveNewReport,
   updateReport,
+  wasWritten,
 } from '@/stores/myReports';
 import { currentHere, selectPositionStatus, usePosition } from '@/stores/position';
 import { currentRoad, lineOf } from '@/stores/reference';
@@ -73,32 +73,20 @@ function isEditedSince(sent: OwnReport, report: OwnReport): boolean {
   return whatWent(sent) !== whatWent(report);
 }
 
-const writeAgain = (key: string): Promise<boolean> => updateReport(key, (latest) => ({ ...latest }));
-
 /** With no room to queue it, the sender gets one try at it while the form still holds it. */
 async function sendDirectly(report: OwnReport): Promise<Problem> {
   holdReport(report);
   const outcome = await nextOutcome(report.key);
   const tried = reportWithKey(report.key);
-  // Room may have been made meanwhile.
-  if (!tried || tried.receipt || (await writeAgain(report.key))) return undefined;
-  if (reportWithKey(report.key)?.receipt) return undefined;
+  if (!tried || tried.receipt) return undefined;
+  // Room may have been made meanwhile, and one write is enough to queue it.
+  await updateReport(report.key, (latest) => ({ ...latest }));
+  if (wasWritten(report.key) || reportWithKey(report.key)?.receipt) return undefined;
   useDraft.setState({ sentDirectly: tried });
   if (!(await removeReport(tried))) dropReport(report.key);
   return outcome.result === 'refused'
     ? { reason: 'refused', message: outcome.message }
     : { reason: 'noRoom' };
-}
-
-/** Its text can arrive while its photos are still to go, and on no record but the draft. */
-async function wouldOutlastKill(key: string): Promise<boolean> {
-  const report = reportWithKey(key);
-  return !report || waitingPhotos(report).length === 0 || writeAgain(key);
-}
-
-function leaveDraftOnDisk(): void {
-  setDraftAside();
-  renewForm();
 }
 
 async function handOver(): Promise<{ key?: string; problem?: Problem }> {
@@ -117,14 +105,12 @@ async function handOver(): Promise<{ key?: string; problem?: Problem }> {
   }
   const { unanswered = 0, isTextFirst = false } = sentDirectly?.key === draft.key ? sentDirectly : {};
   const report = { ...fresh, unanswered, isTextFirst };
-  const isSaved = await saveNewReport(report);
-  const problem = isSaved ? undefined : await sendDirectly(report);
+  const problem = (await saveNewReport(report)) ? undefined : await sendDirectly(report);
   // The user may have deleted their data meanwhile.
   if (useDraft.getState().generation !== generation) return {};
   if (problem) return { problem };
   if (draft.replaces) await moveTyped(draft.replaces.key, report.key);
-  if (isSaved || (await wouldOutlastKill(report.key))) await discardDraft();
-  else leaveDraftOnDisk();
+  await discardDraft();
   return { key: report.key };
 }
 

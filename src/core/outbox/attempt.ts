@@ -22,6 +22,7 @@ import { allReports, neverTried, reportWithKey, updateReport } from '@/stores/my
 
 /** iOS suspends the app within seconds of its leaving, and the upload has to be handed over by then. */
 const HURRIED_LOOK_MS = 2_000;
+const MOST_LOOKS = 4;
 const CLOCK_PATIENCE_MS = 2_000;
 
 export type Watching = Pick<Sending, 'signal' | 'onProgress'> & { isHurried?: boolean };
@@ -69,8 +70,9 @@ async function look(key: string, { signal, isHurried }: Watching): Promise<Look>
 
 /** The spec's backend knows no idempotency key. If the look fails the report goes anyway: a duplicate beats a loss. */
 async function lookBeforePost(key: string, watching: Watching): Promise<Outcome | undefined> {
-  const first = await look(key, watching);
-  const { incident, didBackendAnswer } = first.mayHaveSlept ? await look(key, watching) : first;
+  let last = await look(key, watching);
+  for (let looks = 1; last.mayHaveSlept && looks < MOST_LOOKS; looks++) last = await look(key, watching);
+  const { incident, didBackendAnswer } = last;
   if (incident) return { result: 'found', incident };
   return reportWithKey(key)?.onItsWayMs ? { result: 'notYet', didBackendAnswer } : undefined;
 }
