@@ -207,8 +207,8 @@ test('in Hindi a warning is spoken in Hindi, else in English, else it is the ton
   }
 });
 
-test('Mute cuts the sentence short, and a phone with no voice says so on screen', async () => {
-  await report(53.2);
+test('Mute cuts the sentence short, and with no voice a plaza’s notification never replaces an accident’s', async () => {
+  for (const km of [53.2, 116]) await report(km);
   await start();
   phone.whileSpeaking = () => new Promise(() => undefined);
   await passKm(50.1);
@@ -222,4 +222,12 @@ test('Mute cuts the sentence short, and a phone with no voice says so on screen'
   await tap('drive-mute');
   await passKm(52.7, 90);
   await findText('No voice: tones only');
+
+  await passKm(114, 2_400);
+  await until(() => {
+    expect(phone.shade.map(({ body }) => body).sort()).toEqual([
+      'Accident reported, 2 kilometres ahead.',
+      expect.stringMatching(/^Gananguru toll plaza/),
+    ]);
+  });
 });

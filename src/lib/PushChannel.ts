@@ -9,9 +9,12 @@ export interface StatusChange {
   noteHi?: string;
 }
 
+/** A drive's incidents are apart from its other news, so that a plaza never takes an accident's place. */
+export const DRIVE_TOPICS = ['drive', 'hazard'] as const;
+
 export interface LocalNotificationOptions {
-  /** Only a report's has a sound: the app plays those of the other two itself. */
-  topic?: 'report' | 'speed' | 'drive';
+  /** Only a report's has a sound: the app plays those of the rest itself. */
+  topic?: 'report' | 'speed' | (typeof DRIVE_TOPICS)[number];
   /** Raised again under the same id, it replaces itself. */
   id?: string;
   /** The own report that a tap opens. */

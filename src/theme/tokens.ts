@@ -84,7 +84,7 @@ export const size = {
   map: 240,
   column: 430,
 };
-export const iconSize = { small: 16, medium: 20, large: 24, huge: 32 };
+export const iconSize = { small: 16, medium: 20, large: 24, huge: 32, sign: 48 };
 export const PRESSED_OPACITY = 0.7;
 
 /** `maxScale` holds the largest sizes back, as the platforms do, so that a word still fits a line. */

@@ -53,7 +53,8 @@ async function announceNext(): Promise<void> {
   if (!call || call.kind === 'begun') return;
   const format = currentFormat();
   const title = format.t('common.screen.Drive');
-  await succeeds(pushChannel.showLocal(title, sentenceFor(call, format), { topic: 'drive', isQuiet: true }));
+  const topic = call.kind === 'incident' ? 'hazard' : 'drive';
+  await succeeds(pushChannel.showLocal(title, sentenceFor(call, format), { topic, isQuiet: true }));
 }
 
 const isAnythingDue = (): boolean => !!useOutlook.getState().calls?.length;

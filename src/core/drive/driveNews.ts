@@ -2,7 +2,15 @@ import type { News } from '@/domain/drive/hazards';
 import { stopAll, type Stop } from '@/lib/async';
 import { now } from '@/services/clock';
 import { allReports } from '@/stores/myReports';
-import { feedQuery, knownFeed, noticesQuery, RECENT_MS, weekQuery } from '../following/queries';
+import {
+  feedQuery,
+  knownFeed,
+  noticesEveryMs,
+  noticesQuery,
+  RECENT_EVERY_MS,
+  RECENT_MS,
+  weekQuery,
+} from '../following/queries';
 import { bringUpToDate, keepCurrent, queryClient, type Question } from '../following/queryClient';
 
 const NONE = [] as const;
@@ -28,14 +36,14 @@ export const currentNews = (): News => ({
 export const followNews = (onChange: () => void): Stop =>
   stopAll(keepCurrent(feedQuery, onChange), keepCurrent(noticesQuery, onChange));
 
-async function askIfDue<Data>(query: Question<Data>): Promise<void> {
+async function askIfDue<Data>(query: Question<Data>, everyMs: number): Promise<void> {
   const {
     dataUpdatedAt = 0,
     errorUpdatedAt = 0,
     fetchStatus,
   } = queryClient.getQueryState(query.queryKey) ?? {};
   const sinceMs = Math.abs(Date.now() - Math.max(dataUpdatedAt, errorUpdatedAt));
-  if (fetchStatus === 'fetching' || sinceMs >= (query.refetchInterval as number)) await bringUpToDate(query);
+  if (fetchStatus === 'fetching' || sinceMs >= everyMs) await bringUpToDate(query);
 }
 
 let asking: Promise<unknown> | undefined;
@@ -43,7 +51,10 @@ let asking: Promise<unknown> | undefined;
 /** Behind other apps a query keeps no schedule of its own. One batch of fixes at a time waits for the answer. */
 export async function askForNewsIfDue(): Promise<void> {
   if (asking) return;
-  asking = Promise.all([askIfDue(feedQuery), askIfDue(noticesQuery)]);
+  asking = Promise.all([
+    askIfDue(feedQuery, RECENT_EVERY_MS),
+    askIfDue(noticesQuery, noticesEveryMs(known(noticesQuery))),
+  ]);
   await asking;
   asking = undefined;
 }

@@ -3,7 +3,7 @@ import type { Trip } from '@/domain/road/trip';
 import { SECOND_MS } from '@/domain/time';
 import { stopAll, succeeds, type Stop } from '@/lib/async';
 import { isInFront, onFrontChange } from '@/services/device/foreground';
-import { dismissNotification } from '@/services/device/notifications';
+import { dismissDriveNotifications } from '@/services/device/notifications';
 import { stopSpeaking } from '@/services/device/speech';
 import { currentDrive, driveStored, dropDrive, keepDrive, loadDrive, useDrive } from '@/stores/drive';
 import { currentHere, usePosition } from '@/stores/position';
@@ -75,7 +75,7 @@ function update(isNewFix = false): void {
 
 function followFront(inFront: boolean): void {
   const { always, runsBehind } = usePosition.getState();
-  if (inFront) void succeeds(dismissNotification('drive'));
+  if (inFront) void succeeds(dismissDriveNotifications());
   else if (always !== undefined && !runsBehind && currentDrive()?.hasJoined) void tellOfPause();
   update();
 }
@@ -141,7 +141,7 @@ export function beginDrive(trip: Trip): void {
 
 export function endDrive(): void {
   dropDrive();
-  void succeeds(dismissNotification('drive'));
+  void succeeds(dismissDriveNotifications());
 }
 
 export function muteDrive(isMuted: boolean): void {

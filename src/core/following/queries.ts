@@ -16,7 +16,7 @@ import { freshFor, KEPT_FOR_MS, queryClient, untilCalledOff, type Question } fro
 export const RECENT_MS = 6 * HOUR_MS;
 export const RECENT_EVERY_MS = 20 * SECOND_MS;
 const WEEK_EVERY_MS = 15 * MINUTE_MS;
-export const NOTICES_EVERY_MS = 2 * MINUTE_MS;
+const NOTICES_EVERY_MS = { offered: 2 * MINUTE_MS, notOffered: 10 * MINUTE_MS };
 
 const FEED_KEY = ['feed'];
 
@@ -129,11 +129,14 @@ export interface NoticeBoard extends Rows<Notice> {
   checkedAt: number;
 }
 
+export const noticesEveryMs = (board: NoticeBoard | undefined): number =>
+  NOTICES_EVERY_MS[board?.isOffered === false ? 'notOffered' : 'offered'];
+
 export const noticesQuery: Question<NoticeBoard> = {
   queryKey: ['notices'],
   async queryFn() {
     const notices = await getNotices(untilCalledOff());
     return { rows: [], unreadable: 0, ...notices, isOffered: notices !== null, checkedAt: now() };
   },
-  refetchInterval: NOTICES_EVERY_MS,
+  refetchInterval: ({ state }) => noticesEveryMs(state.data),
 };

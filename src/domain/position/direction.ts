@@ -21,6 +21,8 @@ export interface Heading {
   believed?: Direction;
   /** When it did, by the receiver's clock. */
   seenAt?: number;
+  /** When a fix last showed the other way. What the trail shows from before then is out of date. */
+  changedAt?: number;
   /** Something has spoken against it since, so it is withheld until it is seen again. */
   isContested?: boolean;
   /** It rests on the vehicle having stood still through a gap in the fixes, which driving would belie. */
@@ -55,14 +57,14 @@ function byLastStep(trail: Trail): Direction | undefined {
 }
 
 /** The most recent steady change of km that is more than noise and a walk. It is proven if it took driving. */
-function byTrail(trail: Trail): { direction: Direction; isProven: boolean } | undefined {
+function byTrail(trail: Trail, since = -Infinity): { direction: Direction; isProven: boolean } | undefined {
   const latest = latestOf(trail);
   let lean: Direction | undefined;
   let longestStepM = 0;
   for (let index = trail.length - 2; index >= 0; index--) {
     const from = trail[index]!;
     const next = trail[index + 1]!;
-    if (!from.snap || !next.snap || isWalkingOrStill(next)) break;
+    if (!from.snap || !next.snap || isWalkingOrStill(next) || next.at < since) break;
     longestStepM = Math.max(longestStepM, Math.abs(next.snap.chainageM - from.snap.chainageM));
     const changeM = latest.snap!.chainageM - from.snap.chainageM;
     const movedM = Math.abs(changeM);
@@ -84,15 +86,16 @@ function byTrail(trail: Trail): { direction: Direction; isProven: boolean } | un
 export function followHeading(heading: Heading, trail: Trail): Heading {
   const latest = latestOf(trail);
   const hint = (latest.saidMps ?? 0) >= DRIVING_MPS ? (byCourse(latest) ?? byLastStep(trail)) : undefined;
-  const run = byTrail(trail);
+  const run = byTrail(trail, heading.changedAt);
   const proven = run?.isProven ? run.direction : undefined;
   const shown = hint ?? proven;
   const { believed = shown } = heading;
+  const changedAt = hint && hint !== believed ? latest.at : heading.changedAt;
 
   if (shown && (shown === believed || shown === proven || shown === heading.hint)) {
-    return { believed: shown, seenAt: latest.at, hint, direction: shown };
+    return { believed: shown, seenAt: latest.at, changedAt, hint, direction: shown };
   }
   const isContested = heading.isContested || shown !== undefined;
   const isInDoubt = isContested || (run !== undefined && run.direction !== believed);
-  return { ...heading, isContested, hint, direction: isInDoubt ? undefined : believed };
+  return { ...heading, changedAt, isContested, hint, direction: isInDoubt ? undefined : believed };
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useFeedAge } from '@/components/incidents/FeedAge';
 import { AllowLocationButton } from '@/components/road/AllowLocationButton';
 import { BackgroundOffer } from '@/components/road/BackgroundOffer';
@@ -17,18 +17,20 @@ import { DriveText, Reading } from './driveText';
 import { isDriving } from './isDriving';
 import { useDistance } from './useDistance';
 import { useHeadline, type Headline } from './useHeadline';
+import { useIsTall } from './useIsTall';
 
-/** A screen this high has room for the distance to be as large as the speed. */
-const TALL_FROM = 760;
+/** A longer title would not fit two lines of the largest type. */
+const SHORT_TITLE = 28;
 
 function Distance({
   to,
   word,
   color,
 }: NonNullable<Headline['distance']> & { color: ColorName }): ReactElement {
-  const isTall = useWindowDimensions().height >= TALL_FROM;
-  const value = useDistance(({ entry, hazard }) => {
+  const isTall = useIsTall();
+  const value = useDistance(({ entry, exit, hazard }) => {
     if (to === 'entry') return entry?.distanceM;
+    if (to === 'exit') return exit?.aheadM;
     return hazard?.aheadM ?? (hazard?.kind === 'notice' ? hazard.endsInM : undefined);
   });
   return (
@@ -60,6 +62,7 @@ export function AheadCard(): ReactElement {
   const { t } = useFormat();
   const styles = useStyles();
   const { colors } = useTheme();
+  const isTall = useIsTall();
   const isWatching = useOutlook(({ state }) => state === 'watching');
   // The drive itself keeps it current.
   const { data, errorUpdatedAt } = useAnswer(feedQuery, false);
@@ -72,22 +75,37 @@ export function AheadCard(): ReactElement {
         icon: data ? 'eye-outline' : 'sync-outline',
         title: t(data ? 'drive.nothingAhead' : 'drive.checking'),
       };
-  const { icon, tone, title, detail, distance } = useHeadline() ?? quiet;
-  const color = tone ? tones[tone].text : 'text';
+  const headline = useHeadline();
+  const { icon, tone, title, detail, distance } = headline ?? quiet;
+  const color = tone ? tones[tone].text : headline ? 'text' : 'secondary';
   const isHazard = distance?.to === 'hazard';
 
   return (
     <Card
       style={[styles.card, tone && { backgroundColor: colors[tones[tone].tint], borderColor: colors[color] }]}
     >
-      <View style={styles.headline} accessible testID={isHazard ? 'drive-hazard' : 'drive-status'}>
-        <Icon name={icon} color={tone || isHazard ? color : 'secondary'} size="huge" />
-        <Stack fills>
-          <DriveText variant="title" color={color} maxScale={1} numberOfLines={isHazard ? 2 : undefined}>
+      <View
+        style={[styles.headline, isTall && styles.tallHeadline]}
+        accessible
+        testID={isHazard ? 'drive-hazard' : 'drive-status'}
+      >
+        <Icon name={icon} color={tone || isHazard ? color : 'secondary'} size={isTall ? 'sign' : 'huge'} />
+        <Stack fills={!isTall} style={isTall && styles.centred}>
+          <DriveText
+            variant={isTall && headline && title.length <= SHORT_TITLE ? 'display' : 'title'}
+            isCentred={isTall}
+            color={color}
+            maxScale={1}
+            numberOfLines={isHazard ? 2 : undefined}
+          >
             {title}
           </DriveText>
           {distance && <Distance {...distance} color={color} />}
-          {!!detail && <DriveText color={tone && color}>{detail}</DriveText>}
+          {!!detail && (
+            <DriveText color={tone && color} isCentred={isTall}>
+              {detail}
+            </DriveText>
+          )}
         </Stack>
       </View>
       {isWatching ? <AheadStrip /> : <BeforeSettingOff />}
@@ -103,5 +121,7 @@ export function AheadCard(): ReactElement {
 const useStyles = makeStyles(() => ({
   card: { flexGrow: 1, paddingHorizontal: space.md, paddingVertical: space.sm, gap: space.xs },
   headline: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  tallHeadline: { flexDirection: 'column', justifyContent: 'center', gap: space.xs },
+  centred: { alignSelf: 'stretch', alignItems: 'center' },
   distance: { flexDirection: 'row', alignItems: 'baseline' },
 }));

@@ -12,6 +12,7 @@ import { makeStyles, space } from '@/theme';
 import { MARKS } from './AheadStrip';
 import { DriveText, Reading } from './driveText';
 import { useDistance } from './useDistance';
+import { useIsTall } from './useIsTall';
 
 /** Its icon is the key to the strip's. */
 function Label({
@@ -47,21 +48,21 @@ export function ExitCard(): ReactElement | null {
   const format = useFormat();
   const styles = useStyles();
   const [place, isInstead] = useOutlook(useShallow(({ exit }) => [exit?.place, exit?.isInstead] as const));
+  const isTall = useIsTall();
   if (!place) return null;
+  const name = format.t(isInstead ? 'drive.nextExit' : 'drive.exit', { place: shortName(place, format) });
   return (
-    <Card style={[styles.tile, styles.exit]} accessible>
-      <Stack fills>
-        <Label
-          of="exit"
-          words={format.t(isInstead ? 'drive.nextExit' : 'drive.exit', { place: shortName(place, format) })}
-          testID="drive-exit-name"
-        />
-        <Distance to="exit" />
-      </Stack>
-      <Stack style={styles.arrival}>
+    <Card style={[styles.tile, isTall && styles.roomy]} accessible>
+      <Inline>
+        <Stack fills>
+          <Label of="exit" words={name} testID="drive-exit-name" />
+        </Stack>
         <DriveText>{format.t('drive.arrival')}</DriveText>
+      </Inline>
+      <Inline style={styles.ends}>
+        <Distance to="exit" />
         <Arrival />
-      </Stack>
+      </Inline>
     </Card>
   );
 }
@@ -69,7 +70,7 @@ export function ExitCard(): ReactElement | null {
 function Tile({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
-    <Card style={[styles.tile, styles.half]} accessible>
+    <Card style={[styles.tile, styles.half, useIsTall() && styles.roomy]} accessible>
       {children}
     </Card>
   );
@@ -136,8 +137,8 @@ export function TollAndFuel(): ReactElement {
 
 const useStyles = makeStyles(() => ({
   tile: { paddingHorizontal: space.md, paddingVertical: space.xs, gap: 0 },
-  exit: { flexDirection: 'row', gap: space.sm },
-  arrival: { alignItems: 'flex-end' },
+  roomy: { paddingVertical: space.sm },
+  ends: { justifyContent: 'space-between' },
   pair: { alignItems: 'stretch' },
   half: { flex: 1 },
 }));

@@ -3,6 +3,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { TYPE_ICONS } from '@/components/incidents/looks';
 import { useOutlook } from '@/core/drive/driveOutlook';
 import { WARN_FROM_M } from '@/domain/drive/calls';
+import type { Outlook } from '@/domain/drive/outlook';
 import { incidentName, noticeTitle } from '@/helpers/driveWords';
 import { shortName } from '@/helpers/placeWords';
 import { useFormat } from '@/hooks/useFormat';
@@ -17,7 +18,16 @@ export interface Headline {
   title: string;
   detail?: string;
   /** Whose distance stands under the title, and the word after it. */
-  distance?: { to: 'hazard' | 'entry'; word: string };
+  distance?: { to: 'hazard' | 'entry' | 'exit'; word: string };
+}
+
+/** A near exit takes the screen, but not from a near incident, or from a notice that starts before it. */
+function isExitNext(exit: Outlook['exit'], hazard: Outlook['hazard']): boolean {
+  const exitM = exit?.aheadM ?? Infinity;
+  return (
+    exitM <= WARN_FROM_M.exit &&
+    (hazard?.aheadM ?? Infinity) > (hazard?.kind === 'incident' ? WARN_FROM_M.hazard : exitM)
+  );
 }
 
 /** The one thing that the screen says first. Undefined when it has looked ahead and found nothing. */
@@ -27,18 +37,24 @@ export function useHeadline(): Headline | undefined {
   const status = usePosition(selectPositionStatus);
   const isUnsure = usePosition(({ here }) => here?.standing === 'unsure');
   const hasJoined = useDrive(({ drive }) => drive?.hasJoined);
-  const { state, entry, isPastExit, isNear, type, isConfirmed, notice, isInside, hasEnd } = useOutlook(
-    useShallow(({ state, entry, exit, hazard }) => ({
-      state,
-      entry: entry?.place,
-      isPastExit: exit?.isInstead,
-      isNear: (hazard?.aheadM ?? 0) <= WARN_FROM_M.hazard,
-      isInside: hazard?.aheadM === undefined,
-      ...(hazard?.kind === 'incident' && { type: hazard.type, isConfirmed: hazard.isConfirmed }),
-      ...(hazard?.kind === 'notice' && { notice: hazard.notice, hasEnd: hazard.endsInM !== undefined }),
-    })),
-  );
+  const { state, entry, nearExit, isPastExit, isNear, type, isConfirmed, notice, isInside, hasEnd } =
+    useOutlook(
+      useShallow(({ state, entry, exit, hazard }) => ({
+        state,
+        entry: entry?.place,
+        nearExit: isExitNext(exit, hazard) ? exit?.place : undefined,
+        isPastExit: exit?.isInstead,
+        isNear: (hazard?.aheadM ?? 0) <= WARN_FROM_M.hazard,
+        isInside: hazard?.aheadM === undefined,
+        ...(hazard?.kind === 'incident' && { type: hazard.type, isConfirmed: hazard.isConfirmed }),
+        ...(hazard?.kind === 'notice' && { notice: hazard.notice, hasEnd: hazard.endsInM !== undefined }),
+      })),
+    );
 
+  if (nearExit) {
+    const title = t('drive.exit', { place: shortName(nearExit, format) });
+    return { icon: 'flag-outline', tone: 'accent', title, distance: { to: 'exit', word: t('drive.ahead') } };
+  }
   if (type) {
     const title = incidentName({ type, isConfirmed: !!isConfirmed }, format);
     const distance = { to: 'hazard', word: t('drive.ahead') } as const;

@@ -23,7 +23,7 @@ export const drive: Strings['drive'] = {
   ahead: 'आगे',
   forNext: 'तक',
   wholeRoad: 'पूरी सड़क के लिए सूचना',
-  nothingAhead: 'आगे किसी घटना की खबर नहीं',
+  nothingAhead: 'आगे कोई घटना दर्ज नहीं',
   checking: 'घटनाओं की खबर ले रहे हैं…',
   noFreshNews: 'आगे की ताज़ा खबर नहीं है',
   entry: 'आपकी एंट्री: {{place}}',

@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { translatorFor, i18n, type Language } from '@/i18n';
-import type { LocalNotificationOptions } from '@/lib/PushChannel';
+import { DRIVE_TOPICS, type LocalNotificationOptions } from '@/lib/PushChannel';
 import type { Stop } from '@/lib/async';
 import { phonePermission } from './permission';
 
@@ -66,7 +66,7 @@ export function onNotificationTap(listener: (reportKey: string) => void): Stop {
   return () => subscription.remove();
 }
 
-export const dismissNotification = (topic: 'drive'): Promise<void> =>
-  Notifications.dismissNotificationAsync(topic);
+export const dismissDriveNotifications = (): Promise<unknown> =>
+  Promise.all(DRIVE_TOPICS.map((topic) => Notifications.dismissNotificationAsync(topic)));
 
 export const clearNotifications = (): Promise<void> => Notifications.dismissAllNotificationsAsync();

@@ -1,9 +1,11 @@
 import { permissionFrom, type Permission } from '@/services/device/permission';
-import type { LocalNotificationOptions } from '@/lib/PushChannel';
+import { DRIVE_TOPICS, type LocalNotificationOptions } from '@/lib/PushChannel';
 import type { Stop } from '@/lib/async';
 
 const shown = new Set<Notification>();
 let onTap: ((reportKey: string) => void) | undefined;
+
+const isOfDrive = (name?: string): boolean => DRIVE_TOPICS.some((topic) => topic === name);
 
 // Safari on iPhones has no Notification.
 const isOffered = (): boolean => 'Notification' in window;
@@ -21,7 +23,7 @@ export async function showNotification(
   body: string,
   options: LocalNotificationOptions,
 ): Promise<void> {
-  const tag = options.topic === 'drive' ? options.topic : options.id;
+  const tag = isOfDrive(options.topic) ? options.topic : options.id;
   const notification = new Notification(title, { body, tag, silent: options.isQuiet });
   shown.add(notification);
   notification.onclose = () => shown.delete(notification);
@@ -36,8 +38,8 @@ export function onNotificationTap(listener: (reportKey: string) => void): Stop {
   return () => (onTap = undefined);
 }
 
-export async function dismissNotification(topic: 'drive'): Promise<void> {
-  shown.forEach((notification) => notification.tag === topic && notification.close());
+export async function dismissDriveNotifications(): Promise<void> {
+  shown.forEach((notification) => isOfDrive(notification.tag) && notification.close());
 }
 
 export async function clearNotifications(): Promise<void> {

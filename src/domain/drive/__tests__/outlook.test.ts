@@ -217,6 +217,19 @@ describe('a missed exit', () => {
   });
 });
 
+test.each([0.008, 0.1])(
+  'stopping %s km after a U-turn brings no warning for the side that was left',
+  (km) => {
+    const car = driver().at(60).to(57, 130);
+    car.to(car.km + km, 30).news.incidents = [reportAt(56.5, { direction: 'DOWN' })];
+    for (let second = 0; second < 90; second++) {
+      car.second += 1;
+      car.at(car.km, 'UP', 0);
+    }
+    expect(car.said()).toEqual([]);
+  },
+);
+
 test('after a tunnel only what is still ahead is spoken, and in it no distance is claimed', () => {
   const car = driver({ trip: WHOLE_ROAD, incidents: [reportAt(114.5), reportAt(117.5)] }).at(111);
   expect(car.withoutGps()).toMatchObject({ state: 'noPosition', toll: 175, calls: [] });

@@ -39,16 +39,12 @@ function randomStory(seed) {
 
   const [stepS, jitterM, turnsAfterKm] = [oneOf(1, 2, 5), oneOf(0, 5, 15), oneOf(Infinity, between(2, 8))];
   let [km, sign, speedKmh, second, coveredKm] = [startKm, oneOf(1, -1), 90, 0, 0];
-  let turnedAtKm = Infinity;
   const firstSign = sign;
   const fixes = [];
   while (coveredKm < 12) {
     const isTurning = sign === firstSign && coveredKm > turnsAfterKm;
-    // A few metres after a U-turn, no receiver could tell that it was one.
-    const isOutOfTurn = Math.abs(km - turnedAtKm) > 0.05;
-    if (isTurning) [sign, speedKmh, turnedAtKm] = [-sign, 30, km];
-    else if (isOutOfTurn && random() < stepS / (speedKmh < 15 ? 40 : 80))
-      speedKmh = oneOf(0, 6, 40, 80, 100, 130);
+    if (isTurning) [sign, speedKmh] = [-sign, 30];
+    else if (random() < stepS / (speedKmh < 15 ? 40 : 80)) speedKmh = oneOf(0, 6, 40, 80, 100, 130);
     const isAfterTunnel = speedKmh >= 40 && random() < stepS / 900;
     const seconds = isAfterTunnel ? between(20, 60) : stepS;
     second += seconds;
