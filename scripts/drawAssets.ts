@@ -68,11 +68,11 @@ function tone(notes: number[], noteSeconds: number): Buffer {
       samples.writeInt16LE(Math.round(gain * wave * 32_767), (note * samplesPerNote + index) * 2);
     }
   });
-  return monoWav(samples, rate);
+  return monoWav(samples, rate, 2);
 }
 
-/** 16-bit PCM, which both Android and iOS play. */
-function monoWav(samples: Buffer, rate: number): Buffer {
+/** 8- or 16-bit PCM, which both Android and iOS play. */
+function monoWav(samples: Buffer, rate: number, sampleBytes: 1 | 2): Buffer {
   const header = Buffer.alloc(44);
   header.write('RIFF', 0);
   header.writeUInt32LE(36 + samples.length, 4);
@@ -81,9 +81,9 @@ function monoWav(samples: Buffer, rate: number): Buffer {
   header.writeUInt16LE(1, 20); // PCM
   header.writeUInt16LE(1, 22); // channels
   header.writeUInt32LE(rate, 24);
-  header.writeUInt32LE(rate * 2, 28); // bytes a second
-  header.writeUInt16LE(2, 32); // bytes a sample
-  header.writeUInt16LE(16, 34); // bits a sample
+  header.writeUInt32LE(rate * sampleBytes, 28); // bytes a second
+  header.writeUInt16LE(sampleBytes, 32);
+  header.writeUInt16LE(8 * sampleBytes, 34); // bits a sample
   header.write('data', 36);
   header.writeUInt32LE(samples.length, 40);
   return Buffer.concat([header, samples]);
@@ -92,5 +92,6 @@ function monoWav(samples: Buffer, rate: number): Buffer {
 // Three rising notes mean "slow down", and two falling ones "listen".
 writeFileSync(join(ASSETS, 'speed_alert.wav'), tone([1047, 1319, 1568], 0.25));
 writeFileSync(join(ASSETS, 'chime.wav'), tone([1175, 880], 0.16));
-writeFileSync(join(ASSETS, 'silence.wav'), monoWav(Buffer.alloc(16 * 8_000 * 2), 8_000));
+// 8-bit samples have no sign, so silence is 128.
+writeFileSync(join(ASSETS, 'silence.wav'), monoWav(Buffer.alloc(16 * 8_000, 128), 8_000, 1));
 void drawPictures();
