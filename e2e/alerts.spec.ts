@@ -81,7 +81,7 @@ test('says when it cannot judge, and turns itself off when location is taken awa
   await expect(alertsSwitch(app)).not.toBeChecked();
 });
 
-test('notices show their range and end, are cached, hide when expired, and may be unavailable', async ({
+test('notices show their range and end, are cached, hide when expired, and outlast a passing 404', async ({
   app,
   standIn,
 }) => {
@@ -113,6 +113,7 @@ test('notices show their range and end, are cached, hide when expired, and may b
   await standIn.setFaults({ bare: true });
   await app.tap('retry');
   await expect(app.text("Notices aren't available")).toBeVisible();
+  await expect(app.id('notice-row')).toHaveCount(2);
 });
 
 test('a truck chosen on Plan is judged at the truck’s limit, and the tab names it', async ({ app }) => {

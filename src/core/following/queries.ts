@@ -130,13 +130,17 @@ export interface NoticeBoard extends Rows<Notice> {
 }
 
 export const noticesEveryMs = (board: NoticeBoard | undefined): number =>
-  NOTICES_EVERY_MS[board?.isOffered === false ? 'notOffered' : 'offered'];
+  NOTICES_EVERY_MS[board?.isOffered === false && board.rows.length === 0 ? 'notOffered' : 'offered'];
 
 export const noticesQuery: Question<NoticeBoard> = {
   queryKey: ['notices'],
-  async queryFn() {
+  async queryFn({ queryKey }) {
     const notices = await getNotices(untilCalledOff());
-    return { rows: [], unreadable: 0, ...notices, isOffered: notices !== null, checkedAt: now() };
+    if (notices) return { ...notices, isOffered: true, checkedAt: now() };
+    // A proxy's passing 404 must not take a closure out of a drive.
+    const last = queryClient.getQueryData<NoticeBoard>(queryKey);
+    if (last?.rows.length && now() - last.checkedAt < RECENT_MS) return { ...last, isOffered: false };
+    return { rows: [], unreadable: 0, isOffered: false, checkedAt: now() };
   },
   refetchInterval: ({ state }) => noticesEveryMs(state.data),
 };
