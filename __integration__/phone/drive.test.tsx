@@ -39,12 +39,16 @@ async function passKm(km, afterSeconds = 5) {
   await settle();
 }
 
-async function start(trip = []) {
-  await launch();
-  await plan(...trip);
+async function tapStart() {
   await tap('plan-drive');
   await until(() => expect([isGpsOn(), phone.prompts.at(-1)]).toEqual([true, 'notifications']));
   await fixAt(50);
+}
+
+async function start(trip = []) {
+  await launch();
+  await plan(...trip);
+  await tapStart();
 }
 
 async function startWithAlways(trip = []) {
@@ -77,6 +81,15 @@ test('killed and reopened, it comes back on screen, keeps the display on and rep
   await until(() =>
     expect([isGpsOn(), phone.awakeTags.size, phone.storage.has('drive')]).toEqual([false, 0, false]),
   );
+});
+
+test('with no exit and no list on show, it still warns of an accident that has been open for seven hours', async () => {
+  await standIn.setStatus((await report(53)).id, 'TEAM_DISPATCHED');
+  passTime(7 * 3_600_000);
+  await launch();
+  await tapStart();
+  await passKm(50.1);
+  await until(() => expect(sentences()).toContain('Accident, 3 kilometres ahead.'));
 });
 
 test('with the screen locked it hears news and speaks it before each task ends, in a new process each time', async () => {

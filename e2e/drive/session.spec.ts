@@ -191,7 +191,7 @@ test('it says what it needs of location, judges by its own class, and an erase e
   await expect.poll(() => storedDrive(app)).toBeNull();
 });
 
-test('no request of a drive holds a position, a km or the install ID, and none asks for the week', async ({
+test('no request of a drive holds a position, a km or the install ID, and none asks for the week again', async ({
   app,
   context,
   standIn,

@@ -15,7 +15,7 @@ import { freshFor, KEPT_FOR_MS, queryClient, untilCalledOff, type Question } fro
 
 export const RECENT_MS = 6 * HOUR_MS;
 export const RECENT_EVERY_MS = 20 * SECOND_MS;
-const WEEK_EVERY_MS = 15 * MINUTE_MS;
+export const WEEK_EVERY_MS = 15 * MINUTE_MS;
 const NOTICES_EVERY_MS = { offered: 2 * MINUTE_MS, notOffered: 10 * MINUTE_MS };
 
 const FEED_KEY = ['feed'];
@@ -84,7 +84,7 @@ export interface WeekCheck {
 }
 
 /** Its rows go into the list, after the newest have shown. */
-export const weekQuery: Question<WeekCheck> = {
+export const weekAskedEvery = (ms: number): Question<WeekCheck> => ({
   queryKey: ['week'],
   async queryFn() {
     await queryClient.fetchQuery(feedQuery);
@@ -96,13 +96,15 @@ export const weekQuery: Question<WeekCheck> = {
     );
     return { checkedAt: now(), unreadable };
   },
-  staleTime: freshFor(WEEK_EVERY_MS),
+  staleTime: freshFor(ms),
   refetchInterval: ({ state }) =>
     state.status === 'error'
       ? Math.min(state.errorUpdateCount * MINUTE_MS, WEEK_EVERY_MS)
       : // From its last answer, and not from when a screen came on show.
-        Math.max(Math.min(state.dataUpdatedAt + WEEK_EVERY_MS - Date.now(), WEEK_EVERY_MS), RECENT_EVERY_MS),
-};
+        Math.max(Math.min(state.dataUpdatedAt + ms - Date.now(), ms), RECENT_EVERY_MS),
+});
+
+export const weekQuery = weekAskedEvery(WEEK_EVERY_MS);
 
 /** What one incident's own reply says goes into the list, and into the own report that it may be. */
 export async function askAbout(id: string): Promise<Incident> {
