@@ -33,6 +33,7 @@ import { discardDraft, editDraft } from './editDraft';
 const DIRECTION_PATIENCE_MS = 3 * SECOND_MS;
 
 type Problem = DraftState['problem'];
+type OnSaved = (key: string) => void;
 
 /** GPS stops searching by itself within seconds, and a moving vehicle shows its direction in a fix or two. */
 async function waitForGps(draft: Draft | undefined): Promise<void> {
@@ -89,7 +90,7 @@ async function sendDirectly(report: OwnReport): Promise<Problem> {
     : { reason: 'noRoom' };
 }
 
-async function handOver(): Promise<{ key?: string; problem?: Problem }> {
+async function handOver(onSaved?: OnSaved): Promise<{ key?: string; problem?: Problem }> {
   await waitForGps(currentDraft());
   // A second pick may be waiting behind the first.
   while (useDraft.getState().photosInHand > 0) await photosSettled();
@@ -101,7 +102,7 @@ async function handOver(): Promise<{ key?: string; problem?: Problem }> {
   const fresh = await reportOf(draft);
   if (sentDirectly?.key === draft.key && isEditedSince(sentDirectly, fresh)) {
     await editDraft({ key: randomId() });
-    return handOver();
+    return handOver(onSaved);
   }
   const { unanswered = 0, isTextFirst = false } = sentDirectly?.key === draft.key ? sentDirectly : {};
   const report = { ...fresh, unanswered, isTextFirst };
@@ -110,16 +111,20 @@ async function handOver(): Promise<{ key?: string; problem?: Problem }> {
   if (useDraft.getState().generation !== generation) return {};
   if (problem) return { problem };
   if (draft.replaces) await moveTyped(draft.replaces.key, report.key);
+  onSaved?.(report.key);
   await discardDraft();
   return { key: report.key };
 }
 
-/** Gives the report's key once it is on disk or delivered. Otherwise the form stays, and the store says why. */
-export async function submitDraft(): Promise<string | undefined> {
+/**
+ * Gives the report's key once it is on disk or delivered. Otherwise the form stays, and the store says why.
+ * `onSaved` comes just before the draft is cleared, so that a screen need not draw an empty form in between.
+ */
+export async function submitDraft(onSaved?: OnSaved): Promise<string | undefined> {
   if (useDraft.getState().isSubmitting) return undefined;
   useDraft.setState({ isSubmitting: true, problem: undefined });
   try {
-    const { key, problem } = await handOver();
+    const { key, problem } = await handOver(onSaved);
     useDraft.setState({ problem });
     return key;
   } finally {

@@ -41,12 +41,7 @@ export function ReportForm({ onSaved }: { onSaved: (reportKey: string) => void }
     Keyboard.dismiss();
     // The report would go with the very place that the user was correcting.
     if (useMarkerFault.getState()) return page.current?.scrollTo({ y: placeTop.current });
-    const key = await submitDraft();
-    if (key) {
-      onSaved(key);
-      void succeeds(pushChannel.register());
-      return;
-    }
+    if (await submitDraft(onSaved)) return void succeeds(pushChannel.register());
     const state = useDraft.getState();
     if (state.problem?.reason !== 'faults') return;
     const isLeft = state.draft && needsAnswer(state.draft, Date.now(), currentHere()?.point);
