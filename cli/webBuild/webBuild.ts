@@ -17,6 +17,9 @@ const bundledRoad = (): string => resolve(chosenRoadPath(process.env));
 /** Whatever .env says, so that a report tried in the demo or made by a test never reaches a real control centre. */
 export const forStandIn = (): NodeJS.ProcessEnv => ({ ...process.env, EXPO_PUBLIC_API_URL: '/api' });
 
+/** For the web alone, where the browser tests run the very build that is served. */
+export const TREE_SHAKING = { EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1', EXPO_UNSTABLE_TREE_SHAKING: '1' };
+
 function exportWithExpo(folder: string, env: NodeJS.ProcessEnv): void {
   const { status } = spawnSync(
     process.execPath,
@@ -26,6 +29,7 @@ function exportWithExpo(folder: string, env: NodeJS.ProcessEnv): void {
       stdio: ['ignore', process.stderr, process.stderr],
       env: {
         ...env,
+        ...TREE_SHAKING,
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
         EXPRESSWAY_ROAD: bundledRoad(),
