@@ -49,6 +49,18 @@ async function submitReport(incidentType = 'BREAKDOWN') {
 }
 
 describe('reporting', () => {
+  test('Submit starts no download of the public list, which would share one bar of signal with the report', async () => {
+    await launch();
+    await fillReport('BREAKDOWN');
+    await until(() => expect(phone.storage.get('cache:queries:2')).toContain('"feed"'));
+    phone.requests = [];
+    await tap('report-submit');
+    await received();
+    // The test of the link asks from now, and gets an empty list.
+    const sinceOf = ({ url }) => Date.parse(new URL(url).searchParams.get('since'));
+    expect(phone.requests.filter((request) => sinceOf(request) < Date.now() - 3_600_000)).toEqual([]);
+  });
+
   test.each([
     ['text first', false],
     ["in the spec's one POST", true],
