@@ -18,12 +18,14 @@ const shared = {
   ],
 };
 
-const phone = (platform) => ({
+const SAME_ON_BOTH_PHONES = ['<rootDir>/src/(helpers|i18n|theme)/', '/(unbroken|afterSubmit).test'];
+
+const phone = (platform, leftOut = []) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/{src,__integration__}/**/*.test.{ts,tsx}'],
-  testPathIgnorePatterns: ['<rootDir>/src/domain/', '<rootDir>/__integration__/(queue|road)/'],
+  testPathIgnorePatterns: ['<rootDir>/src/domain/', '<rootDir>/__integration__/(queue|road)/', ...leftOut],
   resolver: 'react-native-worklets/jest/resolver.js',
   moduleNameMapper: { ...ALIASES, '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/testing/phone/setup.ts'],
@@ -32,6 +34,7 @@ const phone = (platform) => ({
 module.exports = {
   // With a cold cache, the first test of the whole app also waits for Babel.
   testTimeout: 240_000,
+  testSequencer: '<rootDir>/testing/sequencer.js',
   projects: [
     {
       ...shared,
@@ -42,7 +45,7 @@ module.exports = {
       ],
       moduleNameMapper: ALIASES,
     },
-    phone('ios'),
+    phone('ios', SAME_ON_BOTH_PHONES),
     phone('android'),
   ],
 };

@@ -1,14 +1,20 @@
-// Everything that `npm test` checks, quickest first. It stops at the first stage that fails.
+// Everything that `npm test` checks, quickest first. It stops after the first stage that fails.
 const { spawn } = require('node:child_process');
 const { once } = require('node:events');
 
 // The commands of one stage run side by side.
 const STAGES = [
-  ['prettier --check --log-level warn .', 'npm run -s lint', 'npm run -s typecheck'],
+  [
+    'prettier --check --log-level warn .',
+    'npm run -s lint',
+    'npm run -s typecheck',
+    'tsx e2e/support/setup.ts',
+  ],
   ['jest --maxWorkers=100%'],
-  // Playwright first makes the web build, so its tests share the machine only with the end of the export.
-  ['tsx scripts/checkBundles.ts', 'playwright test'],
+  ['playwright test'],
 ];
+// Much of it runs on one core, so no stage waits for it.
+const MEANWHILE = 'tsx scripts/checkBundles.ts';
 
 async function passes(command) {
   console.log(`> ${command}`);
@@ -20,10 +26,14 @@ async function passes(command) {
   return status === 0;
 }
 
-async function main() {
+async function stagesPass() {
   for (const stage of STAGES) {
-    if (!(await Promise.all(stage.map(passes))).every(Boolean)) process.exit(1);
+    if (!(await Promise.all(stage.map(passes))).every(Boolean)) return false;
   }
+  return true;
 }
 
-main();
+Promise.all([stagesPass(), passes(MEANWHILE)]).then((results) => {
+  if (!results[1]) console.log(`FAILED, above: ${MEANWHILE}`);
+  process.exitCode = results.every(Boolean) ? 0 : 1;
+});

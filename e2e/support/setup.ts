@@ -5,3 +5,6 @@ export default function setup(): void {
   process.env.EXPO_PUBLIC_API_URL = '/not-the-stand-in';
   currentWebBuild();
 }
+
+// `npm test` makes the build early, beside the lint.
+if (require.main === module) setup();
