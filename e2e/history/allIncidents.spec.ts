@@ -118,6 +118,8 @@ test('flung during an upload, 2,000 rows keep their own content, and one change 
     }),
   );
   await serveFeed(app, incidents);
+  // The own report is in no canned row, and an answer about it would rightly add one.
+  await page.route(/\/api\/incidents\/[\da-f-]{36}$/, (route) => route.fulfill({ status: 404 }));
   await page.route('**/slow/*', () => undefined);
   const upload = page.waitForRequest('**/photos/0');
   await page.route('**/photos/0', () => undefined);
