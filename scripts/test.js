@@ -2,20 +2,6 @@
 const { spawn } = require('node:child_process');
 const { once } = require('node:events');
 
-// The commands of one stage run side by side.
-const STAGES = [
-  [
-    'prettier --check --log-level warn .',
-    'npm run -s lint',
-    'npm run -s typecheck',
-    'tsx e2e/support/setup.ts',
-  ],
-  ['jest --maxWorkers=100%'],
-  ['playwright test'],
-];
-// Much of it runs on one core, so no stage waits for it.
-const MEANWHILE = 'tsx scripts/checkBundles.ts';
-
 async function passes(command) {
   console.log(`> ${command}`);
   const startedAt = Date.now();
@@ -26,14 +12,19 @@ async function passes(command) {
   return status === 0;
 }
 
-async function stagesPass() {
-  for (const stage of STAGES) {
-    if (!(await Promise.all(stage.map(passes))).every(Boolean)) return false;
-  }
-  return true;
+const allPass = async (running) => (await Promise.all(running)).every(Boolean);
+
+async function main() {
+  // Much of each build runs on one core, so only the browser tests wait for them.
+  const builds = ['tsx scripts/checkBundles.ts', 'tsx e2e/support/setup.ts'].map(passes);
+  const checks = ['prettier --check --log-level warn .', 'npm run -s lint', 'npm run -s typecheck'].map(
+    passes,
+  );
+  const hasPassed =
+    (await allPass(checks)) &&
+    (await allPass([passes('jest --maxWorkers=100%'), ...builds])) &&
+    (await passes('playwright test'));
+  process.exitCode = hasPassed ? 0 : 1;
 }
 
-Promise.all([stagesPass(), passes(MEANWHILE)]).then((results) => {
-  if (!results[1]) console.log(`FAILED, above: ${MEANWHILE}`);
-  process.exitCode = results.every(Boolean) ? 0 : 1;
-});
+main();
