@@ -122,6 +122,24 @@ test('with the screen locked it hears news and speaks it before each task ends, 
   await until(() => expect([phone.drivingTask, phone.storage.has('drive')]).toEqual([undefined, false]));
 });
 
+test('with the screen locked, a week’s list that is slow to come holds up no fresh warning', async () => {
+  let letWeekCome;
+  const week = new Promise((resolve) => (letWeekCome = resolve));
+  const isForWeek = (url) => Date.parse(new URL(url).searchParams.get('since')) < Date.now() - 86_400_000;
+  phone.beforeReply = ({ url }) => isForWeek(url) && week;
+  await startWithAlways();
+  leaveApp();
+  await settle();
+
+  const waitingForWeek = passKm(50.05, 2);
+  await settle();
+  await report(53.5);
+  await passKm(50.55, 21);
+  expect(sentences()).toEqual([FAR]);
+  letWeekCome();
+  await waitingForWeek;
+});
+
 test('behind other apps it asks every 20 s, and a speed alert waits for the sentence before it', async () => {
   await launch();
   await tap('tab-alerts');

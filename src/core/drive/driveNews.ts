@@ -3,16 +3,7 @@ import { HOUR_MS } from '@/domain/time';
 import { stopAll, type Stop } from '@/lib/async';
 import { now } from '@/services/clock';
 import { allReports } from '@/stores/myReports';
-import {
-  feedQuery,
-  knownFeed,
-  noticesEveryMs,
-  noticesQuery,
-  RECENT_EVERY_MS,
-  RECENT_MS,
-  WEEK_EVERY_MS,
-  weekAskedEvery,
-} from '../following/queries';
+import { feedQuery, knownFeed, noticesQuery, RECENT_MS, weekAskedEvery } from '../following/queries';
 import { bringUpToDate, keepCurrent, queryClient, type Question } from '../following/queryClient';
 
 const NONE = [] as const;
@@ -46,27 +37,28 @@ export const followNews = (onChange: () => void): Stop =>
     keepCurrent(weekQuery, onChange),
   );
 
-async function askIfDue<Data>(query: Question<Data>, everyMs: number): Promise<void> {
-  const {
-    dataUpdatedAt = 0,
-    errorUpdatedAt = 0,
-    fetchStatus,
-  } = queryClient.getQueryState(query.queryKey) ?? {};
-  const sinceMs = Math.abs(Date.now() - Math.max(dataUpdatedAt, errorUpdatedAt));
-  if (fetchStatus === 'fetching' || sinceMs >= everyMs) await bringUpToDate(query);
+/** By the query's own schedule. One that is under way is due too, so that a task waits for it. */
+function isDue<Data>({ queryKey, refetchInterval }: Question<Data>): boolean {
+  const query = queryClient.getQueryCache().find<Data, Error>({ queryKey });
+  if (!query || query.state.fetchStatus === 'fetching') return true;
+  const everyMs =
+    typeof refetchInterval === 'function'
+      ? refetchInterval(query as Parameters<typeof refetchInterval>[0])
+      : refetchInterval;
+  const { dataUpdatedAt, errorUpdatedAt } = query.state;
+  return !!everyMs && Math.abs(Date.now() - Math.max(dataUpdatedAt, errorUpdatedAt)) >= everyMs;
 }
 
-let asking: Promise<unknown> | undefined;
+const awaited = new Set<object>();
 
-/** Behind other apps a query keeps no schedule of its own. One batch of fixes at a time waits for the answer. */
-export async function askForNewsIfDue(): Promise<void> {
-  if (asking) return;
-  const hasWeekFailed = queryClient.getQueryState(weekQuery.queryKey)?.status === 'error';
-  asking = Promise.all([
-    askIfDue(feedQuery, RECENT_EVERY_MS),
-    askIfDue(noticesQuery, noticesEveryMs(known(noticesQuery))),
-    askIfDue(weekQuery, hasWeekFailed ? WEEK_EVERY_MS : RENEW_WEEK_MS),
-  ]);
-  await asking;
-  asking = undefined;
+/** One batch of fixes at a time waits for each answer, so a slow one holds up no other. */
+async function askIfDue<Data>(query: Question<Data>): Promise<void> {
+  if (awaited.has(query) || !isDue(query)) return;
+  awaited.add(query);
+  await bringUpToDate(query);
+  awaited.delete(query);
 }
+
+/** Behind other apps a query runs no timer of its own. */
+export const askForNewsIfDue = (): Promise<unknown> =>
+  Promise.all([askIfDue(feedQuery), askIfDue(noticesQuery), askIfDue(weekQuery)]);

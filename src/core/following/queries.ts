@@ -14,8 +14,8 @@ import { learnOwnProgress } from './news';
 import { freshFor, KEPT_FOR_MS, queryClient, untilCalledOff, type Question } from './queryClient';
 
 export const RECENT_MS = 6 * HOUR_MS;
-export const RECENT_EVERY_MS = 20 * SECOND_MS;
-export const WEEK_EVERY_MS = 15 * MINUTE_MS;
+const RECENT_EVERY_MS = 20 * SECOND_MS;
+const WEEK_EVERY_MS = 15 * MINUTE_MS;
 const NOTICES_EVERY_MS = { offered: 2 * MINUTE_MS, notOffered: 10 * MINUTE_MS };
 
 const FEED_KEY = ['feed'];
@@ -131,7 +131,7 @@ export interface NoticeBoard extends Rows<Notice> {
   checkedAt: number;
 }
 
-export const noticesEveryMs = (board: NoticeBoard | undefined): number =>
+const noticesEveryMs = (board: NoticeBoard | undefined): number =>
   NOTICES_EVERY_MS[board?.isOffered === false && board.rows.length === 0 ? 'notOffered' : 'offered'];
 
 export const noticesQuery: Question<NoticeBoard> = {
