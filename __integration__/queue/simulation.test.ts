@@ -6,7 +6,7 @@ const FIRST_SEED = Number(process.env.QUEUE_SEED ?? 1);
 const KINDS = process.env.QUEUE_BACKEND?.split(',') ?? BACKEND_KINDS;
 
 test.each(KINDS)(
-  `over ${RUNS} random runs against a %s backend, nothing is lost, and nothing is doubled where the list could be read`,
+  `over ${RUNS} random runs against a %s backend, nothing is lost but to an identical report, and nothing is doubled where the list could be read`,
   async (kind) => {
     const broken = [];
     const totals = {};
